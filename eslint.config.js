@@ -1,0 +1,88 @@
+const expoConfig = require('eslint-config-expo/flat');
+
+/** What each folder of src/ may import from the others. */
+const LAYERS = {
+  core: [],
+  db: ['core'],
+  i18n: ['core'],
+  repositories: ['core', 'db'],
+  services: ['core', 'db', 'repositories'],
+  store: ['core', 'repositories'],
+  ui: [],
+  providers: ['core', 'i18n', 'repositories', 'services', 'store'],
+  hooks: ['core', 'i18n', 'providers', 'repositories', 'services', 'store', 'ui'],
+  screens: ['core', 'hooks', 'i18n', 'providers', 'store', 'ui'],
+};
+
+const HEAVY_IMPORTS = ['lodash', 'date-fns', 'date-fns/locale', 'zod'].map((name) => ({
+  name,
+  message: 'Import the one module that you need: the bundler keeps all of this one.',
+}));
+
+const layerRules = Object.entries(LAYERS).map(([layer, allowed]) => ({
+  files: [`src/${layer}/**`],
+  ignores: ['**/__tests__/**'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: HEAVY_IMPORTS,
+        patterns: [
+          {
+            regex: `^@/(?!(${[layer, ...allowed].join('|')})/)`,
+            message: `src/${layer} may import only from: ${[layer, ...allowed].join(', ')}.`,
+          },
+          ...(layer === 'core' ? [{ regex: '^(react|expo)', message: 'src/core is pure.' }] : []),
+        ],
+      },
+    ],
+  },
+}));
+
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((entry) => ({ ...entry, message: 'Hermes does not have this.' }));
+
+module.exports = [
+  { ignores: ['.expo/', 'android/', 'build/', 'dist/', 'ios/'] },
+  ...expoConfig,
+  ...layerRules,
+  {
+    files: ['app/**', 'src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES,
+        { property: 'localeCompare', message: 'Slow in Hermes, and differs by platform.' },
+        { property: 'withTransactionAsync', message: 'Use DatabaseQueue.write.' },
+        { property: 'withExclusiveTransactionAsync', message: 'Use DatabaseQueue.write.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="maxLength"]',
+          message: 'It breaks Japanese input. Show an error beside the field.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**', 'src/testing/jest/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['*.js', '**/*.mjs'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+  },
+];

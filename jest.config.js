@@ -1,0 +1,40 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  roots: ['<rootDir>/src'],
+};
+
+const untranspiled = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@?expo[^/]*',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  'intl-pluralrules',
+];
+const transformIgnorePatterns = [`node_modules/(?!(${untranspiled.join('|')})/)`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['**/__tests__/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      // Without it, Reanimated loads its native half and reports itself too old.
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['**/__tests__/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/src/testing/jest/setup.ts'],
+      transformIgnorePatterns,
+    },
+  ],
+};

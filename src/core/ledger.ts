@@ -1,0 +1,31 @@
+import { checkCount, MAX_QUANTITY } from './fields';
+import { refused, type Checked } from './problem';
+import type { Reason } from './types';
+
+/** Taps on one part this close together become one movement. */
+export const TAP_WINDOW_MS = 1500;
+
+export type Step = 1 | -1;
+export type Direction = Extract<Reason, 'replenish' | 'consume'>;
+
+/** A change that would leave the allowed range is refused whole, never clamped. */
+export function quantityAfter(quantity: number, delta: number): Checked<number> {
+  const amount = checkCount(Math.abs(delta), 1);
+  if (amount.problem) return amount;
+  const value = quantity + delta;
+  if (value < 0) return refused('notEnoughStock', { stock: quantity });
+  if (value > MAX_QUANTITY) return refused('notEnoughRoom', { room: MAX_QUANTITY - quantity });
+  return { value };
+}
+
+export function directionOf(delta: number): Direction {
+  return delta > 0 ? 'replenish' : 'consume';
+}
+
+export function deltaOf(direction: Direction, amount: number): number {
+  return direction === 'replenish' ? amount : -amount;
+}
+
+export function continuesTaps(lastTapAt: number, tappedAt: number): boolean {
+  return tappedAt - lastTapAt <= TAP_WINDOW_MS;
+}

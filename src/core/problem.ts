@@ -1,0 +1,78 @@
+export type ProblemCode =
+  | 'nameBlank'
+  | 'labelBlank'
+  | 'labelTaken'
+  | 'textTooLong'
+  | 'textUnstorable'
+  | 'hexFormat'
+  | 'hexNotColor'
+  | 'quantityBlank'
+  | 'wholeNumber'
+  | 'notEnoughStock'
+  | 'notEnoughRoom'
+  | 'reasonMismatch'
+  | 'partGone'
+  | 'optionGone'
+  | 'storageFailed'
+  | 'storageFull'
+  | 'storageDamaged'
+  | 'storageNewer'
+  | 'fileFailed'
+  | 'fileTooLarge'
+  | 'fileNotUtf8'
+  | 'fileNotJson'
+  | 'fileCutShort'
+  | 'fileNotBackup'
+  | 'fileNewer'
+  | 'valueMissing'
+  | 'valueType'
+  | 'valueChoice'
+  | 'valueInvalid'
+  | 'idFormat'
+  | 'idRepeated'
+  | 'dateFormat'
+  | 'deltaZero'
+  | 'referenceMissing'
+  | 'referenceKind'
+  | 'runningTotal';
+
+/** The place in a backup file that a problem is about. */
+export interface FilePlace {
+  section: 'parts' | 'options' | 'movements' | 'settings' | 'file';
+  /** Counted from 1. */
+  position?: number;
+  title?: string;
+  field?: string;
+}
+
+/** Why something was refused, in a form that either language can put into words. */
+export interface Problem {
+  code: ProblemCode;
+  values?: Record<string, string | number>;
+  place?: FilePlace;
+}
+
+export class ProblemError extends Error {
+  readonly problem: Problem;
+
+  constructor(problem: Problem, cause?: unknown) {
+    super(problem.code, { cause });
+    this.problem = problem;
+  }
+}
+
+export function problemOf(error: unknown): Problem {
+  return error instanceof ProblemError ? error.problem : { code: 'storageFailed' };
+}
+
+export type Checked<T> =
+  { value: T; problem?: undefined } | { value?: undefined; problem: Problem };
+
+export function refused(code: ProblemCode, values?: Problem['values']): { problem: Problem } {
+  return { problem: values ? { code, values } : { code } };
+}
+
+export function valueOrThrow<T>(checked: Checked<T>): T {
+  if (checked.problem) throw new ProblemError(checked.problem);
+  return checked.value;
+}

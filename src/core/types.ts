@@ -1,0 +1,87 @@
+export const OPTION_KINDS = ['category', 'color', 'size'] as const;
+export type OptionKind = (typeof OPTION_KINDS)[number];
+
+export const REASONS = ['replenish', 'consume', 'correction', 'initial'] as const;
+export type Reason = (typeof REASONS)[number];
+
+export const SORTS = ['custom', 'name', 'quantityAsc', 'updatedDesc'] as const;
+export type Sort = (typeof SORTS)[number];
+
+export const LANGUAGES = ['ja', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** The version of the backup format and of the Settings row. */
+export const SCHEMA_VERSION = 1;
+
+export interface Part {
+  id: string;
+  name: string;
+  categoryId: string | null;
+  colorId: string | null;
+  sizeId: string | null;
+  quantity: number;
+  note: string | null;
+  customIndex: number;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export type Attributes = Pick<Part, `${OptionKind}Id`>;
+
+export interface PartInput extends Attributes {
+  /** Absent for a new part. */
+  id?: string;
+  name: string;
+  /** Absent leaves the stored quantity alone. */
+  quantity?: number;
+  note: string | null;
+}
+
+export interface Option {
+  id: string;
+  kind: OptionKind;
+  label: string;
+  hex: string | null;
+  sortIndex: number;
+  createdAt: string;
+}
+
+export type OptionInput = Pick<Option, 'label' | 'hex'>;
+
+export interface Movement {
+  id: string;
+  partId: string;
+  delta: number;
+  reason: Reason;
+  note: string | null;
+  at: string;
+  quantityAfter: number;
+}
+
+export interface Preferences {
+  defaultSort: Sort;
+  language: Language;
+}
+
+export interface Settings extends Preferences {
+  schemaVersion: number;
+}
+
+export interface Backup {
+  schemaVersion: number;
+  parts: Part[];
+  options: Option[];
+  movements: Movement[];
+  settings: Settings;
+}
+
+export type RecordCounts = Record<'parts' | 'options' | 'movements', number>;
+
+/** What the rules need from the device. */
+export interface Environment {
+  newId(): string;
+  /** The wall clock, as an ISO date. It can be set back. */
+  now(): string;
+  /** Milliseconds on a clock that only runs forward. */
+  elapsed(): number;
+}

@@ -1,0 +1,209 @@
+import fc from 'fast-check';
+
+import { checkBackup } from '@/core/backup/check';
+import { decodeBackupFile } from '@/core/backup/decode';
+import { NO_FILTER } from '@/core/filter';
+import { OPTION_KINDS, SORTS } from '@/core/types';
+import sample from '@/testing/fixtures/backup-v1.json';
+import { ledgerFaults } from '@/testing/ledgerFaults';
+import { MemoryStorage } from '@/testing/memoryStorage';
+import { partInput, sampleBackup } from '@/testing/sampleData';
+
+let storage, repository;
+
+beforeEach(async () => {
+  storage = new MemoryStorage();
+  repository = await storage.open();
+  await repository.savePart(partInput('Here before', 7));
+});
+
+async function importFile(content, into = repository) {
+  const bytes = Buffer.from(content);
+  const data = await decodeBackupFile({ size: bytes.length, read: async () => bytes });
+  const checked = checkBackup(data, storage.environment);
+  await into.importAll(checked);
+  return checked;
+}
+
+const clean = JSON.stringify(sample);
+
+function edited(change) {
+  const copy = JSON.parse(clean);
+  change(copy);
+  return JSON.stringify(copy);
+}
+
+describe('files that mean the same as the version 1 sample', () => {
+  const reverseKeys = (_, value) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+
+  test.each([
+    ['itself', clean],
+    [
+      'a byte order mark and CRLF',
+      `\ufeff${JSON.stringify(sample, null, 4)}`.replace(/\n/g, '\r\n'),
+    ],
+    ['another key order', JSON.stringify(sample, reverseKeys)],
+    ['unknown keys', edited((file) => (file.app = file.parts[0].shop = { a: [1] }))],
+    ['no nullable keys', JSON.stringify(sample, (_, value) => value ?? undefined)],
+    ['dates with an offset', clean.replace(/T00:(\d\d):00.000Z/g, 'T09:$1:00+09:00')],
+    ['decomposed and padded text', clean.normalize('NFD').replace('Silk cord', ' Silk cord　')],
+  ])('%s', async (_, content) => {
+    await importFile(content);
+    expect(await repository.exportAll()).toEqual(sample);
+  });
+});
+
+describe('a refused file changes nothing', () => {
+  const shiftJisKanagu = Buffer.from([0x8b, 0xe0, 0x8b, 0xef]);
+  const [head, tail] = JSON.stringify(sampleBackup({ parts: 0 })).split('Pearls');
+  const at = (section, position, field) => ({ section, position, field });
+  const midCharacter = Buffer.from(clean).indexOf('カ') + 1;
+
+  test.each(
+    [
+      ['fileNotUtf8', Buffer.concat([Buffer.from(head), shiftJisKanagu, Buffer.from(tail)])],
+      ['fileNotUtf8', Buffer.from(`\ufeff${clean}`, 'utf16le')],
+      ['fileNotJson', 'name,quantity\nPin,3'],
+      ['fileNotJson', clean.replace('"quantity":143,', '"quantity":143,,')],
+      ['fileCutShort', ''],
+      ['fileCutShort', clean.slice(0, -1)],
+      ['fileCutShort', Buffer.from(clean).subarray(0, midCharacter)],
+      ['fileNotBackup', 'null'],
+      ['fileNotBackup', '['.repeat(200_000) + ']'.repeat(200_000)],
+      ['fileNewer', '{"schemaVersion":2}'],
+      ['valueType', edited((f) => (f.schemaVersion = '1')), { field: 'schemaVersion' }],
+      ['valueMissing', edited((f) => delete f.movements), { field: 'movements' }],
+      ['valueType', edited((f) => (f.parts[1].quantity = '0')), at('parts', 2, 'quantity')],
+      ['valueType', edited((f) => (f.parts[1] = null)), at('parts', 2, undefined)],
+      ['valueChoice', edited((f) => (f.settings.language = 'fr')), { field: 'language' }],
+      ['wholeNumber', edited((f) => (f.parts[0].quantity = -1)), { title: 'Czech glass 4mm' }],
+      ['nameBlank', edited((f) => (f.parts[2].name = ' ')), at('parts', 3, 'name')],
+      ['textUnstorable', edited((f) => (f.parts[2].note = 'a\0')), at('parts', 3, 'note')],
+      ['hexFormat', edited((f) => (f.options[1].hex = 'red')), at('options', 2, 'hex')],
+      ['dateFormat', edited((f) => (f.movements[0].at = '2026-02-30T00:00:00Z')), { field: 'at' }],
+      ['dateFormat', edited((f) => (f.movements[0].at = '2026-01-01T00:00:00')), { field: 'at' }],
+      ['deltaZero', edited((f) => (f.movements[1].delta = 0)), at('movements', 2, 'delta')],
+      ['idFormat', edited((f) => (f.parts[2].id = '../a,b')), at('parts', 3, 'id')],
+      ['idRepeated', edited((f) => (f.parts[2].id = f.parts[0].id)), at('parts', 3, 'id')],
+      ['idRepeated', edited((f) => (f.movements[2].id = f.movements[0].id)), { position: 3 }],
+      ['labelTaken', edited((f) => (f.options[4].label = 'ＲＥＤ')), at('options', 5, 'label')],
+      ['referenceMissing', edited((f) => f.options.pop()), at('parts', 2, 'sizeId')],
+      ['referenceMissing', edited((f) => f.parts.shift()), at('movements', 1, 'partId')],
+      ['referenceKind', edited((f) => (f.parts[2].sizeId = f.options[0].id)), { field: 'sizeId' }],
+      [
+        'runningTotal',
+        edited((f) => f.movements.splice(1, 1)),
+        at('movements', 2, 'quantityAfter'),
+      ],
+    ].map(([code, content, place]) => ({ code, content, place })),
+  )('$code (case $#)', async ({ code, content, place }) => {
+    const before = await repository.exportAll();
+    await expect(importFile(content)).rejects.toMatchObject({
+      problem: place ? { code, place } : { code },
+    });
+    expect(await repository.exportAll()).toEqual(before);
+  });
+
+  test('a file over 100 MB is not even read', async () => {
+    const read = jest.fn();
+    await expect(decodeBackupFile({ size: 100 * 2 ** 20 + 1, read })).rejects.toThrow(
+      'fileTooLarge',
+    );
+    expect(read).not.toHaveBeenCalled();
+  });
+
+  test('a failure at any statement of the import', async () => {
+    const before = await repository.exportAll();
+    let failures = 0;
+    for (;;) {
+      storage.failAfter(failures);
+      if (await importFile(clean).catch(() => null)) break;
+      failures++;
+      storage.heal();
+      expect(await repository.exportAll()).toEqual(before);
+    }
+    expect(failures).toBeGreaterThan(6);
+  });
+});
+
+test('a quantity edited in the file wins, and a movement closes the difference', async () => {
+  const { reconciledParts } = await importFile(
+    edited((file) => {
+      file.parts[0].quantity = 100;
+      file.parts[2].quantity = 5;
+    }),
+  );
+  const backup = await repository.exportAll();
+  expect(reconciledParts).toBe(2);
+  expect(backup.movements.slice(6)).toMatchObject([
+    { reason: 'correction', delta: -43 },
+    { reason: 'initial', delta: 5 },
+  ]);
+  expect(ledgerFaults(backup)).toEqual([]);
+});
+
+test('a backup of several batches comes back whole', async () => {
+  const backup = sampleBackup({ parts: 2100, movementsPerPart: 2 });
+  await importFile(JSON.stringify(backup));
+  const { parts, movements } = await repository.exportAll();
+  expect(JSON.stringify(parts)).toBe(JSON.stringify(backup.parts));
+  expect(movements).toEqual(backup.movements);
+});
+
+test('deleting all data keeps the language', async () => {
+  await repository.saveSettings({ language: 'ja', defaultSort: 'name' });
+  await repository.deleteAll();
+  expect(await repository.countRecords()).toEqual({ parts: 0, options: 0, movements: 0 });
+  expect(await repository.getSettings()).toMatchObject({ language: 'ja', defaultSort: 'custom' });
+});
+
+test('export, import and export give the same data for any reachable state', async () => {
+  const text = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 12 }),
+    fc.constantFrom('null', '12', '[1]', '"\\u0041"', "'); --", 'ｶﾞ\n\t́', '\ufeffa'),
+  );
+  const actions = {
+    create: (r, { a, b, n }, _, option) =>
+      r.savePart(partInput(a, n, { note: b, ...(option && { [`${option.kind}Id`]: option.id }) })),
+    edit: (r, { a, n }, part) => r.savePart({ ...part, name: a, quantity: n }),
+    tap: (r, { n }, part) => r.tapQuantity(part.id, n % 2 ? 1 : -1),
+    adjust: (r, { a, n }, part) => r.adjustQuantity(part.id, n, 'replenish', a),
+    remove: (r, _, part) => r.deletePart(part.id),
+    async move(r, { n }, part) {
+      for (let drop = 0; drop < n; drop++) {
+        const ids = await r.listPartIds(NO_FILTER, 'custom');
+        await r.reorder({ id: ids.at(-1), afterId: drop % 7 === 6 ? part.id : ids[0] });
+      }
+    },
+    addOption: (r, { a, n }) =>
+      r.createOption(OPTION_KINDS[n % 3], { label: a, hex: n % 3 === 1 ? '#aaBB00' : null }),
+    moveOption: (r, _, __, option) => r.reorderOption({ id: option.id, afterId: null }),
+    removeOption: (r, _, __, option) => r.deleteOption(option.id),
+    settings: (r, { n }) => r.saveSettings({ defaultSort: SORTS[n % 4], language: 'ja' }),
+  };
+  const kind = fc.constantFrom('create', 'create', 'addOption', ...Object.keys(actions));
+  const step = fc.record({ kind, a: text, b: text, n: fc.nat(30) });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
+      const source = new MemoryStorage();
+      const first = await source.open();
+      for (const values of steps) {
+        source.wallClock += (values.n - 15) * 1001;
+        const { parts, options } = await first.exportAll();
+        const part = parts[values.n % parts.length] ?? { ...partInput(''), id: 'none' };
+        const option = options[values.n % options.length];
+        if (!option && values.kind.endsWith('oveOption')) continue;
+        await actions[values.kind](first, values, part, option).catch(({ problem }) =>
+          expect(problem.code).not.toMatch(/^storage/),
+        );
+      }
+      const exported = JSON.stringify(await first.exportAll());
+      const second = await new MemoryStorage().open();
+      expect((await importFile(exported, second)).reconciledParts).toBe(0);
+      expect(JSON.stringify(await second.exportAll())).toBe(exported);
+    }),
+    { seed: 20270106, numRuns: 100 },
+  );
+});

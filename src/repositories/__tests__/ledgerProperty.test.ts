@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+
+import { ledgerFaults } from '@/testing/ledgerFaults';
+import { MemoryStorage } from '@/testing/memoryStorage';
+import { partInput } from '@/testing/sampleData';
+
+const quantity = fc.constantFrom(0, 1, 2, 7, 99_998, 99_999);
+const tap = fc.record({ kind: fc.constant('tap'), delta: fc.constantFrom(1, -1) });
+const step = fc.record({
+  action: fc.oneof(
+    { weight: 6, arbitrary: tap },
+    { weight: 2, arbitrary: fc.record({ kind: fc.constant('create'), quantity }) },
+    {
+      weight: 2,
+      arbitrary: fc.record({ kind: fc.constant('edit'), quantity: fc.option(quantity) }),
+    },
+    {
+      weight: 2,
+      arbitrary: fc.record({ kind: fc.constant('adjust'), delta: fc.constantFrom(-7, -1, 1, 50) }),
+    },
+    { weight: 1, arbitrary: fc.record({ kind: fc.constant('delete') }) },
+  ),
+  target: fc.nat(2),
+  pause: fc.constantFrom(0, 0, 700, 1500, 1501),
+  clockJump: fc.constantFrom(0, 0, -86_400_000, 86_400_000),
+  // Failing twice takes the rollback down too.
+  failure: fc.option(fc.record({ after: fc.nat(8), times: fc.constantFrom(1, 2) }), { freq: 2 }),
+});
+
+const total = (entries) => entries.reduce((sum, { delta }) => sum + delta, 0);
+const direction = (delta) => (delta > 0 ? 'replenish' : 'consume');
+
+/** The model: a part's history after an action, or null when the action must be refused. */
+function expectedHistory(entries, action, now) {
+  const delta = action.delta ?? (action.quantity === null ? 0 : action.quantity - total(entries));
+  if (total(entries) + delta < 0 || total(entries) + delta > 99_999) return null;
+  const last = entries.at(-1);
+  const merges = action.kind === 'tap' && last?.open && now - last.tappedAt <= 1500;
+  const net = merges ? last.delta + delta : delta;
+  const earlier = merges ? entries.slice(0, -1) : entries;
+  if (net === 0) return earlier;
+  const reason = { create: 'initial', edit: 'correction' }[action.kind] ?? direction(net);
+  const entry = { delta: net, reason, open: action.kind === 'tap', tappedAt: now };
+  return [...earlier.map((old) => ({ ...old, open: false })), entry];
+}
+
+function perform(repository, id, action) {
+  switch (action.kind) {
+    case 'create':
+      return repository.savePart(partInput('Pin', action.quantity));
+    case 'edit':
+      return repository.savePart({
+        ...partInput('Ring'),
+        id,
+        quantity: action.quantity ?? undefined,
+      });
+    case 'tap':
+      return repository.tapQuantity(id, action.delta);
+    case 'adjust':
+      return repository.adjustQuantity(id, action.delta, direction(action.delta), null);
+    case 'delete':
+      return repository.deletePart(id);
+  }
+}
+
+test('any sequence of changes, clock jumps and failures matches the model', async () => {
+  const outcomes = { stored: 0, refused: 0, failed: 0 };
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 50, size: 'max' }), async (steps) => {
+      const storage = new MemoryStorage();
+      const repository = await storage.open();
+      const model = new Map();
+      for (const { action, target, pause, clockJump, failure } of steps) {
+        const id = action.kind === 'create' ? undefined : [...model.keys()][target % model.size];
+        if (action.kind !== 'create' && id === undefined) continue;
+        storage.wait(pause);
+        storage.wallClock += clockJump;
+        if (failure) storage.failAfter(failure.after, failure.times);
+        const result = await perform(repository, id, action).catch((error) => error);
+        storage.heal();
+
+        const expected =
+          action.kind === 'delete'
+            ? []
+            : expectedHistory(model.get(id) ?? [], action, storage.monotonicClock);
+        if (result?.problem?.code === 'storageFailed') {
+          expect(failure).not.toBeNull();
+          outcomes.failed++;
+        } else if (expected === null) {
+          expect(result.problem.code).toMatch(/^notEnough/);
+          outcomes.refused++;
+        } else {
+          expect(result?.problem).toBeUndefined();
+          if (action.kind === 'delete') model.delete(id);
+          else model.set(result.id, expected);
+          outcomes.stored++;
+        }
+
+        const backup = await repository.exportAll();
+        expect(ledgerFaults(backup)).toEqual([]);
+        expect(backup.parts.map((part) => part.id).sort()).toEqual([...model.keys()].sort());
+        for (const [partId, entries] of model) {
+          const stored = backup.movements.filter((movement) => movement.partId === partId);
+          const brief = ({ reason, delta }) => `${reason} ${delta}`;
+          expect(stored.map(brief)).toEqual(entries.map(brief));
+        }
+      }
+    }),
+    { seed: 20270106, numRuns: 200 },
+  );
+  expect(Math.min(...Object.values(outcomes))).toBeGreaterThan(50);
+});

@@ -1,0 +1,142 @@
+import { checkBackup } from '@/core/backup/check';
+import { NO_FILTER, UNSET } from '@/core/filter';
+import { applyMove } from '@/core/ordering';
+import { SORTS } from '@/core/types';
+import cases from '@/testing/fixtures/text.json';
+import { MemoryStorage } from '@/testing/memoryStorage';
+import { partInput, sampleBackup } from '@/testing/sampleData';
+
+let storage, repository;
+
+beforeEach(async () => {
+  storage = new MemoryStorage();
+  repository = await storage.open();
+});
+
+const add = (...args) => repository.savePart(partInput(...args));
+const load = (backup) => repository.importAll(checkBackup(backup, storage.environment));
+const customIds = () => repository.listPartIds(NO_FILTER, 'custom');
+const names = async (filter = {}, sort = 'name') =>
+  (await repository.listParts({ ...NO_FILTER, ...filter }, sort)).map((part) => part.name);
+
+test.each(cases.search)('searching for $name', async ({ name, finds, misses }) => {
+  await add(name);
+  for (const search of finds) expect([search, await names({ search })]).toEqual([search, [name]]);
+  for (const search of misses) expect([search, await names({ search })]).toEqual([search, []]);
+});
+
+test.each(cases.nameOrder.map((order) => [order]))('names sort as %j', async (order) => {
+  for (const name of [...order].reverse()) await add(name);
+  expect(await names()).toEqual(order);
+});
+
+test('ties are broken by name, then by age', async () => {
+  const ids = [];
+  for (const name of ['b', 'A', 'a']) {
+    storage.wait(1000);
+    ids.push((await add(name, 5)).id);
+  }
+  const zero = await add('z', 0);
+  expect(await repository.listPartIds(NO_FILTER, 'quantityAsc')).toEqual([
+    zero.id,
+    ids[1],
+    ids[2],
+    ids[0],
+  ]);
+  expect(await names({}, 'updatedDesc')).toEqual(['a', 'z', 'A', 'b']);
+  expect(await names({}, 'custom')).toEqual(['z', 'a', 'A', 'b']);
+});
+
+test('filters are OR within an attribute and AND between them, with Unset as a value', async () => {
+  const option = async (kind, label) =>
+    (await repository.createOption(kind, { label, hex: null })).id;
+  const [beads, red, blue] = [
+    await option('category', 'Beads'),
+    await option('color', 'Red'),
+    await option('color', 'Blue'),
+  ];
+  await add('a', 0, { categoryId: beads, colorId: red });
+  await add('b', 1, { categoryId: beads, colorId: blue });
+  await add('c', 1, { categoryId: beads });
+  await add('d', 0, { colorId: red });
+  expect(await names({ colorIds: [red, blue] })).toEqual(['a', 'b', 'd']);
+  expect(await names({ colorIds: [red, UNSET], categoryIds: [beads] })).toEqual(['a', 'c']);
+  expect(await names({ categoryIds: [UNSET], outOfStockOnly: true })).toEqual(['d']);
+});
+
+test('a renamed part is found by its new name, and is no namesake of itself', async () => {
+  const part = await add('Old');
+  await repository.savePart({ ...part, name: 'Ｐｉｎ' });
+  expect(await names({ search: 'pin' })).toEqual(['Ｐｉｎ']);
+  expect((await repository.findNamesakes(' PIN')).count).toBe(1);
+  expect((await repository.findNamesakes('PIN', part.id)).count).toBe(0);
+});
+
+test.each(SORTS)('the ids in %s order are those of the full list', async (sort) => {
+  await load(sampleBackup({ parts: 600 }));
+  const filter = { ...NO_FILTER, search: 'm' };
+  const ids = await repository.listPartIds(filter, sort);
+  expect(ids.length).toBeGreaterThan(200);
+  expect(ids).toEqual((await repository.listParts(filter, sort)).map((part) => part.id));
+});
+
+describe('query plans', () => {
+  async function planOf(call) {
+    await call();
+    const { source, params } = storage.statements.at(-1);
+    const steps = storage.database.prepare(`EXPLAIN QUERY PLAN ${source}`).all(params);
+    return steps.map((step) => step.detail).join('\n');
+  }
+
+  test.each(SORTS)('%s order comes from an index, filtered or not', async (sort) => {
+    for (const filter of [NO_FILTER, { ...NO_FILTER, search: 'a', colorIds: ['x', UNSET] }]) {
+      for (const list of [repository.listParts, repository.listPartIds]) {
+        const plan = await planOf(() => list(filter, sort));
+        expect(plan).toMatch(/INDEX parts_by_/);
+        expect(plan).not.toMatch(/TEMP B-TREE/);
+      }
+    }
+  });
+
+  test('the history comes from an index', async () => {
+    expect(await planOf(() => repository.listMovements('x'))).toBe(
+      'SEARCH movements USING INDEX movements_by_part (partId=?)',
+    );
+  });
+});
+
+describe('custom order', () => {
+  test('a drop writes one midpoint', async () => {
+    await load(sampleBackup({ parts: 4 }));
+    const ids = await customIds();
+    await repository.reorder({ id: ids[3], afterId: ids[0] });
+    const parts = await repository.listParts(NO_FILTER, 'custom');
+    expect(parts.map((part) => part.customIndex)).toEqual([1, 1.5, 2, 3]);
+    expect(parts[1].id).toBe(ids[3]);
+  });
+
+  test('100 drops into the same gap keep the order right, by renumbering', async () => {
+    await load(sampleBackup({ parts: 5 }));
+    let expected = await customIds();
+    let renumberings = 0;
+    for (let drop = 0; drop < 100; drop++) {
+      const move = { id: expected.at(-1), afterId: expected[0] };
+      expected = applyMove(expected, move);
+      await repository.reorder(move);
+      const parts = await repository.listParts(NO_FILTER, 'custom');
+      expect(parts.map((part) => part.id)).toEqual(expected);
+      if (parts.every((part, index) => part.customIndex === index + 1)) renumberings++;
+    }
+    expect(renumberings).toBe(4);
+  });
+
+  test.each([0, 1e300, -1e300])('parts all at index %d can still be ordered', async (index) => {
+    const backup = sampleBackup({ parts: 4 });
+    backup.parts.forEach((part) => (part.customIndex = index));
+    await load(backup);
+    const [a, b, c, d] = await customIds();
+    const added = await add('zzz');
+    await repository.reorder({ id: a, afterId: c });
+    expect(await customIds()).toEqual([added.id, b, c, a, d]);
+  });
+});
