@@ -1,5 +1,6 @@
 // What the forms hold while the user types, and the pure checks that turn it into input.
 import { checkHex, checkLabel, checkName, checkNote, checkTypedCount, isBlank } from './fields';
+import { deltaOf, quantityAfter, type Direction } from './ledger';
 import { refused, type Checked, type Problem } from './problem';
 import type { Attributes, OptionInput, OptionKind, Part, PartInput } from './types';
 
@@ -75,5 +76,26 @@ export function checkOptionDraft(
   return {
     problems: { label: label.problem, hex: hex.problem },
     input: label.problem || hex.problem ? null : { label: label.value, hex: hex.value },
+  };
+}
+
+export interface AdjustDraft {
+  direction: Direction;
+  amount: string;
+  note: string;
+}
+
+export function checkAdjustDraft(
+  draft: AdjustDraft,
+  stock: number,
+): DraftCheck<'amount' | 'note', { delta: number; result: number; note: string | null }> {
+  const amount = checkTypedCount(draft.amount, 1);
+  const delta = deltaOf(draft.direction, amount.value ?? 0);
+  const result = amount.problem ? amount : quantityAfter(stock, delta);
+  const note = checkNote(draft.note);
+  return {
+    problems: { amount: result.problem, note: note.problem },
+    input:
+      result.problem || note.problem ? null : { delta, result: result.value, note: note.value },
   };
 }

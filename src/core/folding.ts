@@ -47,3 +47,7 @@ export function sortKey(folded: string): string {
     return `${magnitude}${digits}${fraction.replace(/0+$/, '')}!`;
   });
 }
+
+export function matchesSearch(search: string, text: string): boolean {
+  return searchKey(text).includes(searchKey(search));
+}

@@ -64,7 +64,7 @@ export interface Repository {
   countRecords(): Promise<RecordCounts>;
   exportAll(): Promise<Backup>;
   importAll(checked: CheckedBackup): Promise<void>;
-  /** Keeps the language. */
-  deleteAll(): Promise<void>;
+  /** Keeps the language, and gives the settings that are left. */
+  deleteAll(): Promise<Settings>;
   close(): Promise<void>;
 }

@@ -1,6 +1,12 @@
 // Work on all of the data at once: counting, export, import and deletion.
 import { NO_FILTER } from '@/core/filter';
-import { SCHEMA_VERSION, type Backup, type Movement, type RecordCounts } from '@/core/types';
+import {
+  SCHEMA_VERSION,
+  type Backup,
+  type Movement,
+  type RecordCounts,
+  type Settings,
+} from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
 
 import { listOptions } from './options';
@@ -30,9 +36,9 @@ export async function exportAll(sql: Sql): Promise<Backup> {
   };
 }
 
-export async function deleteAll(sql: Sql): Promise<void> {
+export async function deleteAll(sql: Sql): Promise<Settings> {
   await sql.script('DELETE FROM movements; DELETE FROM parts; DELETE FROM options');
-  await saveSettings(sql, { defaultSort: FIRST_SORT });
+  return saveSettings(sql, { defaultSort: FIRST_SORT });
 }
 
 export async function importAll(sql: Sql, backup: Backup): Promise<void> {

@@ -1,8 +1,13 @@
 // Checks that a backup's records agree with each other.
 import { labelKey } from '../folding';
 import { ProblemError, type Problem } from '../problem';
-import { OPTION_KINDS, type Backup, type Environment, type Movement } from '../types';
-import type { RecordCounts } from '../types';
+import {
+  OPTION_KINDS,
+  type Backup,
+  type Environment,
+  type Movement,
+  type RecordCounts,
+} from '../types';
 import { checkRecords, placeOf } from './records';
 
 type Section = keyof RecordCounts;

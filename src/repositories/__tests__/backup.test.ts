@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { checkBackup } from '@/core/backup/check';
 import { decodeBackupFile } from '@/core/backup/decode';

@@ -1,0 +1,109 @@
+// Visits every screen, audits it with axe, and leaves its picture in build/screens/.
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { expect, test } from './support/app';
+import { showcase } from './support/data';
+
+const LOOKS = [
+  { language: 'en', colorScheme: 'light', width: 390 },
+  { language: 'ja', colorScheme: 'dark', width: 390 },
+  { language: 'en', colorScheme: 'dark', width: 320 },
+  { language: 'ja', colorScheme: 'light', width: 320 },
+  { language: 'en', colorScheme: 'light', width: 360, textScale: 2 },
+];
+
+for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
+  const look = `${language}-${colorScheme}-${width}${textScale > 1 ? '-large' : ''}`;
+
+  test.describe(look, () => {
+    test.use({
+      locale: language,
+      colorScheme,
+      viewport: { width, height: width === 320 ? 568 : 780 },
+    });
+
+    test('every screen passes axe and fits the width', async ({ app, page }) => {
+      test.slow();
+      const session = await page.context().newCDPSession(page);
+      await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+      await app.start();
+
+      let count = 0;
+      async function check(name) {
+        await page.waitForTimeout(400);
+        await page.screenshot({
+          path: `build/screens/${look}/${String(++count).padStart(2, '0')}-${name}.png`,
+        });
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+        expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html}`)).toEqual([]);
+        expect.soft(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
+      }
+      async function visitSheet(opener, name, closer, act = async () => {}) {
+        await app.id(opener).first().click();
+        await act();
+        await check(name);
+        await app.finishSheet(closer);
+      }
+
+      await check('empty');
+      await app.id('tab-lists').click();
+      await check('lists-empty');
+      const backup = showcase(language);
+      await app.pickBackup({ ...backup, parts: [{ ...backup.parts[0], quantity: -1 }] });
+      await check('import-refused');
+      await app.finishSheet('dialog-cancel');
+      await app.pickBackup(backup);
+      await check('import');
+      await app.finishSheet('dialog-confirm');
+      await check('settings');
+      await visitSheet('delete-all', 'delete-all', 'dialog-cancel');
+
+      await app.start();
+      await app.id('minus').first().click();
+      await check('list');
+      await visitSheet('open-sort', 'sort', 'close-sheet');
+      await visitSheet('open-filter', 'filter', 'filter-apply', () =>
+        app.id('filter-choice').nth(2).click(),
+      );
+      await check('filtered');
+      await app.id('search').fill('zzz');
+      await check('no-matches');
+      await app.id('clear-filters').click();
+      await app.row(backup.parts[0].name).waitFor();
+      await visitSheet('quantity', 'adjust', 'close-sheet', async () => {
+        await app.id('adjust-consume').click();
+        await app.id('adjust-amount').fill('25');
+      });
+
+      await app.open(backup.parts[0].name);
+      await check('detail');
+      await app.id('movement-row').last().scrollIntoViewIfNeeded();
+      await check('history');
+      await visitSheet('delete-part', 'delete-part', 'dialog-cancel');
+      await app.id('edit-part').click();
+      await app.id('field-quantity').fill('120');
+      await check('edit');
+      await visitSheet('form-cancel', 'discard', 'dialog-confirm');
+      await app.back();
+
+      await app.id('add-part').click();
+      await app.id('field-name').fill(backup.parts[2].name);
+      await check('form');
+      await app.id('field-color').click();
+      await check('drop-down');
+      await app.id('add-new-option').click();
+      await check('new-option');
+      await app.id('field-name').fill('');
+      await app.id('form-save').click();
+      await check('form-error');
+      await app.id('form-cancel').click();
+
+      await app.id('tab-lists').click();
+      await app.id('segment-color').click();
+      await check('lists');
+      await visitSheet('rename-option', 'rename', 'dialog-cancel');
+      await visitSheet('delete-option', 'delete-option', 'dialog-cancel');
+    });
+  });
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+import { problemOf, type Problem } from '@/core/problem';
+
+export interface Reading<T> {
+  value?: T;
+  problem?: Problem;
+  retry(): void;
+}
+
+/** Runs `read` whenever it changes. The last value stays meanwhile, and a late one is dropped. */
+export function useRead<T>(read: () => Promise<T>): Reading<T> {
+  const [outcome, setOutcome] = useState<Omit<Reading<T>, 'retry'>>({});
+  const [attempt, setAttempt] = useState(0);
+  useEffect(() => {
+    let isWanted = true;
+    read().then(
+      (value) => isWanted && setOutcome({ value }),
+      (error: unknown) => isWanted && setOutcome({ problem: problemOf(error) }),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [read, attempt]);
+  return { ...outcome, retry: () => setAttempt(attempt + 1) };
+}

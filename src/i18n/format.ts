@@ -1,0 +1,34 @@
+import { format } from 'date-fns/format';
+import type { TFunction } from 'i18next';
+
+import type { FilePlace, Problem } from '@/core/problem';
+
+/** "+10" or "−3", with a true minus sign, which screen readers speak. */
+export function signed(delta: number): string {
+  return `${delta < 0 ? '−' : '+'}${Math.abs(delta)}`;
+}
+
+/** A day in local time, without the year when it is this one. */
+export function formatDay(t: TFunction, iso: string): string {
+  const date = new Date(iso);
+  const isThisYear = date.getFullYear() === new Date().getFullYear();
+  return format(date, t(isThisYear ? 'dates.thisYear' : 'dates.day'));
+}
+
+export function formatMoment(t: TFunction, iso: string): string {
+  return format(new Date(iso), t('dates.moment'));
+}
+
+function describePlace(t: TFunction, { section, position, title, field }: FilePlace): string {
+  const place = t(`places.${section}`, { position });
+  const record = title ? t('places.titled', { place, title }) : place;
+  return field ? `${record} › ${field}` : record;
+}
+
+export function describeProblem(t: TFunction, problem: Problem): string;
+export function describeProblem(t: TFunction, problem: Problem | undefined): string | undefined;
+export function describeProblem(t: TFunction, problem: Problem | undefined): string | undefined {
+  if (!problem) return undefined;
+  const cause = t(`problems.${problem.code}`, { replace: problem.values });
+  return problem.place ? `${describePlace(t, problem.place)}\n${cause}` : cause;
+}

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+
+import { canReorder, type Listing } from '@/hooks/usePartList';
+import { ReorderableList, type RowDrag } from '@/ui/components/ReorderableList';
+
+import { FLOATING_ADD_ROOM } from '../shared/FloatingAdd';
+import { PartRow, type RowKit } from './PartRow';
+
+interface Scrollable {
+  scrollToOffset(params: { offset: number; animated: boolean }): void;
+}
+
+interface Props {
+  listing: Listing;
+  kit: RowKit;
+  /** A row to bring into view. A new object scrolls again. */
+  target?: { index: number };
+  onTopRow: (index: number) => void;
+  onMove: (id: string, toIndex: () => number) => void;
+}
+
+const keyOf = (id: string): string => id;
+// Left on, FlashList keeps the old rows in place and hides a new top row.
+const FOLLOW_THE_DATA = { disabled: true };
+const CONTENT = { paddingBottom: FLOATING_ADD_ROOM };
+
+export const PartList = memo(function PartList(props: Props): ReactElement {
+  const { listing, kit, target, onTopRow, onMove } = props;
+  const { ids, query } = listing;
+  const { pitch } = kit.metrics;
+  const list = useRef<Scrollable | null>(null);
+  const setList = useCallback((instance: Scrollable | null) => void (list.current = instance), []);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  useEffect(() => {
+    if (!target) return;
+    // With a row above it, to show where it belongs.
+    const offset = Math.max(0, target.index - 1) * pitch;
+    const frame = requestAnimationFrame(() =>
+      list.current?.scrollToOffset({ offset, animated: false }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [target, pitch]);
+
+  const renderRow = useCallback(
+    (id: string, drag?: RowDrag) => <PartRow id={id} kit={kit} {...drag} />,
+    [kit],
+  );
+  const renderItem = useCallback(({ item }: { item: string }) => renderRow(item), [renderRow]);
+  const onScroll = useCallback((offset: number) => onTopRow(offset / pitch), [onTopRow, pitch]);
+
+  return canReorder(query) ? (
+    <ReorderableList
+      ref={setList}
+      ids={ids}
+      rowHeight={pitch}
+      renderRow={renderRow}
+      footerHeight={FLOATING_ADD_ROOM}
+      onScroll={onScroll}
+      onMove={(id, to) => onMove(id, () => to)}
+    />
+  ) : (
+    <FlashList
+      ref={setList}
+      data={ids}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={FOLLOW_THE_DATA}
+      contentContainerStyle={CONTENT}
+      keyboardShouldPersistTaps="handled"
+      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
+    />
+  );
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/ui/components/Button';
+import type { TouchableProps } from '@/ui/components/Touchable';
+import { corner, FLOATING_SHADOW, space } from '@/ui/theme';
+
+/** The room that a list leaves under its last row. */
+export const FLOATING_ADD_ROOM = 88;
+
+/** On the left, because every row has its buttons on the right. */
+export function FloatingAdd(props: TouchableProps): ReactElement {
+  const { t } = useTranslation();
+  return <Button {...props} label={`＋ ${t('parts.add')}`} style={styles.floating} />;
+}
+
+const styles = StyleSheet.create({
+  floating: {
+    position: 'absolute',
+    left: space.lg,
+    bottom: space.lg,
+    minHeight: 56,
+    paddingHorizontal: space.xl,
+    borderRadius: corner.pill,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

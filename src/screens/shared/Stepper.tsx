@@ -1,0 +1,87 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { quantityAfter, type Step } from '@/core/ledger';
+import type { Tap } from '@/hooks/usePartActions';
+import { signed } from '@/i18n/format';
+import type { LivePart } from '@/store/partCache';
+import { AppText, Glyph } from '@/ui/components/AppText';
+import { Touchable } from '@/ui/components/Touchable';
+import { corner, space, TARGET, themedStyles } from '@/ui/theme';
+
+interface Props {
+  t: TFunction;
+  live: LivePart;
+  onTap: Tap;
+  onAdjust: (id: string) => void;
+  /** The detail screen's is larger, and has its own test ids. */
+  isDetail?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** −, the quantity and +. The owner gives it a fixed width, so the buttons never move. */
+export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): ReactElement {
+  const styles = useStyles();
+  const { id, name } = live.stored;
+  const { quantity } = live;
+  const prefix = isDetail ? 'detail-' : '';
+
+  const stepButton = (step: Step, key: 'minus' | 'plus', glyph: string): ReactElement => (
+    <Touchable
+      testID={prefix + key}
+      aria-label={t(`stock.${key}`, { name })}
+      disabled={quantityAfter(quantity, step).problem !== undefined}
+      onPress={() => onTap(id, step)}
+      style={[styles.step, isDetail && styles.largeStep]}
+    >
+      <Glyph tone="link" style={styles.sign} maxFontSizeMultiplier={1}>
+        {glyph}
+      </Glyph>
+    </Touchable>
+  );
+
+  return (
+    <View style={[styles.stepper, quantity === 0 && styles.empty, style]}>
+      {stepButton(-1, 'minus', '−')}
+      <Touchable
+        testID={`${prefix}quantity`}
+        aria-label={t('stock.adjust', { quantity, name })}
+        onPress={() => onAdjust(id)}
+        style={styles.quantity}
+      >
+        <AppText
+          size={isDetail ? 'display' : 'heading'}
+          tone={quantity === 0 ? 'danger' : 'text'}
+          bold
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.digits}
+        >
+          {quantity}
+        </AppText>
+      </Touchable>
+      {stepButton(1, 'plus', '+')}
+    </View>
+  );
+}
+
+/** The net of the taps that are merging, so that a stray one gets noticed. */
+export function TapNet({ net }: { net: number }): ReactElement | null {
+  if (net === 0) return null;
+  return (
+    <AppText testID="tap-net" tone={net > 0 ? 'gain' : 'danger'} bold>
+      {signed(net)}
+    </AppText>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stepper: { flexDirection: 'row', borderRadius: corner.pill, backgroundColor: palette.inset },
+  empty: { backgroundColor: palette.dangerTint },
+  step: { alignItems: 'center' },
+  largeStep: { width: TARGET + space.lg, minHeight: TARGET + space.lg },
+  sign: { fontSize: 24, lineHeight: 28, fontWeight: '600' },
+  quantity: { flex: 1 },
+  digits: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+}));

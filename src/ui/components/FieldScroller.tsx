@@ -1,0 +1,47 @@
+import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { space } from '../theme';
+
+/** A field calls this with its frame when it has the focus, and with null when it loses it. */
+export const KeepInViewContext = createContext<(field: View | null) => void>(() => undefined);
+
+/** Keeps the focused field and its message in view as the keyboard takes the room. */
+export function FieldScroller({ children }: { children: ReactNode }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const focused = useRef<View | null>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+
+  const keepInView = useCallback((field: View | null) => {
+    focused.current = field;
+    if (!field || !content.current || viewport.current.height === 0) return;
+    field.measureLayout(content.current, (_x, y, _width, height) => {
+      const { top, height: room } = viewport.current;
+      const target = Math.min(y - space.sm, Math.max(top, y + height + space.sm - room));
+      if (target !== top) scroller.current?.scrollTo({ y: Math.max(0, target), animated: false });
+    });
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={(event) => (viewport.current.top = event.nativeEvent.contentOffset.y)}
+      onLayout={(event) => {
+        viewport.current.height = event.nativeEvent.layout.height;
+        keepInView(focused.current);
+      }}
+    >
+      <View ref={content} collapsable={false} style={styles.content}>
+        <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.lg, gap: space.lg },
+});

@@ -1,0 +1,109 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { DraggableFlatListProps, RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { watchDragPointer } from '../browserQuirks';
+import { tick } from '../haptics';
+
+type DragValues = Parameters<NonNullable<DraggableFlatListProps<string>['onAnimValInit']>>[0];
+
+/** Without an energy threshold, Reanimated 4 reports a drop half a second late. */
+const SPRING = { damping: 30, mass: 0.4, stiffness: 600, energyThreshold: 1e-3 };
+
+export const LIFT_DELAY_MS = 300;
+
+export interface RowDrag {
+  lift?: () => void;
+  isLifted?: boolean;
+}
+
+interface Props {
+  ids: string[];
+  rowHeight: number;
+  renderRow: (id: string, drag: RowDrag) => ReactNode;
+  onMove: (id: string, to: number) => void;
+  onScroll?: (offset: number) => void;
+  /** Room under the last row. */
+  footerHeight: number;
+  ref?: Ref<FlatList<string>>;
+}
+
+/** Drawn over the list, because the row's own cell unmounts during a long auto-scroll. */
+function LiftedRow(props: { values: DragValues; children: ReactNode }): ReactElement {
+  const { hoverOffset, scrollOffset } = props.values;
+  const position = useAnimatedStyle(() => ({
+    transform: [{ translateY: hoverOffset.value - scrollOffset.value }],
+  }));
+  return <Animated.View style={[styles.lifted, position]}>{props.children}</Animated.View>;
+}
+
+/** Rows of one height that a long press lifts and a drag reorders. */
+export function ReorderableList(props: Props): ReactElement {
+  const { ids, rowHeight, renderRow, onMove, onScroll, footerHeight, ref } = props;
+  const [values, setValues] = useState<DragValues>();
+  const [lifted, setLifted] = useState<{ index: number; among: string[] }>();
+  const frame = useRef<View>(null);
+  const pointer = useRef<ReturnType<typeof watchDragPointer>>(null);
+  // The library abandons a drag when the rows change under it.
+  const liftedId = lifted?.among === ids ? ids[lifted.index] : undefined;
+
+  useEffect(() => {
+    pointer.current = frame.current && watchDragPointer(frame.current);
+    return pointer.current?.stop;
+  }, []);
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<string>) => (
+      <View style={isActive && styles.vacated}>{renderRow(item, { lift: drag })}</View>
+    ),
+    [renderRow],
+  );
+
+  return (
+    <View ref={frame} style={styles.frame}>
+      <DraggableFlatList
+        ref={ref}
+        data={ids}
+        keyExtractor={(id) => id}
+        renderItem={renderItem}
+        getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
+        initialNumToRender={6}
+        windowSize={3}
+        animationConfig={SPRING}
+        autoscrollThreshold={rowHeight / 3}
+        autoscrollSpeed={rowHeight * 3}
+        keyboardShouldPersistTaps="handled"
+        containerStyle={styles.frame}
+        contentContainerStyle={{ paddingBottom: footerHeight }}
+        onAnimValInit={setValues}
+        onScrollOffsetChange={onScroll}
+        onDragBegin={(index) => {
+          // The library keeps the distance of a swipe that lifted nothing.
+          values?.touchTranslate.set(0);
+          pointer.current?.hold();
+          setLifted({ index, among: ids });
+          tick();
+        }}
+        onDragEnd={({ from, to }) => {
+          setLifted(undefined);
+          // The library lets go of a row only when the order changes.
+          if (from === to) values?.activeIndexAnim.set(-1);
+          else if (ids[from] !== undefined) onMove(ids[from], to);
+        }}
+      />
+      {values && liftedId !== undefined ? (
+        <LiftedRow values={values}>{renderRow(liftedId, { isLifted: true })}</LiftedRow>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  vacated: { opacity: 0 },
+  lifted: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+
+import { TARGET } from '../theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
+export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        rest.disabled ? styles.disabled : pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center', userSelect: 'none' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.35 },
+});

@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+import type { AccessibilityProps } from 'react-native';
+
+const NUDGES = ['moveUp', 'moveDown', 'moveToTop'] as const;
+export type Nudge = (typeof NUDGES)[number];
+
+export function nudgedIndex(from: number, nudge: Nudge): number {
+  return { moveUp: from - 1, moveDown: from + 1, moveToTop: 0 }[nudge];
+}
+
+/** Reordering for those who can't drag. */
+export function moveActions(t: TFunction, onNudge: (nudge: Nudge) => void): AccessibilityProps {
+  return {
+    accessibilityActions: NUDGES.map((name) => ({ name, label: t(`common.${name}`) })),
+    onAccessibilityAction({ nativeEvent }) {
+      const nudge = NUDGES.find((name) => name === nativeEvent.actionName);
+      if (nudge) onNudge(nudge);
+    },
+  };
+}
