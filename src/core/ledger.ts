@@ -26,6 +26,23 @@ export function deltaOf(direction: Direction, amount: number): number {
   return direction === 'replenish' ? amount : -amount;
 }
 
-export function continuesTaps(lastTapAt: number, tappedAt: number): boolean {
-  return tappedAt - lastTapAt <= TAP_WINDOW_MS;
+export interface Tap {
+  partId: string;
+  step: Step;
+  /** On the monotonic clock. */
+  tappedAt: number;
+}
+
+/** The taps that share one movement. */
+export interface TapRun {
+  movementId: string;
+  net: number;
+  lastTapAt: number;
+}
+
+export function extendRun(run: TapRun | undefined, tap: Tap, newId: () => string): TapRun {
+  const lastTapAt = tap.tappedAt;
+  return run && lastTapAt - run.lastTapAt <= TAP_WINDOW_MS
+    ? { movementId: run.movementId, net: run.net + tap.step, lastTapAt }
+    : { movementId: newId(), net: tap.step, lastTapAt };
 }

@@ -10,12 +10,13 @@ const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32000;
   PRAGMA journal_size_limit = 4194304;
 `;
 
 async function migrate(queue: DatabaseQueue): Promise<void> {
-  const version = await queue.read(async (sql) => {
+  const version = await queue.run(async (sql) => {
     const found = (await firstValue<number>(sql, 'PRAGMA user_version')) ?? 0;
     // Before the pragmas, which may write: a newer database stays untouched.
     if (found > MIGRATIONS.length) throw new ProblemError({ code: 'storageNewer' });

@@ -16,7 +16,8 @@ export class DatabaseQueue {
     this.connection = connection;
   }
 
-  read<T>(job: Job<T>): Promise<T> {
+  /** For reads, and for a write of one statement, which is a transaction by itself. */
+  run<T>(job: Job<T>): Promise<T> {
     const result = this.tail
       .then(async () => {
         await this.rollBackLeftovers();
@@ -31,7 +32,7 @@ export class DatabaseQueue {
 
   /** Runs the job in one transaction. `onCommitted` runs before any later job starts. */
   write<T>(job: Job<T>, onCommitted?: (result: T) => void): Promise<T> {
-    return this.read(async (sql) => {
+    return this.run(async (sql) => {
       this.mayHoldTransaction = true;
       try {
         await sql.script('BEGIN IMMEDIATE');
@@ -48,7 +49,7 @@ export class DatabaseQueue {
   }
 
   close(): Promise<void> {
-    return this.read(() => this.connection.close());
+    return this.run(() => this.connection.close());
   }
 
   private async rollBackLeftovers(): Promise<void> {

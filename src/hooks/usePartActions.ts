@@ -11,9 +11,9 @@ import { tick } from '@/ui/haptics';
 
 import { useReportFailedWrite } from './useSubmit';
 
-export type Tap = (id: string, step: Step) => void;
+export type TapHandler = (id: string, step: Step) => void;
 
-export function useTap(): Tap {
+export function useTap(): TapHandler {
   const { t } = useTranslation();
   const { parts } = useStorage();
   const reportFailedWrite = useReportFailedWrite();

@@ -160,6 +160,7 @@ export const en = {
     label: 'Label',
     hex: 'Swatch (optional)',
     add: 'Add',
+    presets: 'Common swatches',
     swatches: {
       gold: 'Gold swatch',
       silver: 'Silver swatch',
@@ -170,7 +171,6 @@ export const en = {
       orange: 'Orange swatch',
       yellow: 'Yellow swatch',
       green: 'Green swatch',
-      aqua: 'Aqua swatch',
       blue: 'Blue swatch',
       purple: 'Purple swatch',
       brown: 'Brown swatch',

@@ -162,6 +162,7 @@ export const ja: Translated<Messages> = {
     label: '名称',
     hex: '色見本（任意）',
     add: '追加',
+    presets: 'よく使う色見本',
     swatches: {
       gold: '金色の見本',
       silver: '銀色の見本',
@@ -172,7 +173,6 @@ export const ja: Translated<Messages> = {
       orange: 'オレンジの見本',
       yellow: '黄色の見本',
       green: '緑の見本',
-      aqua: '水色の見本',
       blue: '青の見本',
       purple: '紫の見本',
       brown: '茶色の見本',

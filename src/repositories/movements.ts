@@ -1,61 +1,73 @@
 // Every quantity change goes through this file, which writes the part and its movement together.
 import { checkNote } from '@/core/fields';
-import { continuesTaps, directionOf, quantityAfter, type Step } from '@/core/ledger';
+import { directionOf, extendRun, quantityAfter, type Tap, type TapRun } from '@/core/ledger';
 import { ProblemError, valueOrThrow } from '@/core/problem';
 import type { Environment, Movement, Part, Reason } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
 import { requirePart } from './partQueries';
-import { insertMovements, MOVEMENT_COLUMNS } from './tables';
+import { MOVEMENT_COLUMNS } from './tables';
 
 const HISTORY_LENGTH = 50;
 
-/** The movement that a part's latest taps went into. */
-export interface TapRun {
-  movementId: string;
-  lastTapAt: number;
+/**
+ * SQLite's form of a stored procedure. It makes a change one atomic statement, so a tap is handed
+ * to the database in a single call, before the screen even paints. `shift` moves the quantity.
+ * The movement replaces one with the same id, and is left out when its delta is 0.
+ */
+const STOCK_CHANGES = `
+  CREATE TEMP VIEW IF NOT EXISTS stock_changes (partId, shift, id, delta, reason, note, at) AS
+  SELECT NULL, NULL, NULL, NULL, NULL, NULL, NULL;
+
+  CREATE TEMP TRIGGER IF NOT EXISTS change_stock INSTEAD OF INSERT ON stock_changes
+  WHEN NEW.partId IS NOT NULL BEGIN
+    SELECT RAISE(ABORT, 'no such part') WHERE NEW.partId NOT IN (SELECT id FROM parts);
+    UPDATE parts SET quantity = quantity + NEW.shift, updatedAt = NEW.at WHERE id = NEW.partId;
+    DELETE FROM movements WHERE id = NEW.id;
+    INSERT INTO movements (${MOVEMENT_COLUMNS})
+    SELECT NEW.id, id, NEW.delta, NEW.reason, NEW.note, NEW.at, quantity
+    FROM parts WHERE id = NEW.partId AND NEW.delta <> 0;
+  END;
+`;
+const CHANGE_STOCK = 'INSERT INTO stock_changes VALUES (?, ?, ?, ?, ?, ?, ?)';
+
+type Entry = Omit<Movement, 'quantityAfter'>;
+
+/** Once for each connection. The empty change leaves the statement ready for the first tap. */
+export async function prepareStockChanges(sql: Sql): Promise<void> {
+  await sql.script(STOCK_CHANGES);
+  await sql.change(CHANGE_STOCK, new Array<null>(7).fill(null));
 }
 
-export function listMovements(
-  sql: Sql,
-  partId: string,
-  limit = HISTORY_LENGTH,
-): Promise<Movement[]> {
-  return sql.rows<Movement>(
-    `SELECT ${MOVEMENT_COLUMNS} FROM movements WHERE partId = ? ORDER BY seq DESC LIMIT ?`,
-    [partId, limit],
-  );
+function changeStock(sql: Sql, shift: number, entry: Entry): Promise<void> {
+  const { partId, id, delta, reason, note, at } = entry;
+  return sql.change(CHANGE_STOCK, [partId, shift, id, delta, reason, note, at]);
 }
 
-/** Moves a stored part's quantity by `delta`, and logs `entry` unless its delta is 0. */
-async function changeStock(
-  sql: Sql,
-  part: Part,
-  delta: number,
-  entry: Omit<Movement, 'partId' | 'quantityAfter'>,
-): Promise<Part> {
-  const quantity = valueOrThrow(quantityAfter(part.quantity, delta));
-  await sql.change('UPDATE parts SET quantity = ?, updatedAt = ? WHERE id = ?', [
-    quantity,
-    entry.at,
-    part.id,
-  ]);
-  if (entry.delta !== 0) {
-    await insertMovements(sql, [{ ...entry, partId: part.id, quantityAfter: quantity }]);
-  }
+async function logMovement(sql: Sql, part: Part, entry: Omit<Entry, 'partId'>): Promise<Part> {
+  const quantity = valueOrThrow(quantityAfter(part.quantity, entry.delta));
+  await changeStock(sql, entry.delta, { ...entry, partId: part.id });
   return { ...part, quantity, updatedAt: entry.at };
 }
 
-export function setQuantity(
+export function listMovements(sql: Sql, partId: string): Promise<Movement[]> {
+  return sql.rows<Movement>(
+    `SELECT ${MOVEMENT_COLUMNS} FROM movements
+     WHERE partId = ? ORDER BY seq DESC LIMIT ${HISTORY_LENGTH}`,
+    [partId],
+  );
+}
+
+export async function setQuantity(
   sql: Sql,
   { newId }: Environment,
   part: Part,
-  change: { quantity: number; reason: Reason; at: string },
+  { quantity, reason, at }: { quantity: number; reason: Reason; at: string },
 ): Promise<Part> {
-  const { reason, at } = change;
-  const delta = change.quantity - part.quantity;
-  if (delta === 0) return Promise.resolve(part);
-  return changeStock(sql, part, delta, { id: newId(), delta, reason, note: null, at });
+  const delta = quantity - part.quantity;
+  return delta === 0
+    ? part
+    : logMovement(sql, part, { id: newId(), delta, reason, note: null, at });
 }
 
 export async function adjustQuantity(
@@ -67,28 +79,27 @@ export async function adjustQuantity(
   if (delta !== 0 && reason !== 'correction' && reason !== directionOf(delta)) {
     throw new ProblemError({ code: 'reasonMismatch' });
   }
-  const entry = { id: newId(), delta, reason, note: valueOrThrow(checkNote(note)), at: now() };
-  return changeStock(sql, part, delta, entry);
+  const checkedNote = valueOrThrow(checkNote(note));
+  return logMovement(sql, part, { id: newId(), delta, reason, note: checkedNote, at: now() });
 }
 
+/** `open` is the run that the part's newest movement belongs to, if it came from taps. */
 export async function tapQuantity(
   sql: Sql,
   { newId, now }: Environment,
-  tap: { partId: string; step: Step; tappedAt: number },
-  run: TapRun | undefined,
-): Promise<{ part: Part; run: TapRun }> {
-  const stored = await requirePart(sql, tap.partId);
-  let id = newId();
-  let delta: number = tap.step;
-  if (run && continuesTaps(run.lastTapAt, tap.tappedAt)) {
-    const [newest] = await listMovements(sql, tap.partId, 1);
-    if (newest?.id === run.movementId) {
-      id = newest.id;
-      delta += newest.delta;
-      await sql.change('DELETE FROM movements WHERE id = ?', [id]);
-    }
+  tap: Tap,
+  open: TapRun | undefined,
+): Promise<{ run: TapRun; at: string }> {
+  const run = extendRun(open, tap, newId);
+  const { partId, step } = tap;
+  const { movementId: id, net: delta } = run;
+  const at = now();
+  try {
+    await changeStock(sql, step, { partId, id, delta, reason: directionOf(delta), note: null, at });
+  } catch (error) {
+    // The schema refuses a change that leaves the range. Say so in the rules' own terms.
+    valueOrThrow(quantityAfter((await requirePart(sql, partId)).quantity, step));
+    throw error;
   }
-  const entry = { id, delta, reason: directionOf(delta), note: null, at: now() };
-  const part = await changeStock(sql, stored, tap.step, entry);
-  return { part, run: { movementId: id, lastTapAt: tap.tappedAt } };
+  return { run, at };
 }

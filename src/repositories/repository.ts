@@ -45,8 +45,8 @@ export interface Repository {
     reason: Direction | 'correction',
     note: string | null,
   ): Promise<Part>;
-  /** A − or + tap, which merges with the taps just before it. */
-  tapQuantity(partId: string, step: Step): Promise<Part>;
+  /** A − or + tap, which merges with the taps just before it. Gives the new `updatedAt`. */
+  tapQuantity(partId: string, step: Step): Promise<string>;
   /** The 50 newest, newest first. */
   listMovements(partId: string): Promise<Movement[]>;
 

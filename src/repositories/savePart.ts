@@ -57,7 +57,7 @@ export async function savePart(
   sql: Sql,
   environment: Environment,
   input: PartInput,
-): Promise<Part> {
+): Promise<{ part: Part; hasMovement: boolean }> {
   const described = await checkDescription(sql, input);
   const at = environment.now();
   const part =
@@ -66,5 +66,8 @@ export async function savePart(
       : await redescribe(sql, input.id, described, at);
   const quantity = valueOrThrow(checkCount(input.quantity ?? part.quantity, 0));
   const reason = input.id === undefined ? 'initial' : 'correction';
-  return setQuantity(sql, environment, part, { quantity, reason, at });
+  return {
+    part: await setQuantity(sql, environment, part, { quantity, reason, at }),
+    hasMovement: quantity !== part.quantity,
+  };
 }

@@ -1,3 +1,4 @@
+import type { TapRun } from '@/core/ledger';
 import type { Environment, Language } from '@/core/types';
 import type { Connection } from '@/db/connection';
 import { openDatabase } from '@/db/open';
@@ -13,49 +14,55 @@ import { ensureSettings, getSettings, saveSettings } from './settings';
 import * as wholeStore from './wholeStore';
 
 function createRepository(queue: DatabaseQueue, environment: Environment): Repository {
-  // In memory only: a tap never merges across a restart.
-  const tapRuns = new Map<string, movements.TapRun>();
+  // By part. Any other movement ends a part's run, and so does a restart.
+  const tapRuns = new Map<string, TapRun>();
 
   return {
     listParts: (filter, sort, limit) =>
-      queue.read((sql) => parts.listParts(sql, filter, sort, limit)),
-    listPartIds: (filter, sort) => queue.read((sql) => parts.listPartIds(sql, filter, sort)),
-    getParts: (ids) => queue.read((sql) => parts.getParts(sql, ids)),
-    countParts: () => queue.read((sql) => wholeStore.countRows(sql, 'parts')),
-    findNamesakes: (name, exceptId) =>
-      queue.read((sql) => parts.findNamesakes(sql, name, exceptId)),
-    savePart: (input) => queue.write((sql) => savePart(sql, environment, input)),
+      queue.run((sql) => parts.listParts(sql, filter, sort, limit)),
+    listPartIds: (filter, sort) => queue.run((sql) => parts.listPartIds(sql, filter, sort)),
+    getParts: (ids) => queue.run((sql) => parts.getParts(sql, ids)),
+    countParts: () => queue.run((sql) => wholeStore.countRows(sql, 'parts')),
+    findNamesakes: (name, exceptId) => queue.run((sql) => parts.findNamesakes(sql, name, exceptId)),
+    async savePart(input) {
+      const saved = await queue.write(
+        (sql) => savePart(sql, environment, input),
+        ({ part, hasMovement }) => hasMovement && tapRuns.delete(part.id),
+      );
+      return saved.part;
+    },
     deletePart: (id) => queue.write((sql) => sql.change('DELETE FROM parts WHERE id = ?', [id])),
     reorder: (move) => queue.write((sql) => reorderPart(sql, move)),
 
     adjustQuantity: (partId, delta, reason, note) =>
-      queue.write((sql) =>
-        movements.adjustQuantity(sql, environment, { partId, delta, reason, note }),
+      queue.write(
+        (sql) => movements.adjustQuantity(sql, environment, { partId, delta, reason, note }),
+        () => tapRuns.delete(partId),
       ),
-    async tapQuantity(partId, step) {
+    tapQuantity(partId, step) {
       // Timed now, not when its turn comes, so a slow write can't split a run of taps.
       const tap = { partId, step, tappedAt: environment.elapsed() };
-      const { part } = await queue.write(
-        (sql) => movements.tapQuantity(sql, environment, tap, tapRuns.get(partId)),
-        ({ run }) => tapRuns.set(partId, run),
-      );
-      return part;
+      return queue.run(async (sql) => {
+        const { run, at } = await movements.tapQuantity(sql, environment, tap, tapRuns.get(partId));
+        tapRuns.set(partId, run);
+        return at;
+      });
     },
-    listMovements: (partId) => queue.read((sql) => movements.listMovements(sql, partId)),
+    listMovements: (partId) => queue.run((sql) => movements.listMovements(sql, partId)),
 
-    listOptions: () => queue.read(options.listOptions),
-    countOptionUse: () => queue.read(options.countOptionUse),
+    listOptions: () => queue.run(options.listOptions),
+    countOptionUse: () => queue.run(options.countOptionUse),
     createOption: (kind, input) =>
       queue.write((sql) => options.createOption(sql, environment, kind, input)),
     updateOption: (id, input) => queue.write((sql) => options.updateOption(sql, id, input)),
     deleteOption: (id) => queue.write((sql) => options.deleteOption(sql, environment, id)),
     reorderOption: (move) => queue.write((sql) => options.reorderOption(sql, move)),
 
-    getSettings: () => queue.read(getSettings),
+    getSettings: () => queue.run(getSettings),
     saveSettings: (changes) => queue.write((sql) => saveSettings(sql, changes)),
 
-    countRecords: () => queue.read(wholeStore.countRecords),
-    exportAll: () => queue.read(wholeStore.exportAll),
+    countRecords: () => queue.run(wholeStore.countRecords),
+    exportAll: () => queue.run(wholeStore.exportAll),
     importAll: ({ backup }) =>
       queue.write(
         (sql) => wholeStore.importAll(sql, backup),
@@ -73,7 +80,8 @@ export function openRepository(
   firstLanguage: Language,
 ): Promise<Repository> {
   return openDatabase(connect, async (queue) => {
-    await queue.write((sql) => ensureSettings(sql, firstLanguage));
+    await queue.run((sql) => ensureSettings(sql, firstLanguage));
+    await queue.run(movements.prepareStockChanges);
     return createRepository(queue, environment);
   });
 }

@@ -90,9 +90,10 @@ export class PartCache {
     this.addUnwritten(id, step);
     this.publish(id);
     return written.then(
-      (part) => {
+      (updatedAt) => {
+        const before = this.get(id)?.stored;
         this.addUnwritten(id, -step);
-        this.publish(id, part);
+        this.publish(id, before && { ...before, quantity: before.quantity + step, updatedAt });
       },
       (error: unknown) => {
         burst.net -= step;

@@ -1,9 +1,13 @@
-import type { View } from 'react-native';
-
-// Phones need neither of these. See the .web.ts twin.
+// Phones need none of these. See the .web.ts twin.
 
 export function swallowRepeatTap(): void {}
 
-export function watchDragPointer(_list: View): { hold(): void; stop(): void } {
+export function selectOnFocus(_input: unknown): void {}
+
+export function interceptBrowserBack(_onBack: () => void): () => void {
+  return () => {};
+}
+
+export function watchDragPointer(_list: unknown): { hold(): void; stop(): void } {
   return { hold() {}, stop() {} };
 }

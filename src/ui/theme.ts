@@ -50,7 +50,7 @@ export const FLOATING_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.25)';
 
 /** Font size and line height, before the user's text scale. */
 export const TYPE = {
-  display: [32, 40],
+  display: [40, 48],
   heading: [18, 24],
   body: [16, 20],
   detail: [14, 18],

@@ -4,6 +4,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { interceptBrowserBack } from '@/ui/browserQuirks';
+
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 
 interface Props {
@@ -17,11 +19,14 @@ export function LeaveGuard({ isDirty, isFinished }: Props): ReactElement | null 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blocked, setBlocked] = useState<NavigationAction>();
+  const isGuarded = isDirty && !isFinished;
 
-  usePreventRemove(isDirty && !isFinished, ({ data }) => {
+  usePreventRemove(isGuarded, ({ data }) => {
     Keyboard.dismiss();
     setBlocked(data.action);
   });
+
+  useEffect(() => (isGuarded ? interceptBrowserBack(router.back) : undefined), [isGuarded]);
 
   // In an effect, so that the guard is down before the screen leaves.
   useEffect(() => {

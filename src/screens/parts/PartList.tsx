@@ -1,15 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { canReorder, type Listing } from '@/hooks/usePartList';
 import { ReorderableList, type RowDrag } from '@/ui/components/ReorderableList';
 
 import { FLOATING_ADD_ROOM } from '../shared/FloatingAdd';
 import { PartRow, type RowKit } from './PartRow';
-
-interface Scrollable {
-  scrollToOffset(params: { offset: number; animated: boolean }): void;
-}
 
 interface Props {
   listing: Listing;
@@ -29,20 +26,22 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
   const { listing, kit, target, onTopRow, onMove } = props;
   const { ids, query } = listing;
   const { pitch } = kit.metrics;
-  const list = useRef<Scrollable | null>(null);
-  const setList = useCallback((instance: Scrollable | null) => void (list.current = instance), []);
+  const reorderable = useRef<FlatList<string>>(null);
+  const plain = useRef<FlashListRef<string>>(null);
+  const scrollTo = useCallback(
+    (offset: number) =>
+      (reorderable.current ?? plain.current)?.scrollToOffset({ offset, animated: false }),
+    [],
+  );
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => scrollTo(0), [query, scrollTo]);
 
   useEffect(() => {
     if (!target) return;
     // With a row above it, to show where it belongs.
-    const offset = Math.max(0, target.index - 1) * pitch;
-    const frame = requestAnimationFrame(() =>
-      list.current?.scrollToOffset({ offset, animated: false }),
-    );
+    const frame = requestAnimationFrame(() => scrollTo(Math.max(0, target.index - 1) * pitch));
     return () => cancelAnimationFrame(frame);
-  }, [target, pitch]);
+  }, [target, pitch, scrollTo]);
 
   const renderRow = useCallback(
     (id: string, drag?: RowDrag) => <PartRow id={id} kit={kit} {...drag} />,
@@ -53,7 +52,7 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
 
   return canReorder(query) ? (
     <ReorderableList
-      ref={setList}
+      ref={reorderable}
       ids={ids}
       rowHeight={pitch}
       renderRow={renderRow}
@@ -63,7 +62,7 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
     />
   ) : (
     <FlashList
-      ref={setList}
+      ref={plain}
       data={ids}
       keyExtractor={keyOf}
       renderItem={renderItem}

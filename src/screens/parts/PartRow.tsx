@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Option } from '@/core/types';
 import { useLivePart } from '@/hooks/usePart';
-import type { Tap } from '@/hooks/usePartActions';
+import type { TapHandler } from '@/hooks/usePartActions';
 import { formatDay } from '@/i18n/format';
 import { AppText, Glyph } from '@/ui/components/AppText';
 import { LIFT_DELAY_MS, type RowDrag } from '@/ui/components/ReorderableList';
@@ -23,7 +23,7 @@ export interface RowKit {
   options: ReadonlyMap<string, Option>;
   metrics: RowMetrics;
   onOpen: (id: string) => void;
-  onTap: Tap;
+  onTap: TapHandler;
   onAdjust: (id: string) => void;
   onNudge: (id: string, nudge: Nudge) => void;
 }

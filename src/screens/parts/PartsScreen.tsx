@@ -66,7 +66,7 @@ function Parts(): ReactElement {
     if (!listing) return <Spinner label={t('common.loading')} />;
     if (listing.total === 0) {
       return (
-        <EmptyView glyph="📿" title={t('parts.empty')} message={t('parts.emptyHint')}>
+        <EmptyView glyph="🧵" title={t('parts.empty')} message={t('parts.emptyHint')}>
           <Button label={t('parts.add')} testID="add-part" onPress={addPart} />
           <Button
             kind="plain"

@@ -1,4 +1,4 @@
-import { ROW_GAP, TARGET, TYPE } from '@/ui/theme';
+import { ROW_GAP, space, TARGET, TYPE } from '@/ui/theme';
 
 /** From this text scale, the stepper needs a line of its own. */
 const STACK_FROM = 1.25;
@@ -23,7 +23,8 @@ export function rowMetrics(textScale: number): RowMetrics {
   const scaled = (size: number): number => Math.ceil(size * Math.max(1, textScale));
   const isStacked = textScale >= STACK_FROM;
   const nameLines = isStacked ? 3 : 2;
-  const summaryHeight = scaled(TYPE.body[1] * nameLines + TYPE.detail[1] * (isStacked ? 2 : 1));
+  const summaryHeight =
+    space.xs + scaled(TYPE.body[1] * nameLines + TYPE.detail[1] * (isStacked ? 2 : 1));
   const stepperHeight = Math.max(TARGET, scaled(TYPE.heading[1]));
   const statusHeight = isStacked ? scaled(TYPE.caption[1] * 2) : stepperHeight;
   const content = summaryHeight + statusHeight + (isStacked ? stepperHeight : 0);

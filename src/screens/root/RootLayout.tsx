@@ -13,6 +13,8 @@ import { PALETTES, SchemeContext } from '@/ui/theme';
 
 import { ReadFailure } from '../shared/ReadFailure';
 
+const HEADING_FONT = { fontFamily: 'System', fontWeight: '600' } as const;
+
 function Screens(): ReactElement {
   const { t } = useTranslation();
   return (
@@ -43,6 +45,7 @@ export function RootLayout(): ReactElement {
     const { link, page, card, text, border } = PALETTES[scheme];
     return {
       ...base,
+      fonts: { ...base.fonts, medium: HEADING_FONT },
       colors: { ...base.colors, primary: link, background: page, card, text, border },
     };
   }, [scheme]);

@@ -12,7 +12,7 @@ import { SortButton } from '../parts/SortButton';
 const TAB_BAR_HEIGHT = 56;
 
 const TABS = [
-  { route: 'index', key: 'parts', glyph: '📿' },
+  { route: 'index', key: 'parts', glyph: '🧵' },
   { route: 'lists', key: 'lists', glyph: '🏷️' },
   { route: 'settings', key: 'settings', glyph: '⚙️' },
 ] as const;

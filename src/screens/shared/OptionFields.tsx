@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { checkOptionDraft, type OptionDraft } from '@/core/drafts';
 import type { Problem } from '@/core/problem';
@@ -22,7 +22,6 @@ const PRESETS = [
   ['orange', '#EF8A2B'],
   ['yellow', '#F5D93F'],
   ['green', '#2E8B57'],
-  ['aqua', '#8FD3E8'],
   ['blue', '#2F5FBF'],
   ['purple', '#7A4B9E'],
   ['brown', '#7B5133'],
@@ -81,7 +80,7 @@ export function OptionFields({
             onSubmitEditing={props.onSubmit}
             error={describeProblem(t, problems?.hex)}
           />
-          <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.presets}>
+          <View role="radiogroup" aria-label={t('option.presets')} style={styles.presets}>
             {PRESETS.map(([name, hex]) => (
               <Touchable
                 key={name}
@@ -94,7 +93,7 @@ export function OptionFields({
                 <Swatch hex={hex} size={32} />
               </Touchable>
             ))}
-          </ScrollView>
+          </View>
         </View>
       ) : null}
     </>
@@ -102,7 +101,7 @@ export function OptionFields({
 }
 
 const useStyles = themedStyles((palette) => ({
-  presets: { marginTop: space.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', marginTop: space.sm },
   preset: {
     alignItems: 'center',
     borderRadius: corner.lg,

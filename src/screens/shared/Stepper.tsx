@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { quantityAfter, type Step } from '@/core/ledger';
-import type { Tap } from '@/hooks/usePartActions';
+import type { TapHandler } from '@/hooks/usePartActions';
 import { signed } from '@/i18n/format';
 import type { LivePart } from '@/store/partCache';
 import { AppText, Glyph } from '@/ui/components/AppText';
@@ -13,7 +13,7 @@ import { corner, space, TARGET, themedStyles } from '@/ui/theme';
 interface Props {
   t: TFunction;
   live: LivePart;
-  onTap: Tap;
+  onTap: TapHandler;
   onAdjust: (id: string) => void;
   /** The detail screen's is larger, and has its own test ids. */
   isDetail?: boolean;

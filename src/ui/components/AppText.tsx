@@ -20,7 +20,13 @@ export function AppText({
   ...rest
 }: Props): ReactElement {
   const tones = useTones();
-  return <Text {...rest} style={[sizes[size], tones[tone], bold && styles.bold, style]} />;
+  return (
+    <Text
+      allowFontScaling={size !== 'display'}
+      {...rest}
+      style={[sizes[size], tones[tone], bold && styles.bold, style]}
+    />
+  );
 }
 
 /** A character that stands in for an icon. Screen readers skip it. */
@@ -41,7 +47,8 @@ export function typeStyle(size: keyof typeof TYPE): TextStyle {
 }
 
 const sizes = StyleSheet.create({
-  display: typeStyle('display'),
+  // Large already. Scaled up, five digits would not fit a small phone.
+  display: { fontSize: TYPE.display[0], lineHeight: TYPE.display[1] },
   heading: typeStyle('heading'),
   body: typeStyle('body'),
   detail: typeStyle('detail'),

@@ -1,13 +1,14 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { announce } from '../announce';
+import { selectOnFocus } from '../browserQuirks';
 import { cardStyle, corner, space, TARGET, themedStyles, usePalette } from '../theme';
 import { AppText, Overline, typeStyle } from './AppText';
 import { KeepInViewContext } from './FieldScroller';
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
   /** Shown under the field while it has no error. */
@@ -15,7 +16,13 @@ interface Props extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, error, children, onBlur, ...input }: Props): ReactElement {
+export function Field({
+  label,
+  error,
+  children,
+  selectTextOnFocus,
+  ...input
+}: Props): ReactElement {
   const styles = useStyles();
   const frame = useRef<View>(null);
   const keepInView = useContext(KeepInViewContext);
@@ -40,11 +47,12 @@ export function Field({ label, error, children, onBlur, ...input }: Props): Reac
         aria-invalid={error !== undefined}
         accessibilityHint={error}
         placeholderTextColor={usePalette().secondary}
-        onFocus={() => setFocused(true)}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
+        selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
+        onFocus={(event) => {
+          if (selectTextOnFocus) selectOnFocus(event.target);
+          setFocused(true);
         }}
+        onBlur={() => setFocused(false)}
         style={[
           styles.input,
           input.multiline && styles.multiline,

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { DraggableFlatListProps, RenderItemParams } from 'react-native-draggable-flatlist';
@@ -29,7 +29,8 @@ interface Props {
   onScroll?: (offset: number) => void;
   /** Room under the last row. */
   footerHeight: number;
-  ref?: Ref<FlatList<string>>;
+  /** An object: given a callback ref, the library can't auto-scroll. */
+  ref?: RefObject<FlatList<string> | null>;
 }
 
 /** Drawn over the list, because the row's own cell unmounts during a long auto-scroll. */
@@ -46,15 +47,11 @@ export function ReorderableList(props: Props): ReactElement {
   const { ids, rowHeight, renderRow, onMove, onScroll, footerHeight, ref } = props;
   const [values, setValues] = useState<DragValues>();
   const [lifted, setLifted] = useState<{ index: number; among: string[] }>();
-  const frame = useRef<View>(null);
   const pointer = useRef<ReturnType<typeof watchDragPointer>>(null);
   // The library abandons a drag when the rows change under it.
   const liftedId = lifted?.among === ids ? ids[lifted.index] : undefined;
 
-  useEffect(() => {
-    pointer.current = frame.current && watchDragPointer(frame.current);
-    return pointer.current?.stop;
-  }, []);
+  useEffect(() => () => pointer.current?.stop(), []);
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<string>) => (
@@ -64,7 +61,7 @@ export function ReorderableList(props: Props): ReactElement {
   );
 
   return (
-    <View ref={frame} style={styles.frame}>
+    <View style={styles.frame}>
       <DraggableFlatList
         ref={ref}
         data={ids}
@@ -79,6 +76,9 @@ export function ReorderableList(props: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.frame}
         contentContainerStyle={{ paddingBottom: footerHeight }}
+        onContainerLayout={({ containerRef }) => {
+          pointer.current ??= watchDragPointer(containerRef.current);
+        }}
         onAnimValInit={setValues}
         onScrollOffsetChange={onScroll}
         onDragBegin={(index) => {

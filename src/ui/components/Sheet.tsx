@@ -90,7 +90,7 @@ export function Sheet({ control, hasCloseButton = true, ...props }: Props): Reac
       >
         <View style={[styles.sheet, props.isTall && styles.tall, { paddingBottom: bottom }]}>
           <View style={styles.titleRow}>
-            <AppText role="heading" size="heading" bold style={styles.title}>
+            <AppText role="heading" size="heading" bold numberOfLines={3} style={styles.title}>
               {props.title}
             </AppText>
             {hasCloseButton ? (

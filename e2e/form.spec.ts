@@ -1,0 +1,221 @@
+import vocabulary from '../src/testing/fixtures/vocabulary.json';
+import { expect, test } from './support/app';
+import { backupOf, sampleBackup } from './support/data';
+import { centreOf } from './support/gestures';
+
+for (const locale of ['en', 'ja']) {
+  test.describe(`a new user, in ${locale}`, () => {
+    test.use({ locale });
+
+    test('enters 30 parts with new options in one form, uses some, and moves to a new install', async ({
+      app,
+      page,
+      browser,
+    }) => {
+      test.slow();
+      const names = locale === 'ja' ? vocabulary.names.slice(0, 30) : vocabulary.names.slice(-30);
+      await app.id('add-part').tap();
+      for (const [index, name] of names.entries()) {
+        await expect(app.id('field-name')).toBeFocused();
+        await expect(app.id('field-name')).toHaveValue('');
+        await page.keyboard.insertText(name);
+        if (index < 10) {
+          await app.startOption('category', vocabulary.categories[index][locale]);
+          await app.id('option-save').tap();
+          // These two are left typed: the next drop-down and Save must keep them.
+          await app.startOption('color', vocabulary.colors[index][locale]);
+          await app.id('option-hex').fill(vocabulary.colors[index].hex);
+          await app.id('field-size').tap();
+          await app.id('add-new-option').tap();
+          await expect(app.id('option-hex')).toHaveCount(0);
+          await app.id('option-label').fill(vocabulary.sizes[index]);
+        }
+        await app.id('field-quantity').tap();
+        await page.keyboard.type(String(100 + index));
+        await app.id('form-save-next').tap();
+        await expect(app.id('toast')).toContainText(String(100 + index));
+      }
+      await app.id('form-cancel').tap();
+
+      await app.id('search').fill(locale === 'ja' ? 'いただるま' : 'nothing');
+      await app.id('clear-filters').waitFor();
+      await app.id('search').fill(names[7]);
+      await app.expectNames([names[7]]);
+      await app.id('minus').tap();
+      await app.id('minus').tap();
+
+      const backup = await app.exported();
+      const label = (id) => backup.options.find((option) => option.id === id).label;
+      expect(
+        backup.parts
+          .toReversed()
+          .map((p) => [p.name, p.quantity, label(p.categoryId), label(p.colorId), label(p.sizeId)]),
+      ).toEqual(
+        names.map((name, index) => {
+          const option = Math.min(index, 9);
+          return [
+            name,
+            index === 7 ? 105 : 100 + index,
+            vocabulary.categories[option][locale],
+            vocabulary.colors[option][locale],
+            vocabulary.sizes[option],
+          ];
+        }),
+      );
+
+      const moved = new app.constructor(await browser.newPage());
+      await moved.start();
+      await moved.load(backup);
+      expect(await moved.exported()).toEqual(backup);
+      await moved.page.close();
+    });
+  });
+}
+
+for (const button of ['form-save', 'form-save-next']) {
+  test(`a double tap on ${button} makes one part, and does nothing else`, async ({ app, page }) => {
+    await app.id('add-part').click();
+    await app.id('field-name').fill('Pin');
+    const { x, y } = await centreOf(app.id(button));
+    await page.mouse.click(x, y);
+    await app.id('toast').waitFor();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+    await expect(app.text('Enter a name')).toHaveCount(0);
+    if (button === 'form-save-next') await app.id('form-cancel').click();
+    await app.expectNames(['Pin']);
+  });
+}
+
+test('tapping − and at once editing only the name logs no correction', async ({ app }) => {
+  await app.addPart('Pin', 10);
+  await app.open('Pin');
+  await app.id('detail-minus').click();
+  await app.id('edit-part').click();
+  await expect(app.id('field-quantity')).toHaveValue('9');
+  await app.id('field-name').fill('Head pin');
+  await app.id('form-save').click();
+  await expect(app.id('movement-row')).toHaveText([/^Consume/, /^Initial/]);
+});
+
+test('typing over the quantity replaces it', async ({ app, page }) => {
+  await app.addPart('Pin', 40);
+  await app.open('Pin');
+  await app.id('edit-part').click();
+  await app.id('field-quantity').tap();
+  await page.keyboard.type('125');
+  await expect(app.id('field-quantity')).toHaveValue('125');
+});
+
+test('a name composed by an IME arrives whole', async ({ app, page }) => {
+  await app.id('add-part').click();
+  await expect(app.id('field-name')).toBeFocused();
+  const session = await page.context().newCDPSession(page);
+  for (const text of ['m', 'ま', 'まr', 'まる', 'まるk', 'まるか', 'まるかん', '丸カン']) {
+    const end = text.length;
+    await session.send('Input.imeSetComposition', { text, selectionStart: end, selectionEnd: end });
+    await expect(app.id('field-name')).toHaveValue(text);
+  }
+  await session.send('Input.insertText', { text: '丸カン' });
+  await app.id('form-save').click();
+  await app.expectNames(['丸カン']);
+});
+
+test('errors wait for Save, which moves the focus to the first', async ({ app }) => {
+  await app.id('add-part').click();
+  await app.id('field-quantity').fill('1.5');
+  await expect(app.text('Enter a')).toHaveCount(0);
+  await app.id('form-save').click();
+  await expect(app.text('Enter a name')).toBeVisible();
+  await expect(app.id('field-name')).toBeFocused();
+  await app.id('field-name').fill('Pin');
+  await app.id('form-save').click();
+  await expect(app.text('Enter a whole number from 0 to 99,999')).toBeVisible();
+  await expect(app.id('field-quantity')).toBeFocused();
+  await app.id('field-quantity').fill('１，２００');
+  await app.id('form-save').click();
+  await expect(app.id('quantity')).toHaveText('1200');
+});
+
+test('a namesake is shown with its stock, and does not block', async ({ app }) => {
+  await app.load(backupOf(['Pin', 12, 'Findings', 'Gold', '30mm']));
+  await app.id('add-part').click();
+  await app.id('field-name').fill('ＰＩＮ');
+  await expect(app.id('duplicate-notice')).toContainText('Gold · 30mm · 12 in stock');
+  await app.id('form-save').click();
+  await expect(app.id('toast')).toContainText('A part with this name exists');
+  await app.expectNames(['ＰＩＮ', 'Pin']);
+});
+
+test('a long drop-down searches across kana, and an existing label is selected', async ({
+  app,
+  page,
+}) => {
+  await app.load(sampleBackup({ parts: 1, colors: 200, language: 'ja' }));
+  await app.id('add-part').click();
+  await app.id('field-color').click();
+  await app.id('option-search').fill('ｼﾞｮﾝｷﾙ 8');
+  await expect(page.getByRole('radio')).toHaveText(['ジョンキル 8']);
+  await app.id('add-new-option').click();
+  await expect(app.id('option-label')).toHaveValue('ｼﾞｮﾝｷﾙ 8');
+  await app.id('option-save').click();
+  await expect(app.id('toast')).toContainText('すでにある');
+  await expect(app.id('field-color')).toContainText('ジョンキル 8');
+  await app.id('field-color').click();
+  await expect(page.getByRole('radio').first()).toHaveText('未設定');
+  await page.keyboard.press('Escape');
+});
+
+test('a toast says when the search hides a new part', async ({ app }) => {
+  await app.load(backupOf(['Pin', 1]));
+  await app.id('search').fill('pin');
+  await expect(app.id('match-count')).toHaveText('1 of 1 part');
+  await app.addPart('Ring', 1);
+  await expect(app.id('toast')).toHaveText('Saved “Ring”. Your search or filter hides it.');
+});
+
+test('leaving asks only when something differs', async ({ app }) => {
+  await app.id('add-part').click();
+  await app.id('field-name').fill('Pin');
+  await app.back();
+  await expect(app.text('Discard changes?')).toBeVisible();
+  await app.finishSheet('dialog-cancel');
+  await expect(app.id('field-name')).toHaveValue('Pin');
+  await app.id('form-cancel').click();
+  await app.finishSheet('dialog-confirm');
+
+  await app.id('add-part').click();
+  await app.id('field-name').fill('Pin');
+  await app.id('field-name').fill('');
+  await app.id('form-cancel').click();
+  await expect(app.text('No parts yet')).toBeVisible();
+});
+
+test("the browser's back button asks too", async ({ app, page }) => {
+  await app.id('add-part').click();
+  await app.id('field-name').fill('Pin');
+  await page.goBack();
+  await expect(app.text('Discard changes?')).toBeVisible();
+  await app.finishSheet('dialog-confirm');
+  await expect(app.text('No parts yet')).toBeVisible();
+});
+
+test('the active field and Save stay in view when a keyboard takes the room', async ({
+  app,
+  page,
+}) => {
+  await app.id('add-part').click();
+  await app.id('field-quantity').tap();
+  await page.setViewportSize({ width: 390, height: 380 });
+  await expect(app.id('field-quantity')).toBeInViewport({ ratio: 1 });
+  await expect(app.id('form-save')).toBeInViewport({ ratio: 1 });
+});
+
+test('a part that no longer exists gives a message and a way back', async ({ app, page }) => {
+  for (const path of ['/part/gone', '/part/gone/edit']) {
+    await page.goto(path);
+    await expect(app.text('This part no longer exists')).toBeVisible();
+    await app.text('Back to parts').click();
+    await expect(app.text('No parts yet')).toBeVisible();
+  }
+});

@@ -1,0 +1,78 @@
+import { App, expect, test } from './support/app';
+import { backupOf } from './support/data';
+import { centreOf, pointerOf } from './support/gestures';
+
+test('the stock survives a restart right after a tap', async ({ app, page }) => {
+  await app.addPart('Pin', 50);
+  for (let quantity = 49; quantity >= 40; quantity--) {
+    await app.id('minus').tap();
+    await page.reload();
+    await expect(app.id('quantity')).toHaveText(String(quantity));
+  }
+});
+
+test('five taps of − at 1 leave 0, and the spare ones open nothing', async ({ app, page }) => {
+  await app.addPart('Pin', 1);
+  const { x, y } = await centreOf(app.id('minus'));
+  for (let tap = 0; tap < 5; tap++) await page.touchscreen.tap(x, y);
+  await expect(app.id('quantity')).toHaveText('0');
+  await expect(app.id('part-row')).toContainText('Out of stock');
+  expect((await app.exported()).movements.map(({ delta }) => delta)).toEqual([1, -1]);
+});
+
+test('taps in the list and on the detail screen merge', async ({ app }) => {
+  await app.addPart('Pin', 10);
+  await app.id('plus').click();
+  await app.open('Pin');
+  await app.id('detail-plus').click();
+  await expect(app.id('detail-quantity')).toHaveText('12');
+  await expect(app.id('movement-row')).toHaveText([/^Replenish.*\+2/, /^Initial/]);
+});
+
+test('Adjust shows the result first, and a double tap saves once', async ({ app }) => {
+  await app.addPart('Pin', 120);
+  await app.id('quantity').click();
+  await expect(app.id('adjust-amount')).toBeFocused();
+  await app.id('adjust-amount').fill('99999');
+  await expect(app.text('Only 99879 more will fit')).toBeVisible();
+  await app.id('adjust-consume').click();
+  await app.id('adjust-amount').fill('２５');
+  await app.id('adjust-note').fill('<b>Bracelet</b>');
+  await expect(app.id('adjust-result')).toHaveText('120 → 95');
+  await app.id('adjust-save').dblclick();
+  await expect(app.id('quantity')).toHaveText('95');
+  await app.open('Pin');
+  await expect(app.id('movement-row')).toHaveText([/<b>Bracelet<\/b>−25/, /^Initial/]);
+});
+
+test('history times are local', async ({ app }) => {
+  await app.load('src/testing/fixtures/backup-v1.json');
+  await app.open('Czech glass 4mm');
+  await expect(app.id('movement-row').first()).toContainText('Jan 1, 2026, 9:03 AM');
+});
+
+test('a scroll that starts on + changes nothing', async ({ app, page }) => {
+  await app.load(backupOf(...Array.from({ length: 20 }, (_, i) => [`Part ${i}`, 5])));
+  const scroller = await app.scroller();
+  const pointer = await pointerOf(page, 'touch');
+  const start = await centreOf(app.row('Part 3').getByTestId('plus'));
+  await pointer.down(start);
+  await pointer.moveTo(start.y - 250);
+  await pointer.up();
+  expect(await scroller.evaluate((list) => list.scrollTop)).toBeGreaterThan(150);
+  expect((await app.exported()).parts.map(({ quantity }) => quantity)).toEqual(Array(20).fill(5));
+});
+
+test('a database that another tab holds shows Storage unavailable, and Retry works', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.addPart('Pin', 7);
+  const second = new App(await context.newPage());
+  await second.page.goto('/');
+  await expect(second.text('Storage unavailable')).toBeVisible();
+  await page.close();
+  await second.id('retry').click();
+  await expect(second.id('quantity')).toHaveText('7');
+});

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import Database from 'better-sqlite3';
+
+import type { Environment } from '@/core/types';
+import type { Repository } from '@/repositories/repository';
+import { openRepository } from '@/repositories/sqlRepository';
+
+import { nodeConnection } from './nodeConnection';
+
+export const nodeEnvironment: Environment = {
+  newId: randomUUID,
+  now: () => new Date().toISOString(),
+  elapsed: () => performance.now(),
+};
+
+/** The real repository on a file. `onConnect` is given the raw connection. */
+export function openFileRepository(
+  path: string,
+  onConnect?: (database: Database.Database) => void,
+): Promise<Repository> {
+  return openRepository(
+    async () => {
+      const database = new Database(path);
+      onConnect?.(database);
+      return nodeConnection(database);
+    },
+    nodeEnvironment,
+    'en',
+  );
+}
