@@ -33,6 +33,11 @@ module.exports = {
       // Without it, Reanimated loads its native half and reports itself too old.
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['**/__tests__/*.test.tsx'],
+      moduleNameMapper: {
+        // The sources that a phone's bundle takes from these two, patches included.
+        '^react-native-(element-dropdown|draggable-flatlist)$': '<rootDir>/node_modules/$0/src',
+        ...shared.moduleNameMapper,
+      },
       setupFilesAfterEnv: ['<rootDir>/src/testing/jest/setup.ts'],
       transformIgnorePatterns,
     },

@@ -30,7 +30,7 @@ test('3. Register a part', async ({ app }) => {
   await app.id('tab-parts').click();
   await app.addPart('Czech glass 4mm', 120, attributes);
   await expect(app.id('quantity')).toHaveText('120');
-  await expect(app.id('part-row')).toContainText('Beads · Red · 4mm');
+  await expect(app.id('part-row')).toContainText('Red · 4mm · Beads');
   await app.open('Czech glass 4mm');
   await expect(app.id('movement-row')).toHaveText([/^Initial.*\+120/]);
 });
@@ -105,7 +105,7 @@ test('9. Delete option in use', async ({ app }) => {
   await expect(app.text('Used by 2 parts; they will become Unset')).toBeVisible();
   await app.finishSheet('dialog-confirm');
   await app.id('tab-parts').click();
-  await expect(app.id('part-row')).toContainText(['Beads · Unset · 4mm', 'Beads · Unset · 4mm']);
+  await expect(app.id('part-row')).toContainText(['Unset · 4mm · Beads', 'Unset · 4mm · Beads']);
   await expect(app.id('open-filter')).toHaveText('Filter');
 });
 

@@ -141,7 +141,7 @@ test('a namesake is shown with its stock, and does not block', async ({ app }) =
   await app.load(backupOf(['Pin', 12, 'Findings', 'Gold', '30mm']));
   await app.id('add-part').click();
   await app.id('field-name').fill('ＰＩＮ');
-  await expect(app.id('duplicate-notice')).toContainText('Gold · 30mm · 12 in stock');
+  await expect(app.id('duplicate-notice')).toContainText('Gold · 30mm · Findings · 12 in stock');
   await app.id('form-save').click();
   await expect(app.id('toast')).toContainText('A part with this name exists');
   await app.expectNames(['ＰＩＮ', 'Pin']);

@@ -124,23 +124,24 @@ for (const pointer of ['mouse', 'touch']) {
   }) => {
     await app.load(numbered(500));
     const scroller = await app.scroller();
-    const held = await lift(page, pointer, app.row('Part 1'));
+    await app.scrollToRow(10);
+    const held = await lift(page, pointer, app.row('Part 11'));
     await held.moveTo(810);
     await expect
       .poll(() => scroller.evaluate((list) => list.scrollTop), { timeout: 60_000 })
       .toBeGreaterThan(8000);
     await held.moveTo(400);
     await page.waitForTimeout(800);
-    await expect(app.row('Part 1').last()).toBeInViewport({ ratio: 1 });
+    await expect(app.row('Part 11').last()).toBeInViewport({ ratio: 1 });
     await held.up();
-    await expect(app.row('Part 1')).toHaveCount(1);
+    await expect(app.row('Part 11')).toHaveCount(1);
     await page.waitForTimeout(500);
-    expect(Math.abs((await centreOf(app.row('Part 1'))).y - 400)).toBeLessThan(130);
+    expect(Math.abs((await centreOf(app.row('Part 11'))).y - 400)).toBeLessThan(130);
 
     const shown = (await app.names()).map(numberOf);
-    const above = shown[shown.indexOf(1) - 1];
+    const above = shown[shown.indexOf(11) - 1];
     expect(above).toBeGreaterThan(55);
     const stored = (await app.exported()).parts.map(({ name }) => numberOf(name));
-    expect(stored[stored.indexOf(1) - 1]).toBe(above);
+    expect(stored[stored.indexOf(11) - 1]).toBe(above);
   });
 }

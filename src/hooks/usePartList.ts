@@ -13,8 +13,8 @@ import { nextPaint } from '@/ui/nextPaint';
 
 import { useReportFailedWrite } from './useSubmit';
 
-/** More than a screen holds. */
-const FIRST_ROWS = 12;
+/** What a large phone shows. The rest follow a frame later. */
+const FIRST_ROWS = 6;
 /** Rows are read a block at a time, ahead of the scroll. */
 const BLOCK = 40;
 
@@ -78,23 +78,23 @@ export function usePartList(onSettled: (ids: string[]) => void): PartList {
     const { filter, sort } = query;
     const isNewQuery = shown.current?.query !== query;
     // Queued together, so that no write can come between them.
-    const head = Promise.all([
-      repository.countParts(),
-      isNewQuery ? repository.listParts(filter, sort, FIRST_ROWS) : null,
-    ]);
-    const whole = repository.listPartIds(filter, sort);
+    const head = isNewQuery ? repository.listParts(filter, sort, FIRST_ROWS) : null;
+    const count = repository.countParts();
+    const whole = Promise.all([repository.listPartIds(filter, sort), count]);
     whole.catch(() => undefined);
 
     async function read(): Promise<void> {
-      const [total, firstRows] = await head;
+      const firstRows = await head;
+      // A search changes no total, so its first rows need not wait for the count.
+      const knownTotal = shown.current?.total || (await count);
       if (firstRows && isLatest()) {
         parts.put(firstRows);
         topRow.current = 0;
         const isWhole = firstRows.length < FIRST_ROWS;
-        show({ query, ids: firstRows.map(({ id }) => id), isWhole, total });
+        show({ query, ids: firstRows.map(({ id }) => id), isWhole, total: knownTotal });
         await nextPaint();
       }
-      const ids = await whole;
+      const [ids, total] = await whole;
       if (isLatest()) await loadNear(ids);
       if (!isLatest()) return;
       show({ query, ids, isWhole: true, total });

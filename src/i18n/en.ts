@@ -102,7 +102,7 @@ export const en = {
     noMatches: 'No matching parts',
     noMatchesHint: 'Try a shorter search or fewer filters.',
     clearFilters: 'Clear filters',
-    allUnset: 'Category, color, size: Unset',
+    allUnset: 'Color, size, category: Unset',
     updated: 'Updated {{date}}',
     hiddenByFilter: 'Saved “{{name}}”. Your search or filter hides it.',
   },

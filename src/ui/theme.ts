@@ -90,10 +90,11 @@ export function cardStyle(
 
 export const ROW_GAP = space.sm;
 
-/** A card in a list, at rest and while it is dragged. */
-export function rowCardStyles(palette: Palette): Record<'card' | 'lifted', ViewStyle> {
+/** A card in a list, at rest, in the air, and where it was lifted from. */
+export function rowCardStyles(palette: Palette): Record<'card' | 'lifted' | 'vacated', ViewStyle> {
   return {
     card: { ...cardStyle(palette), marginHorizontal: space.md, marginBottom: ROW_GAP },
     lifted: { borderColor: palette.action, boxShadow: FLOATING_SHADOW },
+    vacated: { opacity: 0 },
   };
 }

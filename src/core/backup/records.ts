@@ -85,7 +85,8 @@ function ruled<T>(checked: Checked<T>, place: FilePlace, field: string): T {
 
 /** Dates are stored in UTC, in one spelling, so that they sort as text. */
 function checkDate(text: string): Checked<string> {
-  const value = new Date(text).toJSON();
+  // The app's own spelling, by far the commonest, needs no parsing.
+  const value = text.length === 24 && text.endsWith('Z') ? text : new Date(text).toJSON();
   return /^\d{4}-/.test(value) ? { value } : { problem: { code: 'dateFormat' } };
 }
 

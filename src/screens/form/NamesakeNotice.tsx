@@ -9,7 +9,7 @@ import { AppText } from '@/ui/components/AppText';
 import { Swatch } from '@/ui/components/Swatch';
 import { corner, space, themedStyles } from '@/ui/theme';
 
-import { attributeLabels, optionOf } from '../shared/attributes';
+import { describeAttributes, optionOf } from '../shared/attributes';
 
 interface Props {
   name: string;
@@ -39,7 +39,7 @@ export function NamesakeNotice({ name, exceptId }: Props): ReactElement | null {
           <Swatch hex={optionOf(options, part, 'color')?.hex} size={16} />
           <AppText size="detail" style={styles.words}>
             {[
-              ...attributeLabels(t, options, part),
+              describeAttributes(t, options, part),
               t('stock.inStock', { quantity: part.quantity }),
             ].join(' · ')}
           </AppText>

@@ -38,7 +38,7 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
       style={[
         styles.card,
         styles.row,
-        props.isLifted && styles.lifted,
+        props.look && styles[props.look],
         { height: props.pitch - ROW_GAP },
       ]}
     >

@@ -4,6 +4,7 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 import { canReorder, type Listing } from '@/hooks/usePartList';
 import { ReorderableList, type RowDrag } from '@/ui/components/ReorderableList';
+import { DISMISS_ON_DRAG } from '@/ui/keyboard';
 
 import { FLOATING_ADD_ROOM } from '../shared/FloatingAdd';
 import { PartRow, type RowKit } from './PartRow';
@@ -25,7 +26,7 @@ const CONTENT = { paddingBottom: FLOATING_ADD_ROOM };
 export const PartList = memo(function PartList(props: Props): ReactElement {
   const { listing, kit, target, onTopRow, onMove } = props;
   const { ids, query } = listing;
-  const { pitch } = kit.metrics;
+  const { pitch } = kit.layout;
   const reorderable = useRef<FlatList<string>>(null);
   const plain = useRef<FlashListRef<string>>(null);
   const scrollTo = useCallback(
@@ -69,6 +70,7 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
       maintainVisibleContentPosition={FOLLOW_THE_DATA}
       contentContainerStyle={CONTENT}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_ON_DRAG}
       onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
     />
   );

@@ -14,13 +14,14 @@ import { Button } from '@/ui/components/Button';
 import { EmptyView, Spinner } from '@/ui/components/EmptyView';
 import { nudgedIndex } from '@/ui/moveActions';
 import { useTextScale } from '@/ui/textScale';
+import { usePalette } from '@/ui/theme';
 
 import { AdjustSheet } from '../shared/AdjustSheet';
 import { FloatingAdd } from '../shared/FloatingAdd';
 import { ReadFailure } from '../shared/ReadFailure';
 import { PartList } from './PartList';
 import type { RowKit } from './PartRow';
-import { rowMetrics } from './rowMetrics';
+import { rowLayout } from './rowLayout';
 import { ListStatus, Toolbar } from './Toolbar';
 import { useArrival } from './useArrival';
 
@@ -41,6 +42,7 @@ function Parts(): ReactElement {
   const [adjustedId, setAdjustedId] = useState<string>();
   const [clearings, setClearings] = useState(0);
   const options = useOptionsById();
+  const palette = usePalette();
   const textScale = useTextScale();
   const onTap = useTap();
 
@@ -52,9 +54,9 @@ function Parts(): ReactElement {
     [move, t],
   );
   const kit = useMemo<RowKit>(() => {
-    const metrics = rowMetrics(textScale);
-    return { t, options, metrics, onOpen: openPart, onTap, onAdjust: setAdjustedId, onNudge };
-  }, [t, options, textScale, onTap, onNudge]);
+    const layout = rowLayout(palette, textScale);
+    return { t, options, layout, onOpen: openPart, onTap, onAdjust: setAdjustedId, onNudge };
+  }, [t, options, palette, textScale, onTap, onNudge]);
 
   function clearFilters(): void {
     dispatch(filtersCleared());

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 
 import { quantityAfter, type Step } from '@/core/ledger';
 import type { TapHandler } from '@/hooks/usePartActions';
@@ -17,8 +17,19 @@ interface Props {
   onAdjust: (id: string) => void;
   /** The detail screen's is larger, and has its own test ids. */
   isDetail?: boolean;
-  style?: StyleProp<ViewStyle>;
+  style?: ViewStyle;
 }
+
+const SIGN = StyleSheet.create({ sign: { fontSize: 24, lineHeight: 28, fontWeight: '600' } }).sign;
+
+const sign = (glyph: string): ReactElement => (
+  <Glyph tone="link" style={SIGN} allowFontScaling={false}>
+    {glyph}
+  </Glyph>
+);
+
+// Made once, so that React skips them when it recycles a row.
+const SIGNS = { minus: sign('−'), plus: sign('+') };
 
 /** −, the quantity and +. The owner gives it a fixed width, so the buttons never move. */
 export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): ReactElement {
@@ -27,7 +38,7 @@ export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): R
   const { quantity } = live;
   const prefix = isDetail ? 'detail-' : '';
 
-  const stepButton = (step: Step, key: 'minus' | 'plus', glyph: string): ReactElement => (
+  const stepButton = (step: Step, key: keyof typeof SIGNS): ReactElement => (
     <Touchable
       testID={prefix + key}
       aria-label={t(`stock.${key}`, { name })}
@@ -35,15 +46,13 @@ export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): R
       onPress={() => onTap(id, step)}
       style={[styles.step, isDetail && styles.largeStep]}
     >
-      <Glyph tone="link" style={styles.sign} maxFontSizeMultiplier={1}>
-        {glyph}
-      </Glyph>
+      {SIGNS[key]}
     </Touchable>
   );
 
   return (
     <View style={[styles.stepper, quantity === 0 && styles.empty, style]}>
-      {stepButton(-1, 'minus', '−')}
+      {stepButton(-1, 'minus')}
       <Touchable
         testID={`${prefix}quantity`}
         aria-label={t('stock.adjust', { quantity, name })}
@@ -61,16 +70,16 @@ export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): R
           {quantity}
         </AppText>
       </Touchable>
-      {stepButton(1, 'plus', '+')}
+      {stepButton(1, 'plus')}
     </View>
   );
 }
 
 /** The net of the taps that are merging, so that a stray one gets noticed. */
-export function TapNet({ net }: { net: number }): ReactElement | null {
+export function TapNet({ net, style }: { net: number; style?: TextStyle }): ReactElement | null {
   if (net === 0) return null;
   return (
-    <AppText testID="tap-net" tone={net > 0 ? 'gain' : 'danger'} bold>
+    <AppText testID="tap-net" tone={net > 0 ? 'gain' : 'danger'} bold style={style}>
       {signed(net)}
     </AppText>
   );
@@ -81,7 +90,6 @@ const useStyles = themedStyles((palette) => ({
   empty: { backgroundColor: palette.dangerTint },
   step: { alignItems: 'center' },
   largeStep: { width: TARGET + space.lg, minHeight: TARGET + space.lg },
-  sign: { fontSize: 24, lineHeight: 28, fontWeight: '600' },
   quantity: { flex: 1 },
   digits: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 }));

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { OPTION_KINDS, type Attributes, type Option, type OptionKind } from '@/core/types';
+import type { Attributes, Option, OptionKind } from '@/core/types';
 
 type Options = ReadonlyMap<string, Option>;
 
@@ -8,10 +8,12 @@ export function optionOf(options: Options, part: Attributes, kind: OptionKind): 
   return options.get(part[`${kind}Id`] ?? '');
 }
 
-/** A part's category, colour and size in words, or one phrase when it has none of them. */
-export function attributeLabels(t: TFunction, options: Options, part: Attributes): string[] {
-  const labels = OPTION_KINDS.map((kind) => optionOf(options, part, kind)?.label);
-  return labels.some(Boolean)
-    ? labels.map((label) => label ?? t('common.unset'))
-    : [t('parts.allUnset')];
+// Colour and size tell bags apart, so the category is what a short line cuts off.
+const READING_ORDER = ['color', 'size', 'category'] as const;
+
+/** "Red · 4mm · Beads", or one phrase for a part that has none of them. */
+export function describeAttributes(t: TFunction, options: Options, part: Attributes): string {
+  const labels = READING_ORDER.map((kind) => optionOf(options, part, kind)?.label);
+  if (!labels.some(Boolean)) return t('parts.allUnset');
+  return labels.map((label) => label ?? t('common.unset')).join(' · ');
 }

@@ -7,7 +7,9 @@ import type { FlatList } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { watchDragPointer } from '../browserQuirks';
+import { Fling, useIsInFlight } from '../fling';
 import { tick } from '../haptics';
+import { DISMISS_ON_DRAG } from '../keyboard';
 
 type DragValues = Parameters<NonNullable<DraggableFlatListProps<string>['onAnimValInit']>>[0];
 
@@ -18,7 +20,9 @@ export const LIFT_DELAY_MS = 300;
 
 export interface RowDrag {
   lift?: () => void;
-  isLifted?: boolean;
+  look?: 'lifted' | 'vacated';
+  /** The row is flying past, and may leave out whatever is costly to mount. */
+  isInFlight?: boolean;
 }
 
 interface Props {
@@ -33,6 +37,11 @@ interface Props {
   ref?: RefObject<FlatList<string> | null>;
 }
 
+function Row(props: RowDrag & Pick<Props, 'renderRow'> & { id: string; fling: Fling }): ReactNode {
+  const { id, lift, look } = props;
+  return props.renderRow(id, { lift, look, isInFlight: useIsInFlight(props.fling) });
+}
+
 /** Drawn over the list, because the row's own cell unmounts during a long auto-scroll. */
 function LiftedRow(props: { values: DragValues; children: ReactNode }): ReactElement {
   const { hoverOffset, scrollOffset } = props.values;
@@ -45,8 +54,9 @@ function LiftedRow(props: { values: DragValues; children: ReactNode }): ReactEle
 /** Rows of one height that a long press lifts and a drag reorders. */
 export function ReorderableList(props: Props): ReactElement {
   const { ids, rowHeight, renderRow, onMove, onScroll, footerHeight, ref } = props;
-  const [values, setValues] = useState<DragValues>();
-  const [lifted, setLifted] = useState<{ index: number; among: string[] }>();
+  const values = useRef<DragValues>(null);
+  const [lifted, setLifted] = useState<{ index: number; among: string[]; values: DragValues }>();
+  const [fling] = useState(() => new Fling());
   const pointer = useRef<ReturnType<typeof watchDragPointer>>(null);
   // The library abandons a drag when the rows change under it.
   const liftedId = lifted?.among === ids ? ids[lifted.index] : undefined;
@@ -55,9 +65,15 @@ export function ReorderableList(props: Props): ReactElement {
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<string>) => (
-      <View style={isActive && styles.vacated}>{renderRow(item, { lift: drag })}</View>
+      <Row
+        id={item}
+        lift={drag}
+        look={isActive ? 'vacated' : undefined}
+        fling={fling}
+        renderRow={renderRow}
+      />
     ),
-    [renderRow],
+    [renderRow, fling],
   );
 
   return (
@@ -74,29 +90,34 @@ export function ReorderableList(props: Props): ReactElement {
         autoscrollThreshold={rowHeight / 3}
         autoscrollSpeed={rowHeight * 3}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={DISMISS_ON_DRAG}
         containerStyle={styles.frame}
         contentContainerStyle={{ paddingBottom: footerHeight }}
         onContainerLayout={({ containerRef }) => {
           pointer.current ??= watchDragPointer(containerRef.current);
         }}
-        onAnimValInit={setValues}
-        onScrollOffsetChange={onScroll}
+        onAnimValInit={(current) => (values.current = current)}
+        onScrollOffsetChange={(offset) => {
+          fling.track(offset);
+          onScroll?.(offset);
+        }}
         onDragBegin={(index) => {
+          if (!values.current) return;
           // The library keeps the distance of a swipe that lifted nothing.
-          values?.touchTranslate.set(0);
+          values.current.touchTranslate.set(0);
           pointer.current?.hold();
-          setLifted({ index, among: ids });
+          setLifted({ index, among: ids, values: values.current });
           tick();
         }}
         onDragEnd={({ from, to }) => {
           setLifted(undefined);
           // The library lets go of a row only when the order changes.
-          if (from === to) values?.activeIndexAnim.set(-1);
+          if (from === to) values.current?.activeIndexAnim.set(-1);
           else if (ids[from] !== undefined) onMove(ids[from], to);
         }}
       />
-      {values && liftedId !== undefined ? (
-        <LiftedRow values={values}>{renderRow(liftedId, { isLifted: true })}</LiftedRow>
+      {lifted && liftedId !== undefined ? (
+        <LiftedRow values={lifted.values}>{renderRow(liftedId, { look: 'lifted' })}</LiftedRow>
       ) : null}
     </View>
   );
@@ -104,6 +125,5 @@ export function ReorderableList(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  vacated: { opacity: 0 },
   lifted: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

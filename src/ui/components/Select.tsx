@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DISMISS_ON_DRAG } from '../keyboard';
 import { cardStyle, corner, space, TARGET, themedStyles, usePalette } from '../theme';
 import { AppText, Glyph, Overline, typeStyle } from './AppText';
 import { Button } from './Button';
@@ -98,7 +99,11 @@ export function Select({ label, choices, value, testID, ...props }: Props): Reac
         searchQuery={props.matches}
         onChangeText={setSearch}
         renderInputSearch={renderHeader}
-        flatListProps={{ accessibilityLabel: undefined, initialNumToRender: 12 }}
+        flatListProps={{
+          accessibilityLabel: undefined,
+          initialNumToRender: 12,
+          keyboardDismissMode: DISMISS_ON_DRAG,
+        }}
         itemTestIDField="testID"
         backgroundColor={palette.scrim}
         activeColor={palette.inset}

@@ -1,0 +1,59 @@
+import { press, renderApp, settle, type } from '@/testing/jest/renderApp';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+
+test('going back asks first, also for a half-typed option', async () => {
+  await renderApp();
+  await press('add-part');
+  await press('field-size');
+  await press('add-new-option');
+  await type('option-label', '4mm');
+  act(() => router.back());
+  await settle();
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  await press('dialog-confirm');
+  expect(screen).toHavePathname('/');
+});
+
+test('a bad swatch stops the save and keeps everything', async () => {
+  const { repository } = await renderApp();
+  await press('add-part');
+  await type('field-name', 'Pin');
+  await press('field-color');
+  await press('add-new-option');
+  await type('option-label', 'Red');
+  await type('option-hex', 'red');
+  await press('form-save');
+  expect(screen.getByText(/Use the form #RRGGBB/)).toBeOnTheScreen();
+  expect(await repository.countRecords()).toEqual({ parts: 0, options: 0, movements: 0 });
+
+  await press(screen.getByLabelText('Red swatch'));
+  await press('form-save');
+  const { parts, options } = await repository.exportAll();
+  expect(options).toMatchObject([{ label: 'Red', hex: '#C62828' }]);
+  expect(parts).toMatchObject([{ name: 'Pin', quantity: 0, colorId: options[0].id }]);
+});
+
+test('an edit that leaves the quantity alone keeps a change stored meanwhile', async () => {
+  const { repository } = await renderApp({ Pin: 10 });
+  await press('part-name');
+  await press('edit-part');
+  const [{ id }] = (await repository.exportAll()).parts;
+  await repository.tapQuantity(id, -1);
+  await type('field-name', 'Head pin');
+  await press('form-save');
+  expect(screen.getByTestId('detail-quantity')).toHaveTextContent('9');
+  expect(screen.getAllByTestId('movement-row')).toHaveLength(2);
+});
+
+test("a drop-down's options are not merged into one element for VoiceOver", async () => {
+  await renderApp();
+  await press('add-part');
+  await press('field-color');
+  let groups = 0;
+  for (let node = screen.getByTestId('add-new-option').parent; node; node = node.parent) {
+    if (node.type === 'View' && node.props.accessible) groups++;
+  }
+  expect(groups).toBe(0);
+  expect(screen.getByRole('radio', { name: 'Unset' })).toBeChecked();
+});

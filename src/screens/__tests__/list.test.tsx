@@ -1,0 +1,84 @@
+import { names, press, renderApp, row, settle, type } from '@/testing/jest/renderApp';
+import { selectionAsync } from 'expo-haptics';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { checkBackup } from '@/core/backup/check';
+import { sampleBackup } from '@/testing/sampleData';
+
+import { describeAttributes } from '../shared/attributes';
+
+// Each render of a row calls this once.
+jest.mock('../shared/attributes', () => {
+  const actual = jest.requireActual('../shared/attributes');
+  return { ...actual, describeAttributes: jest.fn(actual.describeAttributes) };
+});
+
+test('a tap at 5,000 parts renders one row, reads nothing, ticks and speaks', async () => {
+  const backup = sampleBackup({ parts: 5000 });
+  const { storage } = await renderApp({}, (storage, repository) =>
+    repository.importAll(checkBackup(backup, storage.environment)),
+  );
+  const { id, name, quantity } = backup.parts[1];
+  expect(screen.getByTestId('match-count')).toHaveTextContent('5000 parts');
+  expect(names().length).toBeLessThan(30);
+  describeAttributes.mockClear();
+  storage.statements.length = 0;
+
+  await press(screen.getByLabelText(`Add one ${name}`));
+  expect(new Set(describeAttributes.mock.calls.map(([, , part]) => part.id))).toEqual(
+    new Set([id]),
+  );
+  expect(storage.statements).toHaveLength(1);
+  expect(selectionAsync).toHaveBeenCalled();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    `${quantity + 1} in stock, ${name}`,
+  );
+});
+
+test('the buttons are disabled at the bounds', async () => {
+  await renderApp({ Full: 99_999, Empty: 0 });
+  expect(row('Full').getByTestId('plus')).toBeDisabled();
+  expect(row('Full').getByTestId('minus')).toBeEnabled();
+  expect(row('Empty').getByTestId('minus')).toBeDisabled();
+});
+
+test('a screen reader can move a row', async () => {
+  const { repository } = await renderApp({ A: 1, B: 1, C: 1 });
+  for (const [name, actionName, order] of [
+    ['C', 'moveToTop', 'CAB'],
+    ['C', 'moveUp', 'CAB'],
+    ['A', 'moveDown', 'CBA'],
+    ['A', 'moveDown', 'CBA'],
+    ['B', 'moveUp', 'BCA'],
+  ]) {
+    const face = screen.getByLabelText(new RegExp(`^${name},`));
+    fireEvent(face, 'accessibilityAction', { nativeEvent: { actionName } });
+    await settle();
+    expect(names().join('')).toBe(order);
+    expect((await repository.exportAll()).parts.map((part) => part.name).join('')).toBe(order);
+  }
+});
+
+test('search waits 200 ms, and a slow earlier result never replaces a later one', async () => {
+  const { storage } = await renderApp({ Red: 1, Blue: 1 });
+  storage.statements.length = 0;
+  fireEvent.changeText(screen.getByTestId('search'), 'red');
+  await settle(196);
+  expect(storage.statements).toEqual([]);
+  const release = storage.stall();
+  await settle();
+  await type('search', 'blue');
+  describeAttributes.mockClear();
+  release();
+  await settle();
+  expect(names()).toEqual(['Blue']);
+  expect(describeAttributes.mock.calls.map(([, , part]) => part.name)).not.toContain('Red');
+});
+
+test('gestures have their root view, without which a phone crashes', async () => {
+  await renderApp({ Pin: 1 });
+  const root = screen.UNSAFE_getByType(GestureHandlerRootView);
+  expect(root.findAllByProps({ testID: 'part-row' })).not.toEqual([]);
+});

@@ -1,0 +1,4 @@
+import { Platform } from 'react-native';
+
+/** Scrolling a list puts the keyboard away. A browser would do so on the app's own scrolls too. */
+export const DISMISS_ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';
