@@ -41,6 +41,7 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       }
       async function visitSheet(opener, name, closer, act = async () => {}) {
         await app.id(opener).first().click();
+        await page.waitForTimeout(400);
         await act();
         await check(name);
         await app.finishSheet(closer);

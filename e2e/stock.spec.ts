@@ -76,3 +76,15 @@ test('a database that another tab holds shows Storage unavailable, and Retry wor
   await second.id('retry').click();
   await expect(second.id('quantity')).toHaveText('7');
 });
+
+test('a tap outside closes Adjust, unless something has been typed', async ({ app, page }) => {
+  await app.addPart('Pin', 5);
+  await app.id('quantity').click();
+  await app.id('adjust-amount').fill('3');
+  await page.touchscreen.tap(200, 60);
+  await page.waitForTimeout(600);
+  await expect(app.id('adjust-amount')).toHaveValue('3');
+  await app.id('adjust-amount').fill('');
+  await page.touchscreen.tap(200, 60);
+  await expect(app.id('adjust-amount')).toHaveCount(0);
+});

@@ -1,10 +1,10 @@
 // These keys are stored with each part and option. Changing one needs a migration that rebuilds it.
 
-const WIDTH_VARIANTS = /[\u3000\u3380-\u33df\uff00-\uffef]+/g;
+const WIDTH_VARIANTS = /[\u00a0\u3000\u3380-\u33df\uff00-\uffef]+/g;
 const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
 
-/** Turns full-width letters, half-width kana and squared units (㎜) into their plain forms. */
+/** Turns full-width letters, half-width kana, ㎜ and no-break spaces into their plain forms. */
 export function foldWidth(text: string): string {
   return text.replace(WIDTH_VARIANTS, (run) => run.normalize('NFKC'));
 }

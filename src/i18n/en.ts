@@ -103,7 +103,7 @@ export const en = {
     noMatchesHint: 'Try a shorter search or fewer filters.',
     clearFilters: 'Clear filters',
     allUnset: 'Color, size, category: Unset',
-    updated: 'Updated {{date}}',
+    updated: 'Updated',
     hiddenByFilter: 'Saved “{{name}}”. Your search or filter hides it.',
   },
   stock: {

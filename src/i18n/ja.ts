@@ -105,7 +105,7 @@ export const ja: Translated<Messages> = {
     noMatchesHint: '検索語を短くするか、条件を減らしてみてください。',
     clearFilters: '絞り込みを解除',
     allUnset: '色・サイズ・カテゴリ：未設定',
-    updated: '{{date}} 更新',
+    updated: '更新日',
     hiddenByFilter: '「{{name}}」を保存しました。検索・絞り込み中のため一覧には表示されません。',
   },
   stock: {

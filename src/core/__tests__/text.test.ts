@@ -4,9 +4,12 @@ import { checkHex, checkLabel, checkName, checkNote, checkTypedCount } from '../
 import { labelKey, searchKey } from '../folding';
 
 describe('labels', () => {
-  test.each([...cases.sameLabel, ['4㎜', '4mm'], ['Straße', 'STRASSE']])('%s is %s', (a, b) => {
-    expect(labelKey(a)).toBe(labelKey(b));
-  });
+  test.each([...cases.sameLabel, ['4㎜', '4mm'], ['a\u00a0b', 'a b'], ['Straße', 'STRASSE']])(
+    '%s is %s',
+    (a, b) => {
+      expect(labelKey(a)).toBe(labelKey(b));
+    },
+  );
 
   test.each([...cases.differentLabel, ['10²', '102']])('%s is not %s', (a, b) => {
     expect(labelKey(a)).not.toBe(labelKey(b));

@@ -2,15 +2,16 @@
 import * as z from 'zod/mini';
 
 import { checkCount, checkHex, checkLabel, checkName, checkNote } from '../fields';
-import { ProblemError, type Checked, type FilePlace, type Problem } from '../problem';
+import { ProblemError, refused, type Checked, type FilePlace, type Problem } from '../problem';
 import { LANGUAGES, OPTION_KINDS, REASONS, SCHEMA_VERSION, SORTS } from '../types';
 import type { Backup, Movement, Option, Part } from '../types';
 
 const TITLE_LENGTH = 60;
+const ISO_DATE = z.regexes.datetime({ offset: true });
 
 // Ids appear in routes, so they are held to characters that need no escaping.
 const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
-const date = z.iso.datetime({ offset: true });
+const date = z.string();
 const optionalId = z.nullish(id);
 const optionalText = z.nullish(z.string());
 
@@ -64,7 +65,7 @@ function problemOfIssue(issue: z.core.$ZodIssue | undefined): Problem {
     case 'invalid_value':
       return { code: 'valueChoice', values: { choices: issue.values.join(', ') } };
     case 'invalid_format':
-      return { code: issue.format === 'datetime' ? 'dateFormat' : 'idFormat' };
+      return { code: 'idFormat' };
     default:
       return { code: 'valueInvalid' };
   }
@@ -84,14 +85,17 @@ function ruled<T>(checked: Checked<T>, place: FilePlace, field: string): T {
 }
 
 /** Dates are stored in UTC, in one spelling, so that they sort as text. */
-function checkDate(text: string): Checked<string> {
+function checkDate(typed: string): Checked<string> {
+  // Scripts that edit a backup often write a space for the T, or +0900 for +09:00.
+  const text = typed.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  if (!ISO_DATE.test(text)) return refused('dateFormat');
   // The app's own spelling, by far the commonest, needs no parsing.
   const value = text.length === 24 && text.endsWith('Z') ? text : new Date(text).toJSON();
-  return /^\d{4}-/.test(value) ? { value } : { problem: { code: 'dateFormat' } };
+  return /^\d{4}-/.test(value) ? { value } : refused('dateFormat');
 }
 
 function checkDelta(value: number): Checked<number> {
-  return value === 0 ? { problem: { code: 'deltaZero' } } : { value };
+  return value === 0 ? refused('deltaZero') : { value };
 }
 
 export function placeOf(section: FilePlace['section'], index: number, record: unknown): FilePlace {

@@ -47,6 +47,7 @@ describe('files that mean the same as the version 1 sample', () => {
     ['unknown keys', edited((file) => (file.app = file.parts[0].shop = { a: [1] }))],
     ['no nullable keys', JSON.stringify(sample, (_, value) => value ?? undefined)],
     ['dates with an offset', clean.replace(/T00:(\d\d):00.000Z/g, 'T09:$1:00+09:00')],
+    ['dates as scripts write them', clean.replace(/T00:(\d\d):00.000Z/g, ' 09:$1:00.000000+0900')],
     ['decomposed and padded text', clean.normalize('NFD').replace('Silk cord', ' Silk cord　')],
   ])('%s', async (_, content) => {
     await importFile(content);

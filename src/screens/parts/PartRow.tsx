@@ -66,13 +66,16 @@ export const PartRow = memo(function PartRow({
   // Mounting the buttons is most of a row's cost, and nobody taps one that is flying past.
   if (isInFlight) return <View style={[card, styles.sketch]}>{summary}</View>;
 
-  const updated = t('parts.updated', { date: formatDay(t, stored.updatedAt) });
+  const updated = t('parts.updated');
+  const day = formatDay(t, stored.updatedAt);
   const outOfStock = live.quantity === 0 ? t('common.outOfStock') : null;
 
   return (
     <View testID="part-row" style={card}>
       <Touchable
-        aria-label={[stored.name, attributes, outOfStock, updated].filter(Boolean).join(', ')}
+        aria-label={[stored.name, attributes, outOfStock, `${updated} ${day}`]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => kit.onOpen(id)}
         onLongPress={lift}
         delayLongPress={LIFT_DELAY_MS}
@@ -87,9 +90,13 @@ export const PartRow = memo(function PartRow({
         ) : null}
         <AppText size="caption" tone="secondary" numberOfLines={2} style={styles.status}>
           {outOfStock ? (
-            <AppText size="caption" tone="danger" bold>{`${outOfStock}\n`}</AppText>
-          ) : null}
-          {updated}
+            <AppText size="caption" tone="danger" bold>
+              {outOfStock}
+            </AppText>
+          ) : (
+            updated
+          )}
+          {`\n${day}`}
         </AppText>
         <TapNet net={live.tapNet} style={styles.net} />
       </Touchable>

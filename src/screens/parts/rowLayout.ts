@@ -2,6 +2,8 @@ import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { ROW_GAP, rowCardStyles, space, TARGET, TYPE, type Palette } from '@/ui/theme';
 
+import { MAX_DIGIT_SCALE } from '../shared/Stepper';
+
 /** From this text scale, the stepper needs a line of its own. */
 const STACK_FROM = 1.25;
 const FIVE_DIGITS = 64;
@@ -34,7 +36,7 @@ export function rowLayout(palette: Palette, textScale: number): RowLayout {
   const [nameLines, attributeLines] = isStacked ? [3, 2] : [2, 1];
   const summary = PADDING + scaled(TYPE.body[1] * nameLines + TYPE.detail[1] * attributeLines);
   const stepperHeight = Math.max(TARGET, scaled(TYPE.heading[1]));
-  const stepperWidth = TARGET * 2 + scaled(FIVE_DIGITS);
+  const stepperWidth = TARGET * 2 + Math.min(scaled(FIVE_DIGITS), FIVE_DIGITS * MAX_DIGIT_SCALE);
   const statusHeight = scaled(TYPE.caption[1] * 2);
   const footer = space.xs + stepperHeight + PADDING + (isStacked ? statusHeight : 0);
   const besideSummary = (height: number): number => (summary + PADDING - height) / 2;

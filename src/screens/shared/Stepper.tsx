@@ -20,6 +20,9 @@ interface Props {
   style?: ViewStyle;
 }
 
+/** Any larger and five digits would push a button off a small phone. */
+export const MAX_DIGIT_SCALE = 2;
+
 const SIGN = StyleSheet.create({ sign: { fontSize: 24, lineHeight: 28, fontWeight: '600' } }).sign;
 
 const sign = (glyph: string): ReactElement => (
@@ -64,7 +67,7 @@ export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): R
           tone={quantity === 0 ? 'danger' : 'text'}
           bold
           numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_DIGIT_SCALE}
           style={styles.digits}
         >
           {quantity}

@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Platform, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corner, space, themedStyles, usePalette } from '../theme';
+import { corner, space, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { ButtonRow, GlyphButton } from './Button';
 import { FieldScroller } from './FieldScroller';
@@ -69,10 +69,17 @@ export function Sheet({ control, hasCloseButton = true, ...props }: Props): Reac
       onShow={props.onShow}
       onModalHide={control.onGone}
       onBackButtonPress={dismiss}
-      onBackdropPress={props.hasTypedText ? Keyboard.dismiss : dismiss}
+      // The library's own backdrop logs a React 19 error in a browser.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={props.hasTypedText ? Keyboard.dismiss : dismiss}
+          style={styles.backdrop}
+        />
+      }
       animationInTiming={SLIDE_MS}
       animationOutTiming={SLIDE_MS}
-      backdropColor={usePalette().scrim}
       backdropOpacity={1}
       backdropTransitionInTiming={SLIDE_MS}
       // Any longer and the backdrop flickers as it closes.
@@ -117,6 +124,7 @@ export function Sheet({ control, hasCloseButton = true, ...props }: Props): Reac
 }
 
 const useStyles = themedStyles((palette) => ({
+  backdrop: { flex: 1, backgroundColor: palette.scrim },
   modal: { margin: 0 },
   room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
