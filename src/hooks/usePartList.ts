@@ -11,6 +11,7 @@ import type { ListQuery } from '@/store/listSlice';
 import { useAppSelector } from '@/store/store';
 import { nextPaint } from '@/ui/nextPaint';
 
+import { useLatest } from './useLatest';
 import { useReportFailedWrite } from './useSubmit';
 
 /** What a large phone shows. The rest follow a frame later. */
@@ -122,24 +123,22 @@ export function usePartList(onSettled: (ids: string[]) => void): PartList {
     [loadNear, fail],
   );
 
-  const move = useCallback<PartList['move']>(
-    (id, toIndex) => {
-      const listing = shown.current;
-      if (!listing) return null;
-      const from = listing.ids.indexOf(id);
-      const step = moveBetween(listing.ids, from, toIndex(from));
-      if (!step) return null;
-      // A read that is under way would bring the old order back.
-      const request = ++latestRequest.current;
-      show({ ...listing, ids: applyMove(listing.ids, step) });
-      void repository
-        .reorder(step)
-        .catch(reportFailedWrite)
-        .then(() => request === latestRequest.current && settle());
-      return toIndex(from);
-    },
-    [repository, show, settle, reportFailedWrite],
-  );
+  // One function for good: rows hold it, and must not render again when the query changes.
+  const move: PartList['move'] = useLatest((id, toIndex) => {
+    const listing = shown.current;
+    if (!listing) return null;
+    const from = listing.ids.indexOf(id);
+    const step = moveBetween(listing.ids, from, toIndex(from));
+    if (!step) return null;
+    // A read that is under way would bring the old order back.
+    const request = ++latestRequest.current;
+    show({ ...listing, ids: applyMove(listing.ids, step) });
+    void repository
+      .reorder(step)
+      .catch(reportFailedWrite)
+      .then(() => request === latestRequest.current && settle());
+    return toIndex(from);
+  });
 
   return { ...state, settle, showRow, move };
 }

@@ -68,9 +68,9 @@ test('search waits 200 ms, and a slow earlier result never replaces a later one'
   await settle(196);
   expect(storage.statements).toEqual([]);
   const release = storage.stall();
+  describeAttributes.mockClear();
   await settle();
   await type('search', 'blue');
-  describeAttributes.mockClear();
   release();
   await settle();
   expect(names()).toEqual(['Blue']);
