@@ -22,6 +22,7 @@ for (const locale of ['en', 'ja']) {
         if (index < 10) {
           await app.startOption('category', vocabulary.categories[index][locale]);
           await app.id('option-save').tap();
+          await expect(app.id('option-label')).toHaveCount(0);
           // These two are left typed: the next drop-down and Save must keep them.
           await app.startOption('color', vocabulary.colors[index][locale]);
           await app.id('option-hex').fill(vocabulary.colors[index].hex);

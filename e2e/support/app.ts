@@ -92,7 +92,7 @@ export class App {
   }
 
   back() {
-    return this.page.getByRole('link', { name: /back|戻る/i }).click();
+    return this.page.getByRole('link', { name: /^(Back|戻る)$/ }).click();
   }
 
   /** `file` is a path, the bytes of a file, or a backup. */

@@ -1,6 +1,6 @@
 import { ProblemError } from '../problem';
 
-export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
+const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
 
 /** A file that the user picked and that has not been read yet. */
 export interface BackupFile {

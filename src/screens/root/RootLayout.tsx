@@ -1,8 +1,9 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
+import { HeaderBackButton } from 'expo-router/react-navigation';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppProviders } from '@/providers/AppProviders';
@@ -26,7 +27,21 @@ function Screens(): ReactElement {
     >
       {/* The back button's menu on iOS could skip past "Discard changes?". */}
       <Stack
-        screenOptions={{ headerBackTitle: t('common.back'), headerBackButtonMenuEnabled: false }}
+        screenOptions={{
+          headerBackTitle: t('common.back'),
+          headerBackButtonMenuEnabled: false,
+          // The browser's stock button is labelled in English whatever the language.
+          headerLeft:
+            Platform.OS === 'web'
+              ? (props) => (
+                  <HeaderBackButton
+                    {...props}
+                    accessibilityLabel={t('common.back')}
+                    onPress={router.back}
+                  />
+                )
+              : undefined,
+        }}
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         <Stack.Screen name="add-part" options={{ title: t('form.addTitle') }} />
