@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import isEqual from 'lodash/isEqual';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { isNarrowed } from '@/core/filter';
 import { applyMove, moveBetween } from '@/core/ordering';
@@ -54,10 +55,11 @@ export function usePartList(onSettled: (ids: string[]) => void): PartList {
 
   const show = useCallback((listing: Listing) => {
     const before = shown.current;
-    if (before?.query === listing.query && isEqual(before, listing)) return;
     const ids = before && isEqual(before.ids, listing.ids) ? before.ids : listing.ids;
-    shown.current = { ...listing, ids };
-    setState({ listing: shown.current });
+    const next = { ...listing, ids };
+    if (shallowEqual(before, next)) return;
+    shown.current = next;
+    setState({ listing: next });
   }, []);
 
   const fail = useCallback((error: unknown) => {

@@ -1,13 +1,15 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { checkOptionDraft, type OptionDraft } from '@/core/drafts';
+import type { OptionDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
 import type { Attributes, OptionKind } from '@/core/types';
 import { useOptionActions } from '@/hooks/useOptions';
 import { nextPaint } from '@/ui/nextPaint';
 import { showToast } from '@/ui/toasts';
+
+import { useOptionInputs } from '../shared/useOptionInputs';
 
 interface Editor {
   kind: OptionKind;
@@ -33,14 +35,13 @@ export function useNewOption(select: (chosen: Partial<Attributes>) => void): New
   const { t } = useTranslation();
   const { findOrCreate } = useOptionActions();
   const [editor, setEditor] = useState<Editor>();
-  const labelRef = useRef<TextInput>(null);
-  const hexRef = useRef<TextInput>(null);
+  const { labelRef, hexRef, checkOrFocus } = useOptionInputs();
 
   const openKind = editor?.kind;
   useEffect(() => {
     // Not autoFocus: the closing drop-down would take the focus back.
     if (openKind) void nextPaint().then(() => labelRef.current?.focus());
-  }, [openKind]);
+  }, [openKind, labelRef]);
 
   return {
     editor,
@@ -52,10 +53,9 @@ export function useNewOption(select: (chosen: Partial<Attributes>) => void): New
     close: () => setEditor(undefined),
     async commit() {
       if (!editor) return {};
-      const { problems, input } = checkOptionDraft(editor.draft, editor.kind);
+      const input = checkOrFocus(editor.draft, editor.kind);
       if (!input) {
         setEditor({ ...editor, showsProblems: true });
-        (problems.label ? labelRef : hexRef).current?.focus();
         return null;
       }
       const { option, existed } = await findOrCreate(editor.kind, input);

@@ -21,7 +21,6 @@ const DOUBLE_TAP_MS = 600;
 
 interface PartFormState {
   draft: PartDraft;
-  change(fields: Partial<PartDraft>): void;
   /** The props that tie an input to its field. */
   bind(field: TextField): {
     ref: RefObject<TextInput | null>;
@@ -96,7 +95,6 @@ export function usePartForm(original: Part | null): PartFormState {
 
   return {
     draft,
-    change,
     focus,
     newOption,
     isDirty,

@@ -1,8 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
-import { checkOptionDraft } from '@/core/drafts';
 import { problemOf, type Problem } from '@/core/problem';
 import type { Option, OptionKind } from '@/core/types';
 import { useOptionActions } from '@/hooks/useOptions';
@@ -11,6 +9,7 @@ import { Button } from '@/ui/components/Button';
 import { Sheet, useSheet } from '@/ui/components/Sheet';
 
 import { OptionFields } from '../shared/OptionFields';
+import { useOptionInputs } from '../shared/useOptionInputs';
 
 interface Props {
   kind: OptionKind;
@@ -28,16 +27,12 @@ export function OptionSheet({ kind, option, onClosed }: Props): ReactElement {
   const [draft, setDraft] = useState(initial);
   const [hasTriedSave, setTriedSave] = useState(false);
   const [taken, setTaken] = useState<Problem>();
-  const labelRef = useRef<TextInput>(null);
-  const hexRef = useRef<TextInput>(null);
+  const { labelRef, hexRef, checkOrFocus } = useOptionInputs();
 
   async function save(): Promise<Outcome> {
     setTriedSave(true);
-    const { problems, input } = checkOptionDraft(draft, kind);
-    if (!input) {
-      (problems.label ? labelRef : hexRef).current?.focus();
-      return 'stay';
-    }
+    const input = checkOrFocus(draft, kind);
+    if (!input) return 'stay';
     try {
       await (option ? update(option.id, input) : create(kind, input));
     } catch (error) {

@@ -1,0 +1,27 @@
+import { useRef, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+import { checkOptionDraft, type OptionDraft } from '@/core/drafts';
+import type { OptionInput, OptionKind } from '@/core/types';
+
+interface OptionInputs {
+  labelRef: RefObject<TextInput | null>;
+  hexRef: RefObject<TextInput | null>;
+  /** Gives the draft as input, or null after moving the focus to its first problem. */
+  checkOrFocus(draft: OptionDraft, kind: OptionKind): OptionInput | null;
+}
+
+/** What the owner of an `OptionFields` needs in order to save it. */
+export function useOptionInputs(): OptionInputs {
+  const labelRef = useRef<TextInput>(null);
+  const hexRef = useRef<TextInput>(null);
+  return {
+    labelRef,
+    hexRef,
+    checkOrFocus(draft, kind) {
+      const { problems, input } = checkOptionDraft(draft, kind);
+      if (!input) (problems.label ? labelRef : hexRef).current?.focus();
+      return input;
+    },
+  };
+}
