@@ -40,9 +40,9 @@ export interface TapRun {
   lastTapAt: number;
 }
 
-export function extendRun(run: TapRun | undefined, tap: Tap, newId: () => string): TapRun {
+export function extendRun(run: TapRun | undefined, tap: Tap, makeUuid: () => string): TapRun {
   const lastTapAt = tap.tappedAt;
   return run && lastTapAt - run.lastTapAt <= TAP_WINDOW_MS
     ? { movementId: run.movementId, net: run.net + tap.step, lastTapAt }
-    : { movementId: newId(), net: tap.step, lastTapAt };
+    : { movementId: makeUuid(), net: tap.step, lastTapAt };
 }

@@ -79,7 +79,7 @@ export type RecordCounts = Record<'parts' | 'options' | 'movements', number>;
 
 /** What the rules need from the device. */
 export interface Environment {
-  newId(): string;
+  makeUuid(): string;
   /** The wall clock, as an ISO date. It can be set back. */
   now(): string;
   /** Milliseconds on a clock that only runs forward. */

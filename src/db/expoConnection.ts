@@ -5,7 +5,7 @@ import {
 } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
-import type { Connection, SqlValue } from './connection';
+import type { Connection, Bindable } from './connection';
 
 const DATABASE_FILE = 'parts.db';
 
@@ -20,7 +20,7 @@ export async function connect(): Promise<Connection> {
   const statements = new Map<string, SQLiteStatement>();
   async function execute<Row>(
     source: string,
-    params: SqlValue[] = [],
+    params: Bindable[] = [],
   ): Promise<SQLiteExecuteAsyncResult<Row>> {
     const statement = statements.get(source) ?? (await database.prepareAsync(source));
     statements.set(source, statement);
@@ -30,7 +30,7 @@ export async function connect(): Promise<Connection> {
   return {
     script: (source) => database.execAsync(source),
     change: async (source, params) => void (await execute(source, params)),
-    rows: async <Row>(source: string, params?: SqlValue[]) =>
+    rows: async <Row>(source: string, params?: Bindable[]) =>
       (await execute<Row>(source, params)).getAllAsync(),
     inTransaction: () => database.isInTransactionAsync(),
     close: () => database.closeAsync(),

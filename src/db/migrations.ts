@@ -1,5 +1,5 @@
 /** Append only: entry n takes a database from `user_version` n to n + 1. */
-export const MIGRATIONS: readonly string[] = [
+export const SCHEMA_STEPS: readonly string[] = [
   `
   CREATE TABLE options (
     id TEXT NOT NULL PRIMARY KEY,

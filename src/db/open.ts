@@ -1,7 +1,7 @@
 import { ProblemError } from '@/core/problem';
 
 import { firstValue, type Connection } from './connection';
-import { MIGRATIONS } from './migrations';
+import { SCHEMA_STEPS } from './migrations';
 import { DatabaseQueue } from './queue';
 import { storageError } from './storageError';
 
@@ -17,15 +17,15 @@ const PRAGMAS = `
   PRAGMA journal_size_limit = 4194304;
 `;
 
-async function migrate(queue: DatabaseQueue): Promise<void> {
+async function upgradeSchema(queue: DatabaseQueue): Promise<void> {
   const version = await queue.run(async (sql) => {
     const found = (await firstValue<number>(sql, 'PRAGMA user_version')) ?? 0;
     // Before the pragmas, which may write: a newer database stays untouched.
-    if (found > MIGRATIONS.length) throw new ProblemError({ code: 'storageNewer' });
+    if (found > SCHEMA_STEPS.length) throw new ProblemError({ code: 'storageNewer' });
     await sql.script(PRAGMAS);
     return found;
   });
-  for (const [index, migration] of MIGRATIONS.entries()) {
+  for (const [index, migration] of SCHEMA_STEPS.entries()) {
     if (index < version) continue;
     await queue.write((sql) => sql.script(`${migration}; PRAGMA user_version = ${index + 1}`));
   }
@@ -43,7 +43,7 @@ export async function openDatabase<T>(
   try {
     connection = await connect();
     const queue = new DatabaseQueue(connection);
-    await migrate(queue);
+    await upgradeSchema(queue);
     return await start(queue);
   } catch (error) {
     await connection?.close().catch(() => undefined);

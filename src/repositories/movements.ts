@@ -60,19 +60,19 @@ export function listMovements(sql: Sql, partId: string): Promise<Movement[]> {
 
 export async function setQuantity(
   sql: Sql,
-  { newId }: Environment,
+  { makeUuid }: Environment,
   part: Part,
   { quantity, reason, at }: { quantity: number; reason: Reason; at: string },
 ): Promise<Part> {
   const delta = quantity - part.quantity;
   return delta === 0
     ? part
-    : logMovement(sql, part, { id: newId(), delta, reason, note: null, at });
+    : logMovement(sql, part, { id: makeUuid(), delta, reason, note: null, at });
 }
 
 export async function adjustQuantity(
   sql: Sql,
-  { newId, now }: Environment,
+  { makeUuid, now }: Environment,
   { partId, delta, reason, note }: Pick<Movement, 'partId' | 'delta' | 'reason' | 'note'>,
 ): Promise<Part> {
   const part = await requirePart(sql, partId);
@@ -80,17 +80,17 @@ export async function adjustQuantity(
     throw new ProblemError({ code: 'reasonMismatch' });
   }
   const checkedNote = valueOrThrow(checkNote(note));
-  return logMovement(sql, part, { id: newId(), delta, reason, note: checkedNote, at: now() });
+  return logMovement(sql, part, { id: makeUuid(), delta, reason, note: checkedNote, at: now() });
 }
 
 /** `open` is the run that the part's newest movement belongs to, if it came from taps. */
 export async function tapQuantity(
   sql: Sql,
-  { newId, now }: Environment,
+  { makeUuid, now }: Environment,
   tap: Tap,
   open: TapRun | undefined,
 ): Promise<{ run: TapRun; at: string }> {
-  const run = extendRun(open, tap, newId);
+  const run = extendRun(open, tap, makeUuid);
   const { partId, step } = tap;
   const { movementId: id, net: delta } = run;
   const at = now();

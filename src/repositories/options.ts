@@ -48,11 +48,11 @@ async function checkInput(
 
 export async function createOption(
   sql: Sql,
-  { newId, now }: Environment,
+  { makeUuid, now }: Environment,
   kind: OptionKind,
   input: OptionInput,
 ): Promise<Option> {
-  const id = newId();
+  const id = makeUuid();
   const checked = await checkInput(sql, { id, kind }, input);
   const last = await firstValue<number>(sql, 'SELECT max(sortIndex) FROM options WHERE kind = ?', [
     kind,

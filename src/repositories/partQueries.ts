@@ -2,7 +2,7 @@ import { UNSET, type PartFilter } from '@/core/filter';
 import { labelKey, searchKey } from '@/core/folding';
 import { ProblemError } from '@/core/problem';
 import { OPTION_KINDS, type Part, type Sort } from '@/core/types';
-import { firstValue, type Sql, type SqlValue } from '@/db/connection';
+import { firstValue, type Sql, type Bindable } from '@/db/connection';
 
 import type { Namesakes } from './repository';
 import { PART_COLUMNS } from './tables';
@@ -17,9 +17,9 @@ const ORDERS: Record<Sort, string> = {
   updatedDesc: `updatedAt DESC, ${TIES}`,
 };
 
-function matching(filter: PartFilter, sort: Sort): { source: string; params: SqlValue[] } {
+function matching(filter: PartFilter, sort: Sort): { source: string; params: Bindable[] } {
   const conditions = ['1'];
-  const params: SqlValue[] = [];
+  const params: Bindable[] = [];
   const search = searchKey(filter.search);
   if (search !== '') {
     // instr, unlike LIKE, has no special characters.

@@ -62,7 +62,7 @@ export async function savePart(
   const at = environment.now();
   const part =
     input.id === undefined
-      ? await createEmpty(sql, environment.newId(), described, at)
+      ? await createEmpty(sql, environment.makeUuid(), described, at)
       : await redescribe(sql, input.id, described, at);
   const quantity = valueOrThrow(checkCount(input.quantity ?? part.quantity, 0));
   const reason = input.id === undefined ? 'initial' : 'correction';

@@ -1,7 +1,7 @@
 // The columns of each table, and how records get into them.
 import { labelKey, searchKey, sortKey } from '@/core/folding';
 import type { Movement, Option, Part } from '@/core/types';
-import type { Sql, SqlValue } from '@/db/connection';
+import type { Sql, Bindable } from '@/db/connection';
 
 export const PART_COLUMNS =
   'id, name, categoryId, colorId, sizeId, quantity, note, customIndex, createdAt, updatedAt';
@@ -20,7 +20,7 @@ export function nameKeys(name: string): string[] {
 function inserter<T>(
   table: string,
   columns: string,
-  derived?: { columns: string; of: (record: T) => SqlValue[] },
+  derived?: { columns: string; of: (record: T) => Bindable[] },
 ): (sql: Sql, records: readonly T[]) => Promise<void> {
   const fields = columns.split(', ') as (keyof T)[];
   const allColumns = derived ? `${columns}, ${derived.columns}` : columns;

@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 import { LANGUAGES, type Environment, type Language } from '@/core/types';
 
 export const environment: Environment = {
-  newId: randomUUID,
+  makeUuid: randomUUID,
   now: () => new Date().toISOString(),
   elapsed: () => performance.now(),
 };

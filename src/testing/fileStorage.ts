@@ -9,7 +9,7 @@ import { openRepository } from '@/repositories/sqlRepository';
 import { nodeConnection } from './nodeConnection';
 
 export const nodeEnvironment: Environment = {
-  newId: randomUUID,
+  makeUuid: randomUUID,
   now: () => new Date().toISOString(),
   elapsed: () => performance.now(),
 };

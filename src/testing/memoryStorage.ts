@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 
 import type { Environment, Language } from '@/core/types';
-import type { Connection, SqlValue } from '@/db/connection';
+import type { Connection, Bindable } from '@/db/connection';
 import type { Repository } from '@/repositories/repository';
 import { openRepository } from '@/repositories/sqlRepository';
 
@@ -15,7 +15,7 @@ type Fault = (source: string) => boolean;
  */
 export class MemoryStorage {
   readonly database = new Database(':memory:');
-  readonly statements: { source: string; params: SqlValue[] }[] = [];
+  readonly statements: { source: string; params: Bindable[] }[] = [];
   wallClock = Date.parse('2026-01-01T00:00:00Z');
   monotonicClock = 0;
   failsToOpen = false;
@@ -24,7 +24,7 @@ export class MemoryStorage {
   private idCount = 0;
 
   readonly environment: Environment = {
-    newId: () => `id-${String(++this.idCount).padStart(6, '0')}`,
+    makeUuid: () => `id-${String(++this.idCount).padStart(6, '0')}`,
     now: () => new Date(this.wallClock).toISOString(),
     elapsed: () => this.monotonicClock,
   };

@@ -82,7 +82,7 @@ export function checkBackup(data: unknown, environment: Environment): CheckedBac
   const closing = backup.parts
     .filter((part) => part.quantity !== (totals.get(part.id) ?? 0))
     .map((part): Movement => ({
-      id: environment.newId(),
+      id: environment.makeUuid(),
       partId: part.id,
       delta: part.quantity - (totals.get(part.id) ?? 0),
       reason: totals.has(part.id) ? 'correction' : 'initial',

@@ -1,6 +1,6 @@
 import { ProblemError } from '../problem';
 
-const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
+const BACKUP_SIZE_LIMIT = 100 * 1024 * 1024;
 
 /** A file that the user picked and that has not been read yet. */
 export interface BackupFile {
@@ -34,7 +34,7 @@ function decodeUtf8(bytes: ArrayBuffer | Uint8Array): string {
 }
 
 export async function decodeBackupFile(file: BackupFile): Promise<unknown> {
-  if (file.size > MAX_BACKUP_BYTES) throw new ProblemError({ code: 'fileTooLarge' });
+  if (file.size > BACKUP_SIZE_LIMIT) throw new ProblemError({ code: 'fileTooLarge' });
   const text = decodeUtf8(await file.read());
   try {
     return JSON.parse(text);

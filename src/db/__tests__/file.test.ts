@@ -9,7 +9,7 @@ import { openFileRepository } from '@/testing/fileStorage';
 import sample from '@/testing/fixtures/backup-v1.json';
 import { partInput, sampleBackup } from '@/testing/sampleData';
 
-import { MIGRATIONS } from '../migrations';
+import { SCHEMA_STEPS } from '../migrations';
 
 const PAGE = 16_384;
 let folder, path, raw;
@@ -26,7 +26,7 @@ const open = () => openFileRepository(path, (database) => (raw = database));
 test('a version 1 database opens whole, and its stored keys still work', async () => {
   const repository = await open();
   expect(await repository.exportAll()).toEqual(sample);
-  expect(raw.pragma('user_version', { simple: true })).toBe(MIGRATIONS.length);
+  expect(raw.pragma('user_version', { simple: true })).toBe(SCHEMA_STEPS.length);
   const found = await repository.listParts({ ...NO_FILTER, search: 'かにかん １２' }, 'name');
   expect(found).toEqual([sample.parts[1]]);
   expect((await repository.findNamesakes('SILK CORD')).count).toBe(1);
