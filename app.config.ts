@@ -1,11 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APP_ID = 'app.handmadeparts.inventory';
 
-// A debug build loads its code from the development server. Nothing else needs the network.
-const network = process.env.ALLOW_DEV_SERVER === '1' ? [] : ['INTERNET'];
 const blocked = [
-  ...network,
+  'INTERNET',
   'SYSTEM_ALERT_WINDOW',
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
@@ -14,7 +14,7 @@ const blocked = [
 const config: ExpoConfig = {
   name: 'Handmade Parts',
   slug: 'handmade-parts-inventory',
-  version: '1.0.0',
+  version,
   scheme: 'handmadeparts',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -34,10 +34,24 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    // Built with Xcode 27, an app without a scene manifest crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 128,
+        // The theme's page colours.
+        backgroundColor: '#F6F7F9',
+        dark: { image: './assets/splash.png', backgroundColor: '#0F1115' },
+      },
+    ],
+    './scripts/withDebugInternet.js',
   ],
 };
 

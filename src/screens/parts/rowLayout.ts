@@ -1,6 +1,7 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
-import { ROW_GAP, rowCardStyles, space, TARGET, TYPE, type Palette } from '@/ui/theme';
+import type { Palette } from '@/ui/palettes';
+import { ROW_GAP, rowCardStyles, space, TARGET, TYPE } from '@/ui/theme';
 
 import { MAX_DIGIT_SCALE } from '../shared/Stepper';
 

@@ -10,7 +10,8 @@ import { AppProviders } from '@/providers/AppProviders';
 import { StorageProvider } from '@/providers/StorageProvider';
 import { Spinner } from '@/ui/components/EmptyView';
 import { ToastHost } from '@/ui/components/ToastHost';
-import { PALETTES, SchemeContext } from '@/ui/theme';
+import { PALETTES } from '@/ui/palettes';
+import { SchemeContext } from '@/ui/theme';
 
 import { ReadFailure } from '../shared/ReadFailure';
 

@@ -1,5 +1,5 @@
 import { contrast } from '../contrast';
-import { PALETTES } from '../theme';
+import { PALETTES } from '../palettes';
 
 test('contrast follows WCAG', () => {
   expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
