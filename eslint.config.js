@@ -19,25 +19,22 @@ const HEAVY_IMPORTS = ['lodash', 'date-fns', 'date-fns/locale', 'zod'].map((name
   message: 'Import the one module that you need: the bundler keeps all of this one.',
 }));
 
-const layerRules = Object.entries(LAYERS).map(([layer, allowed]) => ({
-  files: [`src/${layer}/**`],
+// By the file that an import resolves to, so that a relative path is no way round.
+const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
+  target: `src/${layer}`,
+  from: 'src',
+  except: [layer, ...allowed].map((folder) => `./${folder}`),
+  message: `src/${layer} may import only from: ${[layer, ...allowed].join(', ')}.`,
+}));
+zones.push({ target: 'app', from: 'src', except: ['./screens'], message: 'Routes only.' });
+
+const restrictImports = (folder, regex, message) => ({
+  files: [`src/${folder}/**`],
   ignores: ['**/__tests__/**'],
   rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        paths: HEAVY_IMPORTS,
-        patterns: [
-          {
-            regex: `^@/(?!(${[layer, ...allowed].join('|')})/)`,
-            message: `src/${layer} may import only from: ${[layer, ...allowed].join(', ')}.`,
-          },
-          ...(layer === 'core' ? [{ regex: '^(react|expo)', message: 'src/core is pure.' }] : []),
-        ],
-      },
-    ],
+    'no-restricted-imports': ['error', { paths: HEAVY_IMPORTS, patterns: [{ regex, message }] }],
   },
-}));
+});
 
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
@@ -53,11 +50,12 @@ const MISSING_IN_HERMES = [
 module.exports = [
   { ignores: ['.expo/', 'android/', 'build/', 'dist/', 'ios/'] },
   ...expoConfig,
-  ...layerRules,
   {
     files: ['app/**', 'src/**'],
     ignores: ['**/__tests__/**'],
     rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'no-restricted-imports': ['error', { paths: HEAVY_IMPORTS }],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES,
@@ -74,6 +72,8 @@ module.exports = [
       ],
     },
   },
+  restrictImports('core', '^(react|expo)', 'No React or Expo here.'),
+  restrictImports('{screens,hooks,ui}', '^expo-(sqlite|file-system)', 'Go through the store.'),
   {
     files: ['{app,src}/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**', 'src/testing/jest/**'],

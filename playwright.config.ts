@@ -9,8 +9,6 @@ export default defineConfig({
   outputDir: 'build/e2e',
   fullyParallel: true,
   workers: 2,
-  // Some checks race the 1.5 s tap window, which a stalled machine can miss. A retry shows as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: [['list'], ['json', { outputFile: 'build/e2e.json' }]],

@@ -1,6 +1,6 @@
 // Exports the Android and iOS Hermes bundles, and checks what went into them.
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 const OUTPUT = 'build/bundles';
 const PLATFORMS = ['android', 'ios'];
@@ -13,8 +13,12 @@ const WANTED = ['src/db/expoConnection.ts', 'src/services/backupFiles.ts', 'intl
 const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
 const args = ['scripts/expo.mjs', 'export', '--source-maps', '--output-dir', OUTPUT];
 args.push(...PLATFORMS.flatMap((platform) => ['--platform', platform]));
-if (!hasCompiler) args.push('--no-bytecode');
+if (!hasCompiler) {
+  args.push('--no-bytecode');
+  console.warn('SKIPPED: the bytecode step, as Hermes has no compiler for Linux on Arm.');
+}
 execFileSync(process.execPath, args, { stdio: ['ignore', 'ignore', 'inherit'] });
+writeFileSync('build/bundles.json', JSON.stringify({ skipped: hasCompiler ? 0 : 1 }));
 
 for (const platform of PLATFORMS) {
   const folder = `${OUTPUT}/_expo/static/js/${platform}`;

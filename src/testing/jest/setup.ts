@@ -22,3 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // A drop-down shows no options until it has been measured.
 View.prototype.measureInWindow = (done) => done(0, 100, 300, 48);
+
+// react-native-modal and draggable-flatlist set off this one warning. Every other gets through.
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...rest);
+};
