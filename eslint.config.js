@@ -69,10 +69,14 @@ module.exports = [
           selector: 'JSXAttribute[name.name="maxLength"]',
           message: 'It breaks Japanese input. Show an error beside the field.',
         },
+        {
+          selector: 'JSXOpeningElement[name.name!="View"] > JSXAttribute[name.name="aria-live"]',
+          message: 'On a phone, only a View can be a live region. Use Live.',
+        },
       ],
     },
   },
-  restrictImports('core', '^(react|expo)', 'No React or Expo here.'),
+  restrictImports('{core,store}', '^(react|expo)', 'No React or Expo here.'),
   restrictImports('{screens,hooks,ui}', '^expo-(sqlite|file-system)', 'Go through the store.'),
   {
     files: ['{app,src}/**/*.{ts,tsx}'],

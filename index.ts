@@ -1,4 +1,2 @@
-// Before the router: the database opens while it loads, and the browser's Back reaches us first.
-import './src/services/openEarly';
-import './src/ui/browserQuirks';
+import './src/providers/openEarly';
 import 'expo-router/entry';

@@ -12,9 +12,26 @@ const untranspiled = [
   'react-redux',
   '@reduxjs',
   'immer',
+  '@exodus',
   'intl-pluralrules',
 ];
 const transformIgnorePatterns = [`node_modules/(?!(${untranspiled.join('|')})/)`];
+
+const onPhone = (platform, testMatch) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  // Without it, Reanimated loads its native half and reports itself too old.
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch,
+  moduleNameMapper: {
+    // The sources that the bundles take from these two, patches included.
+    '^react-native-(element-dropdown|draggable-flatlist)$': '<rootDir>/node_modules/$0/src',
+    ...shared.moduleNameMapper,
+  },
+  setupFilesAfterEnv: ['<rootDir>/src/testing/jest/setup.ts'],
+  transformIgnorePatterns,
+});
 
 module.exports = {
   // With a cold cache, the first screen test compiles the whole app.
@@ -27,20 +44,7 @@ module.exports = {
       testMatch: ['**/__tests__/*.test.ts'],
       transformIgnorePatterns,
     },
-    {
-      ...shared,
-      displayName: 'screens',
-      preset: 'jest-expo',
-      // Without it, Reanimated loads its native half and reports itself too old.
-      resolver: 'react-native-worklets/jest/resolver.js',
-      testMatch: ['**/__tests__/*.test.tsx'],
-      moduleNameMapper: {
-        // The sources that a phone's bundle takes from these two, patches included.
-        '^react-native-(element-dropdown|draggable-flatlist)$': '<rootDir>/node_modules/$0/src',
-        ...shared.moduleNameMapper,
-      },
-      setupFilesAfterEnv: ['<rootDir>/src/testing/jest/setup.ts'],
-      transformIgnorePatterns,
-    },
+    onPhone('ios', ['**/__tests__/*.test.tsx']),
+    onPhone('android', ['**/__tests__/*.phone.test.tsx']),
   ],
 };

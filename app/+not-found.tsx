@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/screens/shared/ReadFailure';
+export { NotFound as default } from '@/screens/shared/NotFound';

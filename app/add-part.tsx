@@ -1,7 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PartForm } from '@/screens/form/PartForm';
+import { AddPartScreen } from '@/screens/form/AddPartScreen';
 
 export default function AddPartRoute(): ReactElement {
-  return <PartForm original={null} />;
+  return <AddPartScreen copyId={useLocalSearchParams<{ copy?: string }>().copy} />;
 }

@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Left on, the browser shifts a list by a row after a drop. */
       #root * {
         overflow-anchor: none;

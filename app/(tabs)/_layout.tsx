@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '@/screens/root/TabsLayout';
+export { BottomTabs as default } from '@/screens/root/BottomTabs';

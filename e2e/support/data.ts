@@ -26,6 +26,9 @@ export function backupOf(...rows) {
   return { ...sampleBackup({ parts: 0 }), parts, options: [...options.values()] };
 }
 
+export const numbered = (count) =>
+  backupOf(...Array.from({ length: count }, (_, i) => [`Part ${i}`, 5]));
+
 /** Crafters' words, with the hard cases first: the longest name, 99,999, white and none left. */
 export function showcase(language) {
   const backup = sampleBackup({ parts: 40, movementsPerPart: 4, language, seed: 7 });

@@ -31,11 +31,17 @@ export async function pointerOf(page, kind) {
 
 /** Long-presses a row, and gives the pointer that holds it. */
 export async function lift(page, kind, row) {
+  await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
   const pointer = await pointerOf(page, kind);
   const { x, y } = await row.boundingBox();
   await pointer.down({ x: x + 100, y: y + 30 });
-  await page.waitForTimeout(700);
+  await page.getByTestId('lifted-row').waitFor();
   return pointer;
+}
+
+export async function drop(page, pointer) {
+  await pointer.up();
+  await page.getByTestId('lifted-row').waitFor({ state: 'detached' });
 }
 
 /** Drags a row to where another one is. */
@@ -44,6 +50,14 @@ export async function drag(page, kind, row, target) {
   const pointer = await lift(page, kind, row);
   await pointer.moveTo(y + 30);
   await page.waitForTimeout(200);
-  await pointer.up();
-  await page.waitForTimeout(600);
+  await drop(page, pointer);
+}
+
+/** Gives a function that says how many times the screen has been touched since. */
+export async function countTaps(page) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.addEventListener('pointerdown', () => window.taps++, true);
+  });
+  return () => page.evaluate(() => window.taps);
 }

@@ -1,13 +1,16 @@
 // What the forms hold while the user types, and the pure checks that turn it into input.
 import { checkHex, checkLabel, checkName, checkNote, checkTypedCount, isBlank } from './fields';
-import { deltaOf, quantityAfter, type Direction } from './ledger';
+import { deltaOf, quantityAfter, type AdjustMode, type Adjustment } from './ledger';
 import { refused, type Checked, type Problem } from './problem';
+import { OPTION_KINDS } from './types';
 import type { Attributes, OptionInput, OptionKind, Part, PartInput } from './types';
 
 export interface PartDraft extends Attributes {
   name: string;
   quantity: string;
   note: string;
+  /** New labels that were never confirmed. They are stored only with the part. */
+  typed: Partial<Record<OptionKind, OptionDraft>>;
 }
 
 export interface OptionDraft {
@@ -28,41 +31,66 @@ export const EMPTY_PART_DRAFT: PartDraft = {
   sizeId: null,
   quantity: '',
   note: '',
+  typed: {},
 };
 
 export function draftOf(part: Part): PartDraft {
   const { name, categoryId, colorId, sizeId } = part;
   const quantity = String(part.quantity);
-  return { name, categoryId, colorId, sizeId, quantity, note: part.note ?? '' };
+  return { name, categoryId, colorId, sizeId, quantity, note: part.note ?? '', typed: {} };
 }
 
-/** Bags bought together tend to share their category, colour and size. */
-export function draftForNextPart(saved: PartDraft): PartDraft {
-  return { ...saved, name: '', quantity: '', note: '' };
+/** The kinds for which something has been typed. */
+export function typedKinds({ typed }: PartDraft): OptionKind[] {
+  return OPTION_KINDS.filter(
+    (kind) => typed[kind] && !isBlank(typed[kind].label + typed[kind].hex),
+  );
 }
 
-export function checkDraftQuantity(typed: string, original: Part | null): Checked<number> {
+/**
+ * Bags bought together tend to share their category, colour and size, so those stay. So does
+ * whatever has been entered `now`, since `saved` was sent off to become `part`.
+ */
+export function draftForNextPart(now: PartDraft, saved: PartDraft, part: Attributes): PartDraft {
+  const fields = Object.keys(now) as (keyof PartDraft)[];
+  const entered = fields
+    .filter((field) => now[field] !== saved[field])
+    .map((field) => [field, now[field]]);
+  const { categoryId, colorId, sizeId } = part;
+  return { ...EMPTY_PART_DRAFT, categoryId, colorId, sizeId, ...Object.fromEntries(entered) };
+}
+
+export function checkDraftQuantity(typed: string, original?: Part): Checked<number> {
   if (!isBlank(typed)) return checkTypedCount(typed, 0);
   return original ? refused('quantityBlank') : { value: 0 };
 }
 
-/** `original` is the part being edited, as the form found it, or null when adding. */
+/** `original` is the part being edited, as the form found it. */
 export function checkPartDraft(
   draft: PartDraft,
-  original: Part | null,
-): DraftCheck<'name' | 'quantity' | 'note', PartInput> {
+  original?: Part,
+): DraftCheck<'name' | 'quantity' | 'note', PartInput> & { faultyKind?: OptionKind } {
   const name = checkName(draft.name);
   const quantity = checkDraftQuantity(draft.quantity, original);
   const note = checkNote(draft.note);
   const problems = { name: name.problem, quantity: quantity.problem, note: note.problem };
-  if (name.problem || quantity.problem || note.problem) return { problems, input: null };
-  const input = {
-    ...draft,
+  const labelled = typedKinds(draft).map(
+    (kind) => [kind, draft.typed[kind] && checkOptionDraft(draft.typed[kind], kind).input] as const,
+  );
+  const faultyKind = labelled.find(([, option]) => !option)?.[0];
+  if (name.problem || quantity.problem || note.problem || faultyKind)
+    return { problems, faultyKind, input: null };
+  const { categoryId, colorId, sizeId } = draft;
+  const input: PartInput = {
     id: original?.id,
     name: name.value,
+    categoryId,
+    colorId,
+    sizeId,
     // An untouched field must not undo a change that was stored after the form opened.
     quantity: quantity.value === original?.quantity ? undefined : quantity.value,
     note: note.value,
+    labelled: labelled.length > 0 ? Object.fromEntries(labelled) : undefined,
   };
   return { problems, input };
 }
@@ -80,22 +108,23 @@ export function checkOptionDraft(
 }
 
 export interface AdjustDraft {
-  direction: Direction;
+  mode: AdjustMode;
   amount: string;
   note: string;
 }
 
 export function checkAdjustDraft(
-  draft: AdjustDraft,
+  { mode, ...typed }: AdjustDraft,
   stock: number,
-): DraftCheck<'amount' | 'note', { delta: number; result: number; note: string | null }> {
-  const amount = checkTypedCount(draft.amount, 1);
-  const delta = deltaOf(draft.direction, amount.value ?? 0);
-  const result = amount.problem ? amount : quantityAfter(stock, delta);
-  const note = checkNote(draft.note);
+): DraftCheck<'amount' | 'note', Adjustment> & { result?: number } {
+  const amount = checkTypedCount(typed.amount, mode === 'count' ? 0 : 1);
+  const result =
+    amount.problem || mode === 'count' ? amount : quantityAfter(stock, deltaOf(mode, amount.value));
+  const note = checkNote(typed.note);
+  const isValid = !amount.problem && !result.problem && !note.problem;
   return {
     problems: { amount: result.problem, note: note.problem },
-    input:
-      result.problem || note.problem ? null : { delta, result: result.value, note: note.value },
+    input: isValid ? { mode, amount: amount.value, note: note.value } : null,
+    result: result.value,
   };
 }

@@ -1,8 +1,11 @@
-// These keys are stored with each part and option. Changing one needs a migration that rebuilds it.
+// Stored keys are made from these. Changing one needs a schema step that rebuilds them.
 
 const WIDTH_VARIANTS = /[\u00a0\u3000\u3380-\u33df\uff00-\uffef]+/g;
 const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
+
+/** Latin letters that Unicode doesn't split into a base and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', œ: 'oe', æ: 'ae', đ: 'd', ħ: 'h' };
 
 /** Turns full-width letters, half-width kana, ㎜ and no-break spaces into their plain forms. */
 export function foldWidth(text: string): string {
@@ -14,13 +17,13 @@ function foldCase(text: string): string {
   return text.toLowerCase().toUpperCase().toLowerCase().replace(/ς/g, 'σ');
 }
 
-/** Equal for two labels or names that differ only in letter case or width. */
+/** Equal for two labels that differ only in letter case or width. */
 export function labelKey(text: string): string {
   return foldCase(foldWidth(text)).normalize('NFC').trim();
 }
 
-/** A name matches a search when its key contains the search's key. */
-export function searchKey(text: string): string {
+/** Takes out every difference of spelling that a search ignores. */
+export function fold(text: string): string {
   const decomposed = text
     // Decomposing would turn these into a space and a mark, or two marks.
     .replace(/゛/g, '\u3099')
@@ -30,6 +33,7 @@ export function searchKey(text: string): string {
     .normalize('NFKD');
   return foldCase(decomposed)
     .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
+    .replace(/[łøœæđħ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .normalize('NFC')
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
     .replace(/[×✕✖]/g, 'x')
@@ -38,16 +42,16 @@ export function searchKey(text: string): string {
     .trim();
 }
 
-/** Compared byte by byte, these put 4mm before 10mm and 0.25mm before 0.3mm. */
-export function sortKey(folded: string): string {
-  return folded.replace(/(\d+)(?:\.(\d+))?/g, (_, whole: string, fraction: string = '') => {
-    const digits = whole.replace(/^0+/, '');
-    const magnitude = String(digits.length).padStart(3, '0');
-    // "!" sorts below every digit, so 1 comes before 1.25 whatever follows it.
-    return `${magnitude}${digits}${fraction.replace(/0+$/, '')}!`;
-  });
+// A dash after kana is a long vowel, and a point between digits is a decimal point.
+const JOINERS = /[ #・·\u200b-\u200d]|(?<![ぁ-をゔ])-|-(?=[a-z\0])|(?<!\d)\.|\.(?!\d)/g;
+const NUMBER = /0*(\d+(?:\.\d+)?)/g;
+
+/** Folded text without its joiners. A space starts each number, which loses its leading zeros. */
+export function joined(folded: string): string {
+  return folded.replace(NUMBER, '\0$1').replace(JOINERS, '').replace(/\0/g, ' ');
 }
 
-export function matchesSearch(search: string, text: string): boolean {
-  return searchKey(text).includes(searchKey(search));
+/** Equal for two names that a search can't tell apart. */
+export function nameKey(name: string): string {
+  return joined(fold(name));
 }

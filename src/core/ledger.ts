@@ -18,6 +18,16 @@ export function quantityAfter(quantity: number, delta: number): Checked<number> 
   return { value };
 }
 
+export const ADJUST_MODES = ['consume', 'replenish', 'count'] as const;
+export type AdjustMode = (typeof ADJUST_MODES)[number];
+
+/** What the Adjust sheet asks for. With 'count', the amount is the number in the drawer. */
+export interface Adjustment {
+  mode: AdjustMode;
+  amount: number;
+  note: string | null;
+}
+
 export function directionOf(delta: number): Direction {
   return delta > 0 ? 'replenish' : 'consume';
 }

@@ -2,6 +2,7 @@ export type ProblemCode =
   | 'nameBlank'
   | 'labelBlank'
   | 'labelTaken'
+  | 'labelReserved'
   | 'textTooLong'
   | 'textUnstorable'
   | 'hexFormat'
@@ -11,6 +12,7 @@ export type ProblemCode =
   | 'notEnoughStock'
   | 'notEnoughRoom'
   | 'reasonMismatch'
+  | 'undoTooLate'
   | 'partGone'
   | 'optionGone'
   | 'storageFailed'
@@ -23,7 +25,18 @@ export type ProblemCode =
   | 'fileNotJson'
   | 'fileCutShort'
   | 'fileNotBackup'
+  | 'fileIsSheet'
   | 'fileNewer'
+  | 'exportTooLarge'
+  | 'sheetTooLarge'
+  | 'sheetEncoding'
+  | 'sheetIsWorkbook'
+  | 'sheetIsBackup'
+  | 'sheetNotText'
+  | 'sheetEmpty'
+  | 'sheetQuotes'
+  | 'extraCells'
+  | 'alreadyOwned'
   | 'valueMissing'
   | 'valueType'
   | 'valueChoice'
@@ -75,4 +88,9 @@ export function refused(code: ProblemCode, values?: Problem['values']): { proble
 export function valueOrThrow<T>(checked: Checked<T>): T {
   if (checked.problem) throw new ProblemError(checked.problem);
   return checked.value;
+}
+
+/** Whether the storage itself failed, as against a rule that refused something. */
+export function isStorageFailure(error: unknown): boolean {
+  return problemOf(error).code.startsWith('storage');
 }

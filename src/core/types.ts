@@ -35,6 +35,8 @@ export interface PartInput extends Attributes {
   /** Absent leaves the stored quantity alone. */
   quantity?: number;
   note: string | null;
+  /** Options given by their label, in place of an id. Missing ones are created with the part. */
+  labelled?: LabelledOptions;
 }
 
 export interface Option {
@@ -48,6 +50,12 @@ export interface Option {
 
 export type OptionInput = Pick<Option, 'label' | 'hex'>;
 
+export type LabelledOptions = Partial<Record<OptionKind, OptionInput>>;
+
+/** A part as a spreadsheet gives it: checked, with labels in place of ids. */
+export type SheetPart = Pick<Part, 'name' | 'quantity' | 'note'> &
+  Record<OptionKind, string | null>;
+
 export interface Movement {
   id: string;
   partId: string;
@@ -56,6 +64,12 @@ export interface Movement {
   note: string | null;
   at: string;
   quantityAfter: number;
+}
+
+/** A part after a write, with the movement that it logged, if any. */
+export interface StockChange {
+  part: Part;
+  movement: Movement | null;
 }
 
 export interface Preferences {
@@ -73,6 +87,13 @@ export interface Backup {
   options: Option[];
   movements: Movement[];
   settings: Settings;
+}
+
+/** A file that the user picked and that has not been read yet. */
+export interface PickedFile {
+  name: string;
+  size: number;
+  read(): Promise<Uint8Array>;
 }
 
 export type RecordCounts = Record<'parts' | 'options' | 'movements', number>;

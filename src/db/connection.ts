@@ -4,6 +4,8 @@ export type Bindable = string | number | null;
 export interface Sql {
   /** Runs statements that take no parameters and give no rows. */
   script(source: string): Promise<void>;
+  /** Readies a statement, so that its first run is one call and starts at once. */
+  prepare(source: string): Promise<void>;
   /** Runs one statement that gives no rows. */
   change(source: string, params?: Bindable[]): Promise<void>;
   rows<Row>(source: string, params?: Bindable[]): Promise<Row[]>;
@@ -11,7 +13,7 @@ export interface Sql {
 
 /** One SQLite connection: expo-sqlite in the app, better-sqlite3 in tests. */
 export interface Connection extends Sql {
-  inTransaction(): Promise<boolean>;
+  /** Rolls back a transaction that is still open. */
   close(): Promise<void>;
 }
 
@@ -23,4 +25,20 @@ export async function firstValue<T extends Bindable>(
 ): Promise<T | null> {
   const [row] = await sql.rows<Record<string, T>>(source, params);
   return Object.values(row ?? {})[0] ?? null;
+}
+
+const RECORDS_PER_CALL = 2000;
+
+/** Each batch travels as the statement's one JSON parameter, as every call costs a crossing. */
+export async function changeInBatches<T>(
+  sql: Sql,
+  source: string,
+  records: readonly T[],
+  rowOf: (record: T) => Bindable[],
+): Promise<void> {
+  for (let start = 0; start < records.length; start += RECORDS_PER_CALL) {
+    await sql.change(source, [
+      JSON.stringify(records.slice(start, start + RECORDS_PER_CALL).map(rowOf)),
+    ]);
+  }
 }

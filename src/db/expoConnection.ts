@@ -16,23 +16,24 @@ export async function connect(): Promise<Connection> {
   if (Platform.OS === 'web') await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
 
   // Every call crosses to native code, and keeping statements saves two crossings of three.
-  // The app has a fixed set of them, and closing the database finalizes them.
+  // Users' text is never part of one, so there are few. Closing the database finalizes them.
   const statements = new Map<string, SQLiteStatement>();
-  async function execute<Row>(
-    source: string,
-    params: Bindable[] = [],
-  ): Promise<SQLiteExecuteAsyncResult<Row>> {
+  async function prepared(source: string): Promise<SQLiteStatement> {
     const statement = statements.get(source) ?? (await database.prepareAsync(source));
     statements.set(source, statement);
-    return statement.executeAsync<Row>(params);
+    return statement;
   }
+  const execute = async <Row>(
+    source: string,
+    params: Bindable[] = [],
+  ): Promise<SQLiteExecuteAsyncResult<Row>> => (await prepared(source)).executeAsync<Row>(params);
 
   return {
     script: (source) => database.execAsync(source),
+    prepare: async (source) => void (await prepared(source)),
     change: async (source, params) => void (await execute(source, params)),
     rows: async <Row>(source: string, params?: Bindable[]) =>
       (await execute<Row>(source, params)).getAllAsync(),
-    inTransaction: () => database.isInTransactionAsync(),
     close: () => database.closeAsync(),
   };
 }

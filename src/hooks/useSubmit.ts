@@ -1,44 +1,47 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { problemOf } from '@/core/problem';
+import { isStorageFailure, problemOf } from '@/core/problem';
 import { describeProblem } from '@/i18n/format';
-import { swallowRepeatTap } from '@/ui/browserQuirks';
-import { showToast } from '@/ui/toasts';
+import { dismissToast, showToast, shownFailure } from '@/ui/toasts';
 
-export function useReportFailedWrite(): (error: unknown) => void {
+/** Shows a toast if the write fails. If it succeeds, the toast of an earlier failure goes. */
+export function useReport(): (write: Promise<unknown>) => Promise<void> {
   const { t } = useTranslation();
   return useCallback(
-    (error) =>
-      showToast(t('common.notSaved', { cause: describeProblem(t, problemOf(error)) }), 'danger'),
+    async (write) => {
+      // One that appears while this write is under way is about another, and stays.
+      const earlier = shownFailure();
+      try {
+        await write;
+        dismissToast(earlier);
+      } catch (error) {
+        const cause = describeProblem(t, problemOf(error));
+        const message = isStorageFailure(error) ? t('common.notSaved', { cause }) : cause;
+        showToast({ message, tone: 'danger' });
+      }
+    },
     [t],
   );
 }
 
-/** 'done' when the screen is on its way out, so that nothing more may be submitted from it. */
-export type Outcome = 'done' | 'stay';
-
-/** Runs one task at a time, so a double tap saves once. A failure shows a toast. */
-export function useSubmit(): {
-  submit(task: () => Promise<Outcome>): void;
-  isBusy: boolean;
-} {
-  const reportFailedWrite = useReportFailedWrite();
-  // State alone is too late: both taps can arrive before the next render.
+/** Runs one write at a time, and reports it. */
+export function useSubmit(): { submit(task: () => Promise<unknown>): void; isBusy: boolean } {
+  const report = useReport();
+  // State alone is too late: a key that repeats can arrive before the next render.
   const isLocked = useRef(false);
   const [isBusy, setBusy] = useState(false);
 
   const submit = useCallback(
-    async (task: () => Promise<Outcome>) => {
+    async (task: () => Promise<unknown>) => {
       if (isLocked.current) return;
       isLocked.current = true;
       setBusy(true);
-      swallowRepeatTap();
-      if ((await task().catch(reportFailedWrite)) === 'done') return;
+      await report(task());
       isLocked.current = false;
       setBusy(false);
     },
-    [reportFailedWrite],
+    [report],
   );
   return { submit, isBusy };
 }

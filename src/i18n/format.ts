@@ -3,9 +3,18 @@ import type { TFunction } from 'i18next';
 
 import type { FilePlace, Problem } from '@/core/problem';
 
+export function withCommas(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** "+10" or "−3", with a true minus sign, which screen readers speak. */
 export function signed(delta: number): string {
-  return `${delta < 0 ? '−' : '+'}${Math.abs(delta)}`;
+  return `${delta < 0 ? '−' : '+'}${withCommas(Math.abs(delta))}`;
+}
+
+/** "340 → 334". */
+export function fromTo(before: number, after: number): string {
+  return `${withCommas(before)} → ${withCommas(after)}`;
 }
 
 /** A day in local time, without the year when it is this one. */

@@ -2,15 +2,19 @@ import { NO_FILTER } from '@/core/filter';
 import { applyMove, indexBetween, type Move } from '@/core/ordering';
 import { firstValue, type Sql } from '@/db/connection';
 
-import { listPartIds, requirePart } from './partQueries';
+import { findMatches, requirePart } from './partQueries';
 import { renumber } from './tables';
+
+async function customIds(sql: Sql): Promise<string[]> {
+  return (await findMatches(sql, NO_FILTER, 'custom')).ids;
+}
 
 /** The index for a new part, above all the others. */
 export async function topIndex(sql: Sql): Promise<number> {
   const first = await firstValue<number>(sql, 'SELECT min(customIndex) FROM parts');
   const index = indexBetween(null, first);
   if (index !== null) return index;
-  await renumber(sql, 'parts', await listPartIds(sql, NO_FILTER, 'custom'));
+  await renumber(sql, 'parts', await customIds(sql));
   return 0;
 }
 
@@ -26,7 +30,7 @@ export async function reorderPart(sql: Sql, move: Move): Promise<void> {
   );
   const index = indexBetween(above, below);
   if (index === null) {
-    await renumber(sql, 'parts', applyMove(await listPartIds(sql, NO_FILTER, 'custom'), move));
+    await renumber(sql, 'parts', applyMove(await customIds(sql), move));
   } else {
     await sql.change('UPDATE parts SET customIndex = ? WHERE id = ?', [index, move.id]);
   }

@@ -1,12 +1,13 @@
 // Every quantity change goes through this file, which writes the part and its movement together.
-import { checkNote } from '@/core/fields';
+import { checkCount, checkNote } from '@/core/fields';
 import { directionOf, extendRun, quantityAfter, type Tap, type TapRun } from '@/core/ledger';
 import { ProblemError, valueOrThrow } from '@/core/problem';
-import type { Environment, Movement, Part, Reason } from '@/core/types';
+import type { Environment, Movement, Part, StockChange } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
 import { requirePart } from './partQueries';
-import { MOVEMENT_COLUMNS } from './tables';
+import type { History } from './repository';
+import { MOVEMENTS } from './tables';
 
 const HISTORY_LENGTH = 50;
 
@@ -19,12 +20,11 @@ const STOCK_CHANGES = `
   CREATE TEMP VIEW IF NOT EXISTS stock_changes (partId, shift, id, delta, reason, note, at) AS
   SELECT NULL, NULL, NULL, NULL, NULL, NULL, NULL;
 
-  CREATE TEMP TRIGGER IF NOT EXISTS change_stock INSTEAD OF INSERT ON stock_changes
-  WHEN NEW.partId IS NOT NULL BEGIN
+  CREATE TEMP TRIGGER IF NOT EXISTS change_stock INSTEAD OF INSERT ON stock_changes BEGIN
     SELECT RAISE(ABORT, 'no such part') WHERE NEW.partId NOT IN (SELECT id FROM parts);
     UPDATE parts SET quantity = quantity + NEW.shift, updatedAt = NEW.at WHERE id = NEW.partId;
     DELETE FROM movements WHERE id = NEW.id;
-    INSERT INTO movements (${MOVEMENT_COLUMNS})
+    INSERT INTO movements (id, partId, delta, reason, note, at, quantityAfter)
     SELECT NEW.id, id, NEW.delta, NEW.reason, NEW.note, NEW.at, quantity
     FROM parts WHERE id = NEW.partId AND NEW.delta <> 0;
   END;
@@ -33,10 +33,10 @@ const CHANGE_STOCK = 'INSERT INTO stock_changes VALUES (?, ?, ?, ?, ?, ?, ?)';
 
 type Entry = Omit<Movement, 'quantityAfter'>;
 
-/** Once for each connection. The empty change leaves the statement ready for the first tap. */
+/** Once for each connection. Unprepared, a first tap is lost if the app is closed right after it. */
 export async function prepareStockChanges(sql: Sql): Promise<void> {
   await sql.script(STOCK_CHANGES);
-  await sql.change(CHANGE_STOCK, new Array<null>(7).fill(null));
+  await sql.prepare(CHANGE_STOCK);
 }
 
 function changeStock(sql: Sql, shift: number, entry: Entry): Promise<void> {
@@ -44,43 +44,71 @@ function changeStock(sql: Sql, shift: number, entry: Entry): Promise<void> {
   return sql.change(CHANGE_STOCK, [partId, shift, id, delta, reason, note, at]);
 }
 
-async function logMovement(sql: Sql, part: Part, entry: Omit<Entry, 'partId'>): Promise<Part> {
+async function logMovement(
+  sql: Sql,
+  part: Part,
+  entry: Omit<Entry, 'partId'>,
+): Promise<StockChange> {
   const quantity = valueOrThrow(quantityAfter(part.quantity, entry.delta));
-  await changeStock(sql, entry.delta, { ...entry, partId: part.id });
-  return { ...part, quantity, updatedAt: entry.at };
+  const note = valueOrThrow(checkNote(entry.note));
+  const movement = { ...entry, partId: part.id, note, quantityAfter: quantity };
+  await changeStock(sql, movement.delta, movement);
+  return { part: { ...part, quantity, updatedAt: entry.at }, movement };
 }
 
-export function listMovements(sql: Sql, partId: string): Promise<Movement[]> {
+function newestMovements(sql: Sql, partId: string, count: number): Promise<Movement[]> {
   return sql.rows<Movement>(
-    `SELECT ${MOVEMENT_COLUMNS} FROM movements
-     WHERE partId = ? ORDER BY seq DESC LIMIT ${HISTORY_LENGTH}`,
-    [partId],
+    `SELECT ${MOVEMENTS.columns} FROM movements WHERE partId = ? ORDER BY seq DESC LIMIT ?`,
+    [partId, count],
   );
 }
 
+export async function readHistory(sql: Sql, partId: string): Promise<History> {
+  const newest = await newestMovements(sql, partId, HISTORY_LENGTH + 1);
+  return { movements: newest.slice(0, HISTORY_LENGTH), isCut: newest.length > HISTORY_LENGTH };
+}
+
+/** `part` must have been read in this transaction. */
 export async function setQuantity(
   sql: Sql,
-  { makeUuid }: Environment,
   part: Part,
-  { quantity, reason, at }: { quantity: number; reason: Reason; at: string },
-): Promise<Part> {
-  const delta = quantity - part.quantity;
-  return delta === 0
-    ? part
-    : logMovement(sql, part, { id: makeUuid(), delta, reason, note: null, at });
+  quantity: number,
+  entry: Omit<Entry, 'partId' | 'delta'>,
+): Promise<StockChange> {
+  const delta = valueOrThrow(checkCount(quantity, 0)) - part.quantity;
+  return delta === 0 ? { part, movement: null } : logMovement(sql, part, { ...entry, delta });
+}
+
+export async function countStock(
+  sql: Sql,
+  { makeUuid, now }: Environment,
+  { partId, quantity, note }: Pick<Movement, 'partId' | 'note'> & { quantity: number },
+): Promise<StockChange> {
+  const entry = { id: makeUuid(), reason: 'correction', note, at: now() } as const;
+  return setQuantity(sql, await requirePart(sql, partId), quantity, entry);
 }
 
 export async function adjustQuantity(
   sql: Sql,
   { makeUuid, now }: Environment,
   { partId, delta, reason, note }: Pick<Movement, 'partId' | 'delta' | 'reason' | 'note'>,
-): Promise<Part> {
+): Promise<StockChange> {
   const part = await requirePart(sql, partId);
   if (delta !== 0 && reason !== 'correction' && reason !== directionOf(delta)) {
     throw new ProblemError({ code: 'reasonMismatch' });
   }
-  const checkedNote = valueOrThrow(checkNote(note));
-  return logMovement(sql, part, { id: makeUuid(), delta, reason, note: checkedNote, at: now() });
+  return logMovement(sql, part, { id: makeUuid(), delta, reason, note, at: now() });
+}
+
+export async function undoMovement(
+  sql: Sql,
+  { now }: Environment,
+  { id, partId }: Pick<Movement, 'id' | 'partId'>,
+): Promise<Part> {
+  const [newest] = await newestMovements(sql, partId, 1);
+  if (newest?.id !== id) throw new ProblemError({ code: 'undoTooLate' });
+  await changeStock(sql, -newest.delta, { ...newest, delta: 0, at: now() });
+  return requirePart(sql, partId);
 }
 
 /** `open` is the run that the part's newest movement belongs to, if it came from taps. */
@@ -98,7 +126,9 @@ export async function tapQuantity(
     await changeStock(sql, step, { partId, id, delta, reason: directionOf(delta), note: null, at });
   } catch (error) {
     // The schema refuses a change that leaves the range. Say so in the rules' own terms.
-    valueOrThrow(quantityAfter((await requirePart(sql, partId)).quantity, step));
+    if (/constraint|no such part/i.test(String(error))) {
+      valueOrThrow(quantityAfter((await requirePart(sql, partId)).quantity, step));
+    }
     throw error;
   }
   return { run, at };

@@ -2,20 +2,26 @@ import { checkHex, checkLabel } from '@/core/fields';
 import { labelKey } from '@/core/folding';
 import { applyMove, type Move } from '@/core/ordering';
 import { ProblemError, valueOrThrow } from '@/core/problem';
+import { withNewSizes } from '@/core/sizeOrder';
 import { OPTION_KINDS } from '@/core/types';
 import type { Environment, Option, OptionInput, OptionKind } from '@/core/types';
-import { firstValue, type Sql } from '@/db/connection';
+import type { Sql } from '@/db/connection';
 
-import { insertOptions, OPTION_COLUMNS, renumber } from './tables';
+import { OPTIONS, renumber } from './tables';
+
+const SELECT = `SELECT ${OPTIONS.columns} FROM options`;
+const IN_ORDER = 'ORDER BY sortIndex, rowid';
 
 export function listOptions(sql: Sql): Promise<Option[]> {
-  return sql.rows<Option>(`SELECT ${OPTION_COLUMNS} FROM options ORDER BY sortIndex, rowid`);
+  return sql.rows<Option>(`${SELECT} ${IN_ORDER}`);
+}
+
+function optionsOfKind(sql: Sql, kind: OptionKind): Promise<Option[]> {
+  return sql.rows<Option>(`${SELECT} WHERE kind = ? ${IN_ORDER}`, [kind]);
 }
 
 export async function requireOption(sql: Sql, id: string): Promise<Option> {
-  const [option] = await sql.rows<Option>(`SELECT ${OPTION_COLUMNS} FROM options WHERE id = ?`, [
-    id,
-  ]);
+  const [option] = await sql.rows<Option>(`${SELECT} WHERE id = ?`, [id]);
   if (!option) throw new ProblemError({ code: 'optionGone' });
   return option;
 }
@@ -30,62 +36,90 @@ export async function countOptionUse(sql: Sql): Promise<Map<string, number>> {
   return new Map(rows.map(({ id, parts }) => [id, parts]));
 }
 
-async function checkInput(
-  sql: Sql,
-  { id, kind }: Pick<Option, 'id' | 'kind'>,
-  input: OptionInput,
-): Promise<OptionInput> {
-  const label = valueOrThrow(checkLabel(input.label));
-  const hex = valueOrThrow(checkHex(input.hex, kind));
-  const rival = await firstValue(
-    sql,
+function checkInput(kind: OptionKind, { label, hex }: OptionInput): OptionInput {
+  return { label: valueOrThrow(checkLabel(label)), hex: valueOrThrow(checkHex(hex, kind)) };
+}
+
+async function refuseTaken(sql: Sql, kind: OptionKind, label: string, id = ''): Promise<void> {
+  const rivals = await sql.rows(
     'SELECT id FROM options WHERE kind = ? AND labelKey = ? AND id <> ?',
     [kind, labelKey(label), id],
   );
-  if (rival !== null) throw new ProblemError({ code: 'labelTaken' });
-  return { label, hex };
+  if (rivals.length > 0) throw new ProblemError({ code: 'labelTaken' });
+}
+
+/**
+ * The id of the option for each input. A missing one is created, and one that has no swatch takes
+ * the input's.
+ */
+export async function ensureOptions(
+  sql: Sql,
+  { makeUuid, now }: Environment,
+  kind: OptionKind,
+  inputs: readonly OptionInput[],
+): Promise<string[]> {
+  const stored = await optionsOfKind(sql, kind);
+  const byKey = new Map(stored.map((option) => [labelKey(option.label), option]));
+  const added: Option[] = [];
+  const ids: string[] = [];
+  for (const input of inputs.map((one) => checkInput(kind, one))) {
+    const key = labelKey(input.label);
+    const found = byKey.get(key);
+    const option = found ?? { id: makeUuid(), kind, ...input, sortIndex: 0, createdAt: now() };
+    if (!found) added.push(option);
+    else if (input.hex && !found.hex) await OPTIONS.update(sql, { ...found, hex: input.hex });
+    byKey.set(key, option);
+    ids.push(option.id);
+  }
+  if (added.length > 0) {
+    const ordered = kind === 'size' ? withNewSizes(stored, added) : [...stored, ...added];
+    await OPTIONS.insert(sql, added);
+    await renumber(
+      sql,
+      'options',
+      ordered.map(({ id }) => id),
+    );
+  }
+  return ids;
+}
+
+export async function ensureOption(
+  sql: Sql,
+  environment: Environment,
+  kind: OptionKind,
+  input: OptionInput,
+): Promise<Option> {
+  const [id = ''] = await ensureOptions(sql, environment, kind, [input]);
+  return requireOption(sql, id);
 }
 
 export async function createOption(
   sql: Sql,
-  { makeUuid, now }: Environment,
+  environment: Environment,
   kind: OptionKind,
   input: OptionInput,
 ): Promise<Option> {
-  const id = makeUuid();
-  const checked = await checkInput(sql, { id, kind }, input);
-  const last = await firstValue<number>(sql, 'SELECT max(sortIndex) FROM options WHERE kind = ?', [
-    kind,
-  ]);
-  const option = { id, kind, ...checked, sortIndex: (last ?? 0) + 1, createdAt: now() };
-  await insertOptions(sql, [option]);
-  return option;
+  await refuseTaken(sql, kind, checkInput(kind, input).label);
+  return ensureOption(sql, environment, kind, input);
 }
 
 export async function updateOption(sql: Sql, id: string, input: OptionInput): Promise<Option> {
   const stored = await requireOption(sql, id);
-  const { label, hex } = await checkInput(sql, stored, input);
-  await sql.change('UPDATE options SET label = ?, labelKey = ?, hex = ? WHERE id = ?', [
-    label,
-    labelKey(label),
-    hex,
-    id,
-  ]);
-  return { ...stored, label, hex };
+  const option = { ...stored, ...checkInput(stored.kind, input) };
+  await refuseTaken(sql, option.kind, option.label, id);
+  await OPTIONS.update(sql, option);
+  return option;
 }
 
-export async function deleteOption(sql: Sql, { now }: Environment, id: string): Promise<void> {
+export async function deleteOption(sql: Sql, id: string): Promise<void> {
   const { kind } = await requireOption(sql, id);
-  await sql.change(`UPDATE parts SET ${kind}Id = NULL, updatedAt = ? WHERE ${kind}Id = ?`, [
-    now(),
-    id,
-  ]);
+  await sql.change(`UPDATE parts SET ${kind}Id = NULL WHERE ${kind}Id = ?`, [id]);
   await sql.change('DELETE FROM options WHERE id = ?', [id]);
 }
 
 export async function reorderOption(sql: Sql, move: Move): Promise<void> {
   const { kind } = await requireOption(sql, move.id);
-  const ids = (await listOptions(sql)).filter((option) => option.kind === kind).map(({ id }) => id);
+  const ids = (await optionsOfKind(sql, kind)).map(({ id }) => id);
   if (move.afterId !== null && !ids.includes(move.afterId)) {
     throw new ProblemError({ code: 'optionGone' });
   }

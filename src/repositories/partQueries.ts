@@ -1,81 +1,65 @@
-import { UNSET, type PartFilter } from '@/core/filter';
-import { labelKey, searchKey } from '@/core/folding';
+import type { PartFilter } from '@/core/filter';
 import { ProblemError } from '@/core/problem';
-import { OPTION_KINDS, type Part, type Sort } from '@/core/types';
-import { firstValue, type Sql, type Bindable } from '@/db/connection';
+import { readingsOf, type Word } from '@/core/search';
+import type { Part, Sort } from '@/core/types';
+import type { Sql } from '@/db/connection';
 
-import type { Namesakes } from './repository';
-import { PART_COLUMNS } from './tables';
-
-const NAMESAKES_SHOWN = 3;
+import { nameHolds, passesChoices, rowHolds } from './conditions';
+import type { Matches } from './repository';
+import { PARTS } from './tables';
 
 const TIES = 'sortKey, createdAt, id';
-const ORDERS: Record<Sort, string> = {
+export const ORDERS: Record<Sort, string> = {
   custom: `customIndex, ${TIES}`,
   name: TIES,
   quantityAsc: `quantity, ${TIES}`,
   updatedDesc: `updatedAt DESC, ${TIES}`,
 };
 
-function matching(filter: PartFilter, sort: Sort): { source: string; params: Bindable[] } {
-  const conditions = ['1'];
-  const params: Bindable[] = [];
-  const search = searchKey(filter.search);
-  if (search !== '') {
-    // instr, unlike LIKE, has no special characters.
-    conditions.push('instr(searchKey, ?) > 0');
-    params.push(search);
-  }
-  for (const kind of OPTION_KINDS) {
-    const ids = filter[`${kind}Ids`];
-    if (ids.length === 0) continue;
-    conditions.push(`ifnull(${kind}Id, '${UNSET}') IN (SELECT value FROM json_each(?))`);
-    params.push(JSON.stringify(ids));
-  }
-  if (filter.outOfStockOnly) conditions.push('quantity = 0');
-  return {
-    source: `FROM parts WHERE ${conditions.join(' AND ')} ORDER BY ${ORDERS[sort]}`,
-    params,
-  };
-}
-
-export function listParts(sql: Sql, filter: PartFilter, sort: Sort, limit = -1): Promise<Part[]> {
-  const { source, params } = matching(filter, sort);
-  return sql.rows<Part>(`SELECT ${PART_COLUMNS} ${source} LIMIT ?`, [...params, limit]);
-}
-
-export async function listPartIds(sql: Sql, filter: PartFilter, sort: Sort): Promise<string[]> {
-  const { source, params } = matching(filter, sort);
+async function match(sql: Sql, words: Word[], filter: PartFilter, sort: Sort): Promise<Matches> {
+  const [byName, passes, found] = [nameHolds(words), passesChoices(filter), rowHolds(words)];
+  const isSearch = words.length > 0;
   // One string crosses from SQLite many times faster than thousands of rows.
-  const joined = await firstValue<string>(
-    sql,
-    `SELECT group_concat(id) FROM (SELECT id ${source})`,
-    params,
+  const [row] = await sql.rows<Omit<Matches, 'ids'> & { ids: string | null }>(
+    `SELECT group_concat(id) FILTER (WHERE passes) AS ids,
+       count(*) FILTER (WHERE passes AND byName) AS byName,
+       count(*) FILTER (WHERE NOT passes AND ${Number(isSearch)}) AS hidden,
+       (SELECT count(*) FROM parts) AS total
+     FROM (
+       SELECT id, ${byName.source} AS byName, ${passes.source} AS passes FROM parts
+       WHERE ${found.source} ORDER BY ${isSearch ? 'byName DESC,' : ''} ${ORDERS[sort]}
+     )`,
+    [...byName.params, ...passes.params, ...found.params],
   );
-  return joined?.split(',') ?? [];
+  return { byName: 0, hidden: 0, total: 0, ...row, ids: row?.ids?.split(',') ?? [] };
 }
 
-export function getParts(sql: Sql, ids: readonly string[]): Promise<Part[]> {
-  return sql.rows<Part>(
-    `SELECT ${PART_COLUMNS} FROM parts WHERE id IN (SELECT value FROM json_each(?))`,
+export async function findMatches(sql: Sql, filter: PartFilter, sort: Sort): Promise<Matches> {
+  const [typed = [], ...others] = readingsOf(filter.search);
+  let matches = await match(sql, typed, filter, sort);
+  for (const words of others) {
+    if (matches.ids.length + matches.hidden > 0) break;
+    matches = await match(sql, words, filter, sort);
+  }
+  return matches;
+}
+
+/** In the order of `ids`, without those that don't exist. */
+export async function getParts(sql: Sql, ids: readonly string[]): Promise<Part[]> {
+  const rows = await sql.rows<Part>(
+    `SELECT ${PARTS.columns} FROM parts WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
   );
+  const byId = new Map(rows.map((part) => [part.id, part]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+export async function listParts(sql: Sql, filter: PartFilter, sort: Sort): Promise<Part[]> {
+  return getParts(sql, (await findMatches(sql, filter, sort)).ids);
 }
 
 export async function requirePart(sql: Sql, id: string): Promise<Part> {
   const [part] = await getParts(sql, [id]);
   if (!part) throw new ProblemError({ code: 'partGone' });
   return part;
-}
-
-export async function findNamesakes(sql: Sql, name: string, exceptId = ''): Promise<Namesakes> {
-  const source = 'FROM parts WHERE nameKey = ? AND id <> ?';
-  const params = [labelKey(name), exceptId];
-  const count = (await firstValue<number>(sql, `SELECT count(*) ${source}`, params)) ?? 0;
-  if (count === 0) return { count, parts: [] };
-  const parts = await sql.rows<Part>(
-    `SELECT ${PART_COLUMNS} ${source} ORDER BY rowid LIMIT ${NAMESAKES_SHOWN}`,
-    params,
-  );
-  return { count, parts };
 }

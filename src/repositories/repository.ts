@@ -1,8 +1,8 @@
-import type { CheckedBackup } from '@/core/backup/check';
 import type { PartFilter } from '@/core/filter';
 import type { Direction, Step } from '@/core/ledger';
 import type { Move } from '@/core/ordering';
 import type {
+  Attributes,
   Backup,
   Movement,
   Option,
@@ -12,30 +12,77 @@ import type {
   PartInput,
   Preferences,
   RecordCounts,
-  Settings,
+  SheetPart,
   Sort,
+  StockChange,
 } from '@/core/types';
 
+export interface Matches {
+  /** Those that match by name come first, then those that need a label too. */
+  ids: string[];
+  byName: number;
+  /** Matches of the search that the filter keeps out. */
+  hidden: number;
+  /** All parts, matching or not. */
+  total: number;
+}
+
+export interface NamesakeQuery extends Attributes {
+  name: string;
+  exceptId?: string;
+  limit: number;
+}
+
 export interface Namesakes {
-  /** The first few, oldest first. */
+  /** Those most like the query's attributes first. */
   parts: Part[];
   count: number;
 }
 
+export interface History {
+  /** The 50 newest, newest first. */
+  movements: Movement[];
+  isCut: boolean;
+}
+
+/** The small tables, which nearly every screen needs. */
+export interface Catalog {
+  options: Option[];
+  preferences: Preferences;
+  lastExportAt: string | null;
+}
+
+/** A write that may add or move options gives them all, as they stood at its commit. */
+export type WithOptions<T> = T & { options: Option[] };
+
+/** Reads that no screen keeps a copy of: it asks again after a write. */
+export interface Lookups {
+  findMatches(filter: PartFilter, sort: Sort): Promise<Matches>;
+  findNamesakes(query: NamesakeQuery): Promise<Namesakes>;
+  suggestNames(typed: string): Promise<string[]>;
+  readHistory(partId: string): Promise<History>;
+  /** How many parts use each option, by its id. */
+  countOptionUse(): Promise<Map<string, number>>;
+  countRecords(): Promise<RecordCounts>;
+  listSheetParts(): Promise<SheetPart[]>;
+  exportAll(): Promise<Backup>;
+}
+
 /**
  * Everything that the app stores. Calls take effect in the order in which they are made, each
- * write in one transaction. A failure rejects with a ProblemError and changes nothing.
+ * write in one transaction. A failure rejects with a ProblemError.
  */
-export interface Repository {
-  listParts(filter: PartFilter, sort: Sort, limit?: number): Promise<Part[]>;
-  /** The same list as ids alone, which is cheap enough to read whole. */
-  listPartIds(filter: PartFilter, sort: Sort): Promise<string[]>;
-  /** In no particular order, and without the ids that don't exist. */
+export interface Repository extends Lookups {
+  listParts(filter: PartFilter, sort: Sort): Promise<Part[]>;
+  /** The matches, with the parts that `choose` picks from them, and no write in between. */
+  readList(
+    filter: PartFilter,
+    sort: Sort,
+    choose: (ids: string[]) => string[],
+  ): Promise<Matches & { parts: Part[] }>;
+  /** Without the ids that don't exist. */
   getParts(ids: readonly string[]): Promise<Part[]>;
-  countParts(): Promise<number>;
-  /** Other parts whose name differs only in letter case or width. */
-  findNamesakes(name: string, exceptId?: string): Promise<Namesakes>;
-  savePart(input: PartInput): Promise<Part>;
+  savePart(input: PartInput): Promise<StockChange & { options?: Option[] }>;
   deletePart(partId: string): Promise<void>;
   reorder(move: Move): Promise<void>;
 
@@ -44,27 +91,30 @@ export interface Repository {
     delta: number,
     reason: Direction | 'correction',
     note: string | null,
-  ): Promise<Part>;
+  ): Promise<StockChange>;
+  /** Sets the quantity to what was counted. The same number logs nothing. */
+  countStock(partId: string, quantity: number, note: string | null): Promise<StockChange>;
   /** A − or + tap, which merges with the taps just before it. Gives the new `updatedAt`. */
   tapQuantity(partId: string, step: Step): Promise<string>;
-  /** The 50 newest, newest first. */
-  listMovements(partId: string): Promise<Movement[]>;
+  /** Takes a movement back, if it is still its part's newest. */
+  undoMovement(movement: Pick<Movement, 'id' | 'partId'>): Promise<Part>;
 
-  listOptions(): Promise<Option[]>;
-  /** How many parts use each option, by its id. */
-  countOptionUse(): Promise<Map<string, number>>;
-  createOption(kind: OptionKind, input: OptionInput): Promise<Option>;
-  updateOption(optionId: string, input: OptionInput): Promise<Option>;
+  readCatalog(): Promise<Catalog>;
+  createOption(kind: OptionKind, input: OptionInput): Promise<WithOptions<{ option: Option }>>;
+  /** Like `createOption`, but gives the option that has this label already, if there is one. */
+  ensureOption(kind: OptionKind, input: OptionInput): Promise<WithOptions<{ option: Option }>>;
+  updateOption(optionId: string, input: OptionInput): Promise<WithOptions<{ option: Option }>>;
   deleteOption(optionId: string): Promise<void>;
   reorderOption(move: Move): Promise<void>;
 
-  getSettings(): Promise<Settings>;
-  saveSettings(changes: Partial<Preferences>): Promise<Settings>;
+  savePreferences(changes: Partial<Preferences>): Promise<void>;
+  /** Notes that a backup was exported, and gives the time. */
+  recordExport(): Promise<string>;
 
-  countRecords(): Promise<RecordCounts>;
-  exportAll(): Promise<Backup>;
-  importAll(checked: CheckedBackup): Promise<void>;
-  /** Keeps the language, and gives the settings that are left. */
-  deleteAll(): Promise<Settings>;
+  /** Replaces everything. The backup must have passed `checkBackup`. */
+  importAll(backup: Backup): Promise<Catalog>;
+  addSheetParts(parts: readonly SheetPart[]): Promise<Catalog>;
+  /** Keeps the language, and leaves nothing of the data in the database's files. */
+  deleteAll(): Promise<Catalog>;
   close(): Promise<void>;
 }

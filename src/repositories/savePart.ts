@@ -1,28 +1,35 @@
-import { checkCount, checkName, checkNote } from '@/core/fields';
+import { checkName, checkNote } from '@/core/fields';
 import { ProblemError, valueOrThrow } from '@/core/problem';
-import { OPTION_KINDS, type Environment, type Part, type PartInput } from '@/core/types';
+import type { Environment, OptionKind, Part, PartInput, StockChange } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
 import { topIndex } from './customOrder';
 import { setQuantity } from './movements';
-import { requireOption } from './options';
+import { ensureOption, requireOption } from './options';
 import { requirePart } from './partQueries';
-import { insertParts, nameKeys } from './tables';
+import { PARTS } from './tables';
 
-type Description = Omit<PartInput, 'id' | 'quantity'>;
+type Description = Omit<Part, 'id' | 'quantity' | 'customIndex' | 'createdAt' | 'updatedAt'>;
 
-async function checkDescription(sql: Sql, input: PartInput): Promise<Description> {
-  for (const kind of OPTION_KINDS) {
-    const optionId = input[`${kind}Id`];
-    if (optionId !== null && (await requireOption(sql, optionId)).kind !== kind) {
+async function checkDescription(
+  sql: Sql,
+  environment: Environment,
+  input: PartInput,
+): Promise<Description> {
+  async function optionId(kind: OptionKind): Promise<string | null> {
+    const labelled = input.labelled?.[kind];
+    if (labelled) return (await ensureOption(sql, environment, kind, labelled)).id;
+    const id = input[`${kind}Id`];
+    if (id !== null && (await requireOption(sql, id)).kind !== kind) {
       throw new ProblemError({ code: 'referenceKind' });
     }
+    return id;
   }
   return {
     name: valueOrThrow(checkName(input.name)),
-    categoryId: input.categoryId,
-    colorId: input.colorId,
-    sizeId: input.sizeId,
+    categoryId: await optionId('category'),
+    colorId: await optionId('color'),
+    sizeId: await optionId('size'),
     note: valueOrThrow(checkNote(input.note)),
   };
 }
@@ -35,7 +42,7 @@ async function createEmpty(
 ): Promise<Part> {
   const customIndex = await topIndex(sql);
   const part: Part = { id, ...described, quantity: 0, customIndex, createdAt: at, updatedAt: at };
-  await insertParts(sql, [part]);
+  await PARTS.insert(sql, [part]);
   return part;
 }
 
@@ -43,31 +50,23 @@ async function redescribe(sql: Sql, id: string, described: Description, at: stri
   const stored = await requirePart(sql, id);
   const fields = Object.keys(described) as (keyof Description)[];
   if (fields.every((field) => described[field] === stored[field])) return stored;
-  const { name, categoryId, colorId, sizeId, note } = described;
-  await sql.change(
-    `UPDATE parts SET name = ?, categoryId = ?, colorId = ?, sizeId = ?, note = ?, updatedAt = ?,
-       nameKey = ?, searchKey = ?, sortKey = ?
-     WHERE id = ?`,
-    [name, categoryId, colorId, sizeId, note, at, ...nameKeys(name), id],
-  );
-  return { ...stored, ...described, updatedAt: at };
+  const part = { ...stored, ...described, updatedAt: at };
+  await PARTS.update(sql, part);
+  return part;
 }
 
 export async function savePart(
   sql: Sql,
   environment: Environment,
   input: PartInput,
-): Promise<{ part: Part; hasMovement: boolean }> {
-  const described = await checkDescription(sql, input);
+): Promise<StockChange> {
+  const described = await checkDescription(sql, environment, input);
   const at = environment.now();
   const part =
     input.id === undefined
       ? await createEmpty(sql, environment.makeUuid(), described, at)
       : await redescribe(sql, input.id, described, at);
-  const quantity = valueOrThrow(checkCount(input.quantity ?? part.quantity, 0));
+  const quantity = input.quantity ?? part.quantity;
   const reason = input.id === undefined ? 'initial' : 'correction';
-  return {
-    part: await setQuantity(sql, environment, part, { quantity, reason, at }),
-    hasMovement: quantity !== part.quantity,
-  };
+  return setQuantity(sql, part, quantity, { id: environment.makeUuid(), reason, note: null, at });
 }

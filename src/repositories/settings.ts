@@ -1,30 +1,37 @@
 import { ProblemError } from '@/core/problem';
-import { SCHEMA_VERSION, type Language, type Preferences, type Settings } from '@/core/types';
+import { SCHEMA_VERSION, type Language, type Preferences } from '@/core/types';
 import type { Sql } from '@/db/connection';
+
+import { listOptions } from './options';
+import type { Catalog } from './repository';
 
 export const FIRST_SORT = 'custom';
 
 /** Writes nothing when the row is there, so a full disk doesn't stop the app from starting. */
 export function ensureSettings(sql: Sql, language: Language): Promise<void> {
-  return sql.change('INSERT OR IGNORE INTO settings VALUES (1, ?, ?, ?)', [
-    FIRST_SORT,
-    language,
-    SCHEMA_VERSION,
-  ]);
+  return sql.script(
+    `INSERT OR IGNORE INTO settings (id, defaultSort, language, schemaVersion)
+     VALUES (1, '${FIRST_SORT}', '${language}', ${SCHEMA_VERSION})`,
+  );
 }
 
-export async function getSettings(sql: Sql): Promise<Settings> {
-  const [row] = await sql.rows<Settings>(
-    'SELECT defaultSort, language, schemaVersion FROM settings',
+export async function readCatalog(sql: Sql): Promise<Catalog> {
+  const [row] = await sql.rows<Preferences & Pick<Catalog, 'lastExportAt'>>(
+    'SELECT defaultSort, language, lastExportAt FROM settings',
   );
   if (!row) throw new ProblemError({ code: 'storageDamaged' });
-  return row;
+  const { lastExportAt, ...preferences } = row;
+  return { options: await listOptions(sql), preferences, lastExportAt };
 }
 
-export async function saveSettings(sql: Sql, changes: Partial<Preferences>): Promise<Settings> {
-  await sql.change(
+export function savePreferences(sql: Sql, changes: Partial<Preferences>): Promise<void> {
+  return sql.change(
     'UPDATE settings SET defaultSort = ifnull(?, defaultSort), language = ifnull(?, language)',
     [changes.defaultSort ?? null, changes.language ?? null],
   );
-  return getSettings(sql);
+}
+
+export async function recordExport<At extends string | null>(sql: Sql, at: At): Promise<At> {
+  await sql.change('UPDATE settings SET lastExportAt = ?', [at]);
+  return at;
 }

@@ -1,44 +1,82 @@
 import type { TapRun } from '@/core/ledger';
-import type { Environment, Language } from '@/core/types';
-import type { Connection } from '@/db/connection';
-import { openDatabase } from '@/db/open';
-import type { DatabaseQueue } from '@/db/queue';
+import type { Environment, Language, Option, StockChange } from '@/core/types';
+import type { Connection, Sql } from '@/db/connection';
+import { openConnection } from '@/db/open';
+import { DatabaseQueue } from '@/db/queue';
 
 import { reorderPart } from './customOrder';
 import * as movements from './movements';
 import * as options from './options';
+import { findNamesakes, suggestNames } from './ownedNames';
 import * as parts from './partQueries';
-import type { Repository } from './repository';
+import type { Catalog, Repository, WithOptions } from './repository';
 import { savePart } from './savePart';
-import { ensureSettings, getSettings, saveSettings } from './settings';
+import { ensureSettings, readCatalog, recordExport, savePreferences } from './settings';
+import { addSheetParts, listSheetParts } from './sheetParts';
 import * as wholeStore from './wholeStore';
 
-function createRepository(queue: DatabaseQueue, environment: Environment): Repository {
-  // By part. Any other movement ends a part's run, and so does a restart.
+/** Connects on first use, and again after a failure. `firstLanguage` is for a new database. */
+export function createRepository(
+  connect: () => Promise<Connection>,
+  environment: Environment,
+  firstLanguage: Language,
+): Repository {
+  // By part. Any other movement ends a part's run, and a new connection ends them all.
   const tapRuns = new Map<string, TapRun>();
+  const queue = new DatabaseQueue(() => {
+    tapRuns.clear();
+    return openConnection(connect, async (sql) => {
+      await movements.prepareStockChanges(sql);
+      await ensureSettings(sql, firstLanguage);
+    });
+  });
+
+  const changeStock = <T extends StockChange>(job: (sql: Sql) => Promise<T>): Promise<T> =>
+    queue.write(async (sql) => {
+      const change = await job(sql);
+      if (change.movement) tapRuns.delete(change.part.id);
+      return change;
+    });
+  const changeOption = (
+    job: (sql: Sql) => Promise<Option>,
+  ): Promise<WithOptions<{ option: Option }>> =>
+    queue.write(async (sql) => ({
+      option: await job(sql),
+      options: await options.listOptions(sql),
+    }));
+  const andCatalog =
+    (job: (sql: Sql) => Promise<void>) =>
+    async (sql: Sql): Promise<Catalog> => {
+      tapRuns.clear();
+      await job(sql);
+      return readCatalog(sql);
+    };
 
   return {
-    listParts: (filter, sort, limit) =>
-      queue.run((sql) => parts.listParts(sql, filter, sort, limit)),
-    listPartIds: (filter, sort) => queue.run((sql) => parts.listPartIds(sql, filter, sort)),
+    listParts: (filter, sort) => queue.run((sql) => parts.listParts(sql, filter, sort)),
+    findMatches: (filter, sort) => queue.run((sql) => parts.findMatches(sql, filter, sort)),
+    readList: (filter, sort, choose) =>
+      queue.run(async (sql) => {
+        const matches = await parts.findMatches(sql, filter, sort);
+        return { ...matches, parts: await parts.getParts(sql, choose(matches.ids)) };
+      }),
     getParts: (ids) => queue.run((sql) => parts.getParts(sql, ids)),
-    countParts: () => queue.run((sql) => wholeStore.countRows(sql, 'parts')),
-    findNamesakes: (name, exceptId) => queue.run((sql) => parts.findNamesakes(sql, name, exceptId)),
-    async savePart(input) {
-      const saved = await queue.write(
-        (sql) => savePart(sql, environment, input),
-        ({ part, hasMovement }) => hasMovement && tapRuns.delete(part.id),
-      );
-      return saved.part;
-    },
+    findNamesakes: (query) => queue.run((sql) => findNamesakes(sql, query)),
+    suggestNames: (typed) => queue.run((sql) => suggestNames(sql, typed)),
+    savePart: (input) =>
+      changeStock(async (sql) => ({
+        ...(await savePart(sql, environment, input)),
+        options: input.labelled && (await options.listOptions(sql)),
+      })),
     deletePart: (id) => queue.write((sql) => sql.change('DELETE FROM parts WHERE id = ?', [id])),
     reorder: (move) => queue.write((sql) => reorderPart(sql, move)),
 
     adjustQuantity: (partId, delta, reason, note) =>
-      queue.write(
-        (sql) => movements.adjustQuantity(sql, environment, { partId, delta, reason, note }),
-        () => tapRuns.delete(partId),
+      changeStock((sql) =>
+        movements.adjustQuantity(sql, environment, { partId, delta, reason, note }),
       ),
+    countStock: (partId, quantity, note) =>
+      changeStock((sql) => movements.countStock(sql, environment, { partId, quantity, note })),
     tapQuantity(partId, step) {
       // Timed now, not when its turn comes, so a slow write can't split a run of taps.
       const tap = { partId, step, tappedAt: environment.elapsed() };
@@ -48,40 +86,34 @@ function createRepository(queue: DatabaseQueue, environment: Environment): Repos
         return at;
       });
     },
-    listMovements: (partId) => queue.run((sql) => movements.listMovements(sql, partId)),
+    undoMovement: (movement) =>
+      queue.write(async (sql) => {
+        const part = await movements.undoMovement(sql, environment, movement);
+        tapRuns.delete(part.id);
+        return part;
+      }),
+    readHistory: (partId) => queue.run((sql) => movements.readHistory(sql, partId)),
 
-    listOptions: () => queue.run(options.listOptions),
+    readCatalog: () => queue.run(readCatalog),
     countOptionUse: () => queue.run(options.countOptionUse),
     createOption: (kind, input) =>
-      queue.write((sql) => options.createOption(sql, environment, kind, input)),
-    updateOption: (id, input) => queue.write((sql) => options.updateOption(sql, id, input)),
-    deleteOption: (id) => queue.write((sql) => options.deleteOption(sql, environment, id)),
+      changeOption((sql) => options.createOption(sql, environment, kind, input)),
+    ensureOption: (kind, input) =>
+      changeOption((sql) => options.ensureOption(sql, environment, kind, input)),
+    updateOption: (id, input) => changeOption((sql) => options.updateOption(sql, id, input)),
+    deleteOption: (id) => queue.write((sql) => options.deleteOption(sql, id)),
     reorderOption: (move) => queue.write((sql) => options.reorderOption(sql, move)),
 
-    getSettings: () => queue.run(getSettings),
-    saveSettings: (changes) => queue.write((sql) => saveSettings(sql, changes)),
+    savePreferences: (changes) => queue.run((sql) => savePreferences(sql, changes)),
+    recordExport: () => queue.run((sql) => recordExport(sql, environment.now())),
 
     countRecords: () => queue.run(wholeStore.countRecords),
     exportAll: () => queue.run(wholeStore.exportAll),
-    importAll: ({ backup }) =>
-      queue.write(
-        (sql) => wholeStore.importAll(sql, backup),
-        () => tapRuns.clear(),
-      ),
-    deleteAll: () => queue.write(wholeStore.deleteAll),
+    listSheetParts: () => queue.run(listSheetParts),
+    importAll: (backup) => queue.write(andCatalog((sql) => wholeStore.importAll(sql, backup))),
+    addSheetParts: (rows) =>
+      queue.write(andCatalog((sql) => addSheetParts(sql, environment, rows))),
+    deleteAll: () => queue.run(andCatalog(wholeStore.deleteAll)),
     close: () => queue.close(),
   };
-}
-
-/** `firstLanguage` is used only when the database is new. */
-export function openRepository(
-  connect: () => Promise<Connection>,
-  environment: Environment,
-  firstLanguage: Language,
-): Promise<Repository> {
-  return openDatabase(connect, async (queue) => {
-    await queue.run((sql) => ensureSettings(sql, firstLanguage));
-    await queue.run(movements.prepareStockChanges);
-    return createRepository(queue, environment);
-  });
 }

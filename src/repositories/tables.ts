@@ -1,65 +1,89 @@
-// The columns of each table, and how records get into them.
-import { labelKey, searchKey, sortKey } from '@/core/folding';
+// The columns of each table, listed once, and how records get into them.
+import { labelKey, nameKey } from '@/core/folding';
+import { searchKey } from '@/core/search';
+import { sortKey } from '@/core/sortKey';
 import type { Movement, Option, Part } from '@/core/types';
-import type { Sql, Bindable } from '@/db/connection';
+import { changeInBatches, type Bindable, type Sql } from '@/db/connection';
 
-export const PART_COLUMNS =
-  'id, name, categoryId, colorId, sizeId, quantity, note, customIndex, createdAt, updatedAt';
-export const OPTION_COLUMNS = 'id, kind, label, hex, sortIndex, createdAt';
-export const MOVEMENT_COLUMNS = 'id, partId, delta, reason, note, at, quantityAfter';
-
-const BATCH_SIZE = 2000;
-
-/** The values of nameKey, searchKey and sortKey. Folding is slow on a phone, so they are stored. */
-export function nameKeys(name: string): string[] {
-  const folded = searchKey(name);
-  return [labelKey(name), folded, sortKey(folded)];
+interface Table<T> {
+  fields: string[];
+  /** The record's fields, for a SELECT. */
+  columns: string;
+  insert(sql: Sql, records: readonly T[]): Promise<void>;
+  /** Writes every column of the record with this id. */
+  update(sql: Sql, record: T): Promise<void>;
 }
 
-/** A batch travels as one JSON parameter, as each call and each parameter costs a crossing. */
-function inserter<T>(
-  table: string,
-  columns: string,
-  derived?: { columns: string; of: (record: T) => Bindable[] },
-): (sql: Sql, records: readonly T[]) => Promise<void> {
-  const fields = columns.split(', ') as (keyof T)[];
-  const allColumns = derived ? `${columns}, ${derived.columns}` : columns;
-  const values = allColumns.split(', ').map((_, index) => `value ->> ${index}`);
-  const source = `INSERT INTO ${table} (${allColumns}) SELECT ${values} FROM json_each(?)`;
-  const rowOf = (record: T): unknown[] => [
-    ...fields.map((field) => record[field]),
-    ...(derived?.of(record) ?? []),
+/** The compiler wants every field in `stored`. `derived` are keys that are slow to work out. */
+function table<T extends { id: string }>(
+  name: string,
+  stored: Record<keyof T, true>,
+  derived: Record<string, (record: T) => string> = {},
+): Table<T> {
+  const fields = Object.keys(stored) as (keyof T & string)[];
+  const all = [...fields, ...Object.keys(derived)];
+  const rowOf = (record: T): Bindable[] => [
+    ...fields.map((field) => record[field] as Bindable),
+    ...Object.values(derived).map((keyOf) => keyOf(record)),
   ];
-  return async (sql, records) => {
-    for (let start = 0; start < records.length; start += BATCH_SIZE) {
-      const batch = records.slice(start, start + BATCH_SIZE).map(rowOf);
-      await sql.change(source, [JSON.stringify(batch)]);
-    }
+  const values = all.map((_, index) => `value ->> ${index}`);
+  const insert = `INSERT INTO ${name} (${all}) SELECT ${values} FROM json_each(?)`;
+  const update = `UPDATE ${name} SET (${all}) = (${all.map(() => '?')}) WHERE id = ?`;
+  return {
+    fields,
+    columns: fields.join(', '),
+    insert: (sql, records) => changeInBatches(sql, insert, records, rowOf),
+    update: (sql, record) => sql.change(update, [...rowOf(record), record.id]),
   };
 }
 
-export const insertParts = inserter<Part>('parts', PART_COLUMNS, {
-  columns: 'nameKey, searchKey, sortKey',
-  of: (part) => nameKeys(part.name),
-});
+export const PARTS = table<Part>(
+  'parts',
+  {
+    id: true,
+    name: true,
+    categoryId: true,
+    colorId: true,
+    sizeId: true,
+    quantity: true,
+    note: true,
+    customIndex: true,
+    createdAt: true,
+    updatedAt: true,
+  },
+  {
+    nameKey: ({ name }) => nameKey(name),
+    searchKey: ({ name }) => searchKey(name),
+    sortKey: ({ name }) => sortKey(name),
+  },
+);
 
-export const insertOptions = inserter<Option>('options', OPTION_COLUMNS, {
-  columns: 'labelKey',
-  of: (option) => [labelKey(option.label)],
-});
+export const OPTIONS = table<Option>(
+  'options',
+  { id: true, kind: true, label: true, hex: true, sortIndex: true, createdAt: true },
+  { labelKey: ({ label }) => labelKey(label), searchKey: ({ label }) => searchKey(label) },
+);
 
-export const insertMovements = inserter<Movement>('movements', MOVEMENT_COLUMNS);
+export const MOVEMENTS = table<Movement>('movements', {
+  id: true,
+  partId: true,
+  delta: true,
+  reason: true,
+  note: true,
+  at: true,
+  quantityAfter: true,
+});
 
 /** Numbers the rows 1 to n in the given order. */
 export function renumber(
   sql: Sql,
-  table: 'parts' | 'options',
+  name: 'parts' | 'options',
   ids: readonly string[],
 ): Promise<void> {
-  const column = table === 'parts' ? 'customIndex' : 'sortIndex';
+  const column = name === 'parts' ? 'customIndex' : 'sortIndex';
   return sql.change(
-    `UPDATE ${table} SET ${column} = place.key + 1
-     FROM json_each(?) AS place WHERE ${table}.id = place.value`,
+    `UPDATE ${name} SET ${column} = place.key + 1
+     FROM json_each(?) AS place WHERE ${name}.id = place.value`,
     [JSON.stringify(ids)],
   );
 }

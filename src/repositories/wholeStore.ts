@@ -1,50 +1,68 @@
 // Work on all of the data at once: counting, export, import and deletion.
 import { NO_FILTER } from '@/core/filter';
-import {
-  SCHEMA_VERSION,
-  type Backup,
-  type Movement,
-  type RecordCounts,
-  type Settings,
-} from '@/core/types';
+import { SCHEMA_VERSION, type Backup, type Movement, type RecordCounts } from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
+import { inTransaction } from '@/db/queue';
 
-import { listOptions } from './options';
 import { listParts } from './partQueries';
-import { FIRST_SORT, getSettings, saveSettings } from './settings';
-import { insertMovements, insertOptions, insertParts, MOVEMENT_COLUMNS } from './tables';
+import { FIRST_SORT, readCatalog, recordExport, savePreferences } from './settings';
+import { MOVEMENTS, OPTIONS, PARTS } from './tables';
 
-export async function countRows(sql: Sql, table: keyof RecordCounts): Promise<number> {
-  return (await firstValue<number>(sql, `SELECT count(*) FROM ${table}`)) ?? 0;
-}
+const MOVEMENTS_PER_READ = 5000;
+const DELETE_RECORDS = 'DELETE FROM movements; DELETE FROM parts; DELETE FROM options';
 
 export async function countRecords(sql: Sql): Promise<RecordCounts> {
+  const count = async (table: keyof RecordCounts): Promise<number> =>
+    (await firstValue<number>(sql, `SELECT count(*) FROM ${table}`)) ?? 0;
   return {
-    parts: await countRows(sql, 'parts'),
-    options: await countRows(sql, 'options'),
-    movements: await countRows(sql, 'movements'),
+    parts: await count('parts'),
+    options: await count('options'),
+    movements: await count('movements'),
   };
+}
+
+/** A page at a time: on Android, each result passes through a small Java heap. */
+async function allMovements(sql: Sql): Promise<Movement[]> {
+  const pairs = MOVEMENTS.fields.map((field) => `'${field}', ${field}`);
+  const pages: Movement[][] = [];
+  for (let after: number | null = 0; after !== null;) {
+    const [page]: { records: string; last: number | null }[] = await sql.rows(
+      `SELECT json_group_array(json_object(${pairs})) AS records, max(seq) AS last
+       FROM (SELECT * FROM movements WHERE seq > ? ORDER BY seq LIMIT ${MOVEMENTS_PER_READ})`,
+      [after],
+    );
+    pages.push(JSON.parse(page?.records ?? '[]'));
+    after = page?.last ?? null;
+  }
+  return pages.flat();
 }
 
 export async function exportAll(sql: Sql): Promise<Backup> {
+  const { options, preferences } = await readCatalog(sql);
   return {
     schemaVersion: SCHEMA_VERSION,
     parts: await listParts(sql, NO_FILTER, 'custom'),
-    options: await listOptions(sql),
-    movements: await sql.rows<Movement>(`SELECT ${MOVEMENT_COLUMNS} FROM movements ORDER BY seq`),
-    settings: await getSettings(sql),
+    options,
+    movements: await allMovements(sql),
+    settings: { ...preferences, schemaVersion: SCHEMA_VERSION },
   };
 }
 
-export async function deleteAll(sql: Sql): Promise<Settings> {
-  await sql.script('DELETE FROM movements; DELETE FROM parts; DELETE FROM options');
-  return saveSettings(sql, { defaultSort: FIRST_SORT });
+export async function importAll(sql: Sql, backup: Backup): Promise<void> {
+  await sql.script(DELETE_RECORDS);
+  await OPTIONS.insert(sql, backup.options);
+  await PARTS.insert(sql, backup.parts);
+  await MOVEMENTS.insert(sql, backup.movements);
+  await savePreferences(sql, backup.settings);
 }
 
-export async function importAll(sql: Sql, backup: Backup): Promise<void> {
-  await deleteAll(sql);
-  await insertOptions(sql, backup.options);
-  await insertParts(sql, backup.parts);
-  await insertMovements(sql, backup.movements);
-  await saveSettings(sql, backup.settings);
+/** Runs its own transaction, since a VACUUM can't be in one. */
+export async function deleteAll(sql: Sql): Promise<void> {
+  await inTransaction(sql, async () => {
+    await sql.script(DELETE_RECORDS);
+    await savePreferences(sql, { defaultSort: FIRST_SORT });
+    await recordExport(sql, null);
+  });
+  // Deleted text stays readable in free pages and in the log until both are rewritten.
+  await sql.script('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
 }

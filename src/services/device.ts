@@ -1,7 +1,9 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
 
 import { LANGUAGES, type Environment, type Language } from '@/core/types';
+
+import { deviceLocales } from './deviceLocales';
 
 export const environment: Environment = {
   makeUuid: randomUUID,
@@ -11,6 +13,10 @@ export const environment: Environment = {
 
 /** The first of the device's languages that the app speaks, or English. */
 export function deviceLanguage(): Language {
-  const spoken = getLocales().map(({ languageCode }) => LANGUAGES.find((l) => l === languageCode));
+  const spoken = deviceLocales().map((code) => LANGUAGES.find((language) => language === code));
   return spoken.find(Boolean) ?? 'en';
+}
+
+export function installedVersion(): string {
+  return Constants.expoConfig?.version ?? '';
 }

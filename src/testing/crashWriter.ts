@@ -14,7 +14,7 @@ const stockOf = (parts: Part[]): Stock =>
 
 async function main(path: string, seed: number): Promise<void> {
   const random = seededRandom(seed);
-  const repository = await openFileRepository(path);
+  const repository = openFileRepository(path);
   let { parts } = await repository.exportAll();
 
   async function write(kind: string, after: Part[], task: () => Promise<unknown>): Promise<void> {
@@ -30,16 +30,24 @@ async function main(path: string, seed: number): Promise<void> {
     if (!part || choice === 0) {
       const backup = sampleBackup({ parts: 40, movementsPerPart: 40, seed: seed + turn });
       parts = backup.parts;
-      await write('import', parts, () => repository.importAll({ backup, reconciledParts: 0 }));
+      await write('import', parts, () => repository.importAll(backup));
     } else if (choice < 4) {
       const input = partInput(`New ${seed}-${turn}`, 5);
       await write('create', [...parts, { ...part, name: input.name, quantity: 5 }], async () => {
-        parts.push(await repository.savePart(input));
+        parts.push((await repository.savePart(input)).part);
       });
     } else if (choice < 7) {
       parts = others;
       await write('delete', parts, () => repository.deletePart(part.id));
-    } else if (choice < 20) {
+    } else if (choice < 12) {
+      part.quantity = random(500);
+      await write('count', parts, () => repository.countStock(part.id, part.quantity, null));
+    } else if (choice < 17) {
+      const [newest] = (await repository.readHistory(part.id)).movements;
+      if (!newest) continue;
+      part.quantity -= newest.delta;
+      await write('undo', parts, () => repository.undoMovement(newest));
+    } else if (choice < 25) {
       part.quantity += 7;
       await write('adjust', parts, () => repository.adjustQuantity(part.id, 7, 'replenish', null));
     } else {

@@ -4,7 +4,7 @@ import Database from 'better-sqlite3';
 
 import type { Environment } from '@/core/types';
 import type { Repository } from '@/repositories/repository';
-import { openRepository } from '@/repositories/sqlRepository';
+import { createRepository } from '@/repositories/sqlRepository';
 
 import { nodeConnection } from './nodeConnection';
 
@@ -18,8 +18,8 @@ export const nodeEnvironment: Environment = {
 export function openFileRepository(
   path: string,
   onConnect?: (database: Database.Database) => void,
-): Promise<Repository> {
-  return openRepository(
+): Repository {
+  return createRepository(
     async () => {
       const database = new Database(path);
       onConnect?.(database);

@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 import type { Environment, Language } from '@/core/types';
 import type { Connection, Bindable } from '@/db/connection';
 import type { Repository } from '@/repositories/repository';
-import { openRepository } from '@/repositories/sqlRepository';
+import { createRepository } from '@/repositories/sqlRepository';
 
 import { nodeConnection } from './nodeConnection';
 
@@ -19,6 +19,12 @@ export class MemoryStorage {
   wallClock = Date.parse('2026-01-01T00:00:00Z');
   monotonicClock = 0;
   failsToOpen = false;
+  /** A statement that fails takes effect all the same, as after a failed sync. */
+  failsAfterRunning = false;
+  /** Awaited before each statement. */
+  delay: (() => Promise<unknown>) | undefined;
+  connections = 0;
+  failureMessage = 'Injected failure';
   private fault: Fault | null = null;
   private gate: Promise<void> | undefined;
   private idCount = 0;
@@ -31,16 +37,23 @@ export class MemoryStorage {
 
   readonly connect = async (): Promise<Connection> => {
     if (this.failsToOpen) throw new Error('Injected failure to open');
-    const connection = nodeConnection(this.database, async (source, params) => {
+    const connection = nodeConnection(this.database, async (source, params, run) => {
       await this.gate;
+      await this.delay?.();
       this.statements.push({ source, params });
-      if (this.fault?.(source)) throw new Error('Injected failure');
+      if (!this.fault?.(source)) return run();
+      if (this.failsAfterRunning) run();
+      throw new Error(this.failureMessage);
     });
-    return { ...connection, close: async () => undefined };
+    const close = async (): Promise<void> => {
+      if (this.database.inTransaction) this.database.exec('ROLLBACK');
+    };
+    this.connections++;
+    return { ...connection, close };
   };
 
-  open(language: Language = 'en'): Promise<Repository> {
-    return openRepository(this.connect, this.environment, language);
+  open(language: Language = 'en'): Repository {
+    return createRepository(this.connect, this.environment, language);
   }
 
   wait(milliseconds: number): void {

@@ -5,6 +5,9 @@ import type { AccessibilityProps } from 'react-native';
 const NUDGES = ['moveUp', 'moveDown', 'moveToTop'] as const;
 export type Nudge = (typeof NUDGES)[number];
 
+/** How long a press takes to lift a row. */
+export const LIFT_DELAY_MS = 300;
+
 export function nudgedIndex(from: number, nudge: Nudge): number {
   return { moveUp: from - 1, moveDown: from + 1, moveToTop: 0 }[nudge];
 }

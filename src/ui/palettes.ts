@@ -7,6 +7,7 @@ const light = {
   secondary: '#5A6675',
   action: '#2F6FED',
   onAction: '#FFFFFF',
+  actionTint: '#E3ECFD',
   // The action blue and the gain green are too light for small text on grey.
   link: '#245CCF',
   gain: '#18753F',
@@ -14,6 +15,9 @@ const light = {
   dangerTint: '#FDECE8',
   warning: '#8A5A00',
   warningTint: '#FFF6E0',
+  inverse: '#222831',
+  onInverse: '#F2F4F7',
+  linkOnInverse: '#8FB4FF',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
@@ -28,12 +32,16 @@ const dark: Palette = {
   secondary: '#9AA6B5',
   action: '#6699FF',
   onAction: '#0B1220',
+  actionTint: '#1A2843',
   link: '#6699FF',
   gain: '#5BD08A',
   danger: '#FF7A66',
   dangerTint: '#3A1D18',
   warning: '#E8B44A',
   warningTint: '#3A2E14',
+  inverse: '#DDE2E9',
+  onInverse: '#12161C',
+  linkOnInverse: '#1C4DB3',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 

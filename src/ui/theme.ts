@@ -14,7 +14,9 @@ export const TYPE = {
   heading: [18, 24],
   body: [16, 20],
   detail: [14, 18],
+  tight: [14, 16],
   caption: [13, 17],
+  fine: [12, 16],
 } as const;
 
 export const SchemeContext = createContext<Scheme>('light');
@@ -48,7 +50,7 @@ export function cardStyle(
   };
 }
 
-export const ROW_GAP = space.sm;
+export const ROW_GAP = 6;
 
 /** A card in a list, at rest, in the air, and where it was lifted from. */
 export function rowCardStyles(palette: Palette): Record<'card' | 'lifted' | 'vacated', ViewStyle> {

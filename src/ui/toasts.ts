@@ -1,34 +1,38 @@
 import { announce } from './announce';
+import { signal } from './signal';
 
 export interface Toast {
+  /** What the message is about, on a line above it. */
+  title?: string;
   message: string;
-  tone: 'success' | 'warning' | 'danger';
+  tone?: 'warning' | 'danger';
+  onUndo?: () => void;
 }
 
-const VISIBLE_MS = { success: 3000, warning: 5000, danger: 6000 };
+const VISIBLE_MS = { plain: 3500, toRead: 7000 };
 
-let current: Toast | null = null;
+export const currentToast = signal<Toast | null>(null);
 let timer: ReturnType<typeof setTimeout> | undefined;
-// A modal covers the whole app, so it brings its own host, and the newest host shows the toast.
-const hosts: ((toast: Toast | null) => void)[] = [];
 
-function publish(toast: Toast | null): void {
-  current = toast;
-  hosts.forEach((host) => host(host === hosts.at(-1) ? toast : null));
-}
-
-export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
+export function showToast(toast: Toast): void {
   clearTimeout(timer);
-  timer = setTimeout(() => publish(null), VISIBLE_MS[tone]);
-  publish({ message, tone });
-  announce(message);
+  const visibleMs = toast.tone || toast.onUndo ? VISIBLE_MS.toRead : VISIBLE_MS.plain;
+  timer = setTimeout(() => dismissToast(toast), visibleMs);
+  currentToast.set(toast);
+  announce([toast.title, toast.message].filter(Boolean).join('\n'));
 }
 
-export function addToastHost(host: (toast: Toast | null) => void): () => void {
-  hosts.push(host);
-  publish(current);
-  return () => {
-    hosts.splice(hosts.indexOf(host), 1);
-    publish(hosts.length > 0 ? current : null);
-  };
+/** Adds a line to the toast that is showing, or shows it alone. */
+export function addWarning(line: string): void {
+  const shown = currentToast.get();
+  showToast({ ...shown, message: shown ? `${shown.message}\n${line}` : line, tone: 'warning' });
+}
+
+export function shownFailure(): Toast | null {
+  return currentToast.get()?.tone === 'danger' ? currentToast.get() : null;
+}
+
+/** Does nothing if another toast has taken its place. */
+export function dismissToast(toast: Toast | null): void {
+  if (toast && toast === currentToast.get()) currentToast.set(null);
 }

@@ -4,7 +4,7 @@ const part = { id: 'p', name: 'Pin', categoryId: null, colorId: null, sizeId: nu
 
 test('a blank quantity is 0 on add and an error on edit', () => {
   const draft = { ...EMPTY_PART_DRAFT, name: 'Pin' };
-  expect(checkPartDraft(draft, null).input.quantity).toBe(0);
+  expect(checkPartDraft(draft).input.quantity).toBe(0);
   expect(checkPartDraft(draft, part).problems.quantity.code).toBe('quantityBlank');
 });
 
@@ -16,10 +16,11 @@ test('an edit sends the quantity only when it differs', () => {
 });
 
 test('every field reports its own problem', () => {
-  const { problems, input } = checkPartDraft(
-    { ...EMPTY_PART_DRAFT, quantity: '1.5', note: 'x'.repeat(501) },
-    null,
-  );
+  const { problems, input } = checkPartDraft({
+    ...EMPTY_PART_DRAFT,
+    quantity: '1.5',
+    note: 'x'.repeat(501),
+  });
   expect(input).toBeNull();
   expect(Object.values(problems).map(({ code }) => code)).toEqual([
     'nameBlank',

@@ -1,7 +1,7 @@
 import cases from '@/testing/fixtures/text.json';
 
 import { checkHex, checkLabel, checkName, checkNote, checkTypedCount } from '../fields';
-import { labelKey, searchKey } from '../folding';
+import { fold, labelKey } from '../folding';
 
 describe('labels', () => {
   test.each([...cases.sameLabel, ['4㎜', '4mm'], ['a\u00a0b', 'a b'], ['Straße', 'STRASSE']])(
@@ -22,7 +22,7 @@ test.each([
   ['ΟΔΟΣ', 'οδοσ'],
   ['a\0b', 'a b'],
 ])('search reads %s as %s', (a, b) => {
-  expect(searchKey(a)).toBe(searchKey(b));
+  expect(fold(a)).toBe(fold(b));
 });
 
 describe('quantities', () => {
@@ -56,6 +56,24 @@ describe('text fields', () => {
   test('blank is an error for a name and nothing for a note', () => {
     expect(checkName(' 　\n').problem.code).toBe('nameBlank');
     expect(checkNote(' 　\n')).toEqual({ value: null });
+  });
+
+  test.each(['\u200b', '\u2060 \ufeff', '\u3164', '\u200d\ufe0f'])('%j is blank', (typed) => {
+    expect(checkName(typed).problem.code).toBe('nameBlank');
+    expect(checkLabel(typed).problem.code).toBe('labelBlank');
+    expect(checkNote(typed)).toEqual({ value: null });
+  });
+
+  test.each(['Unset', ' ＵＮＳＥＴ', '未設定'])('%s is no label', (typed) => {
+    expect(checkLabel(typed).problem.code).toBe('labelReserved');
+  });
+
+  test('text far over its limit is refused before it is composed', () => {
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+    const { problem } = checkName(`a${'\u0301\u0316'.repeat(80_000)}`);
+    expect(normalize).not.toHaveBeenCalled();
+    normalize.mockRestore();
+    expect(problem).toEqual({ code: 'textTooLong', values: { max: 60, length: 160_001 } });
   });
 
   test.each(['a\0b', 'a\ud83d', '\ude00a'])('%j cannot be stored', (typed) => {

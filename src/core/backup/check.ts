@@ -1,4 +1,7 @@
 // Checks that a backup's records agree with each other.
+import max from 'lodash/max';
+import sortBy from 'lodash/sortBy';
+
 import { labelKey } from '../folding';
 import { ProblemError, type Problem } from '../problem';
 import {
@@ -6,11 +9,12 @@ import {
   type Backup,
   type Environment,
   type Movement,
+  type Option,
   type RecordCounts,
 } from '../types';
 import { checkRecords, placeOf } from './records';
 
-type Section = keyof RecordCounts;
+type RecordList = keyof RecordCounts;
 
 /** A backup that is safe to import. */
 export interface CheckedBackup {
@@ -21,7 +25,7 @@ export interface CheckedBackup {
 
 function refusal(
   backup: Backup,
-  [section, index, field]: [Section, number, string],
+  [section, index, field]: [RecordList, number, string],
   problem: Problem,
 ): ProblemError {
   const place = { ...placeOf(section, index, backup[section][index]), field };
@@ -72,6 +76,21 @@ function historyTotals(backup: Backup): Map<string, number> {
   return totals;
 }
 
+/** An index too large to count with keeps only its place in the order. */
+function withSafeIndexes(options: Option[]): Option[] {
+  if (options.every(({ sortIndex }) => Number.isSafeInteger(sortIndex))) return options;
+  return sortBy(options, 'sortIndex').map((option, sortIndex) => ({ ...option, sortIndex }));
+}
+
+/** When the data last changed, which tells an old backup from the latest. */
+export function newestChange({ parts, options, movements }: Backup): string | undefined {
+  return max([
+    max(parts.map(({ updatedAt }) => updatedAt)),
+    max(options.map(({ createdAt }) => createdAt)),
+    max(movements.map(({ at }) => at)),
+  ]);
+}
+
 /** Throws the first problem found, or gives the data in its clean form. */
 export function checkBackup(data: unknown, environment: Environment): CheckedBackup {
   const backup = checkRecords(data);
@@ -91,7 +110,11 @@ export function checkBackup(data: unknown, environment: Environment): CheckedBac
       quantityAfter: part.quantity,
     }));
   return {
-    backup: { ...backup, movements: backup.movements.concat(closing) },
+    backup: {
+      ...backup,
+      options: withSafeIndexes(backup.options),
+      movements: backup.movements.concat(closing),
+    },
     reconciledParts: closing.length,
   };
 }

@@ -1,12 +1,10 @@
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
+
+import { fileKindOf } from '../fileKind';
 import { ProblemError } from '../problem';
+import type { PickedFile } from '../types';
 
-const BACKUP_SIZE_LIMIT = 100 * 1024 * 1024;
-
-/** A file that the user picked and that has not been read yet. */
-export interface BackupFile {
-  size: number;
-  read(): Promise<ArrayBuffer | Uint8Array>;
-}
+export const BACKUP_SIZE_LIMIT = 100 * 1024 * 1024;
 
 /** Whether the text opens an object that it never closes. */
 function isCutShort(text: string): boolean {
@@ -24,7 +22,7 @@ function isCutShort(text: string): boolean {
   return true;
 }
 
-function decodeUtf8(bytes: ArrayBuffer | Uint8Array): string {
+function decodeUtf8(bytes: Uint8Array): string {
   try {
     // With `stream`, a file cut in the middle of a character reads as cut short.
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
@@ -33,9 +31,13 @@ function decodeUtf8(bytes: ArrayBuffer | Uint8Array): string {
   }
 }
 
-export async function decodeBackupFile(file: BackupFile): Promise<unknown> {
+export async function decodeBackupFile(file: PickedFile): Promise<unknown> {
   if (file.size > BACKUP_SIZE_LIMIT) throw new ProblemError({ code: 'fileTooLarge' });
-  const text = decodeUtf8(await file.read());
+  const bytes = await file.read();
+  const kind = fileKindOf(bytes);
+  if (kind === 'table' || kind === 'workbook') throw new ProblemError({ code: 'fileIsSheet' });
+  if (kind !== 'json' && kind !== 'empty') throw new ProblemError({ code: 'fileNotBackup' });
+  const text = decodeUtf8(bytes);
   try {
     return JSON.parse(text);
   } catch (cause) {

@@ -43,7 +43,7 @@ test(
       interrupted[kind] = (interrupted[kind] ?? 0) + 1;
 
       let raw;
-      const repository = await openFileRepository(join(folder, 'parts.db'), (db) => (raw = db));
+      const repository = openFileRepository(join(folder, 'parts.db'), (db) => (raw = db));
       const backup = await repository.exportAll();
       expect(raw.pragma('integrity_check', { simple: true })).toBe('ok');
       expect(ledgerFaults(backup)).toEqual([]);

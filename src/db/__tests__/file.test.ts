@@ -1,4 +1,11 @@
-import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -9,7 +16,7 @@ import { openFileRepository } from '@/testing/fileStorage';
 import sample from '@/testing/fixtures/backup-v1.json';
 import { partInput, sampleBackup } from '@/testing/sampleData';
 
-import { SCHEMA_STEPS } from '../migrations';
+import { SCHEMA_STEPS } from '../schema';
 
 const PAGE = 16_384;
 let folder, path, raw;
@@ -21,24 +28,88 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(folder, { recursive: true }));
 
-const open = () => openFileRepository(path, (database) => (raw = database));
+async function open(onConnect = () => {}) {
+  const repository = openFileRepository(path, (database) => onConnect((raw = database)));
+  await repository.readCatalog();
+  return repository;
+}
 
-test('a version 1 database opens whole, and its stored keys still work', async () => {
+test.each([1, 2])(
+  'a version %d database opens whole, and its stored keys work',
+  async (version) => {
+    copyFileSync(`src/testing/fixtures/database-v${version}.db`, path);
+    const repository = await open();
+    expect(await repository.exportAll()).toEqual(sample);
+    expect(raw.pragma('user_version', { simple: true })).toBe(SCHEMA_STEPS.length);
+    const found = await repository.listParts(
+      { ...NO_FILTER, search: 'gold １２ｍｍ かにかん' },
+      'name',
+    );
+    expect(found).toEqual([sample.parts[1]]);
+    expect((await repository.findNamesakes({ ...partInput('SILK-CORD'), limit: 1 })).count).toBe(1);
+    await expect(repository.createOption('color', { label: 'ＲＥＤ', hex: null })).rejects.toThrow(
+      'labelTaken',
+    );
+    await repository.close();
+  },
+);
+
+test('an upgrade that fails half way leaves version 1 whole, and the next start finishes it', async () => {
+  const dump = () => {
+    const database = new Database(path);
+    const tables = ['sqlite_schema', 'parts', 'options', 'pragma_user_version'];
+    const rows = JSON.stringify(
+      tables.map((table) => database.prepare(`SELECT * FROM ${table}`).all()),
+    );
+    database.close();
+    return rows;
+  };
+  // The parts have their new keys by then.
+  const trap =
+    "CREATE TRIGGER trap AFTER UPDATE ON options BEGIN SELECT RAISE(FAIL, 'disk is full'); END";
+  new Database(path).exec(trap).close();
+  const before = dump();
+  await expect(open()).rejects.toThrow('storageFull');
+  expect(dump()).toBe(before);
+  new Database(path).exec('DROP TRIGGER trap').close();
   const repository = await open();
   expect(await repository.exportAll()).toEqual(sample);
-  expect(raw.pragma('user_version', { simple: true })).toBe(SCHEMA_STEPS.length);
-  const found = await repository.listParts({ ...NO_FILTER, search: 'かにかん １２' }, 'name');
-  expect(found).toEqual([sample.parts[1]]);
-  expect((await repository.findNamesakes('SILK CORD')).count).toBe(1);
-  await expect(repository.createOption('color', { label: 'ＲＥＤ' })).rejects.toThrow('labelTaken');
+  await repository.close();
+});
+
+test('a version 1 database with a sortIndex past 2^53 keeps its order, and exports', async () => {
+  new Database(path)
+    .exec("UPDATE options SET sortIndex = 9007199254740992 WHERE label = 'Red'")
+    .close();
+  const repository = await open();
+  expect((await repository.exportAll()).options.at(-1)).toMatchObject({
+    label: 'Red',
+    sortIndex: 6,
+  });
+  await repository.close();
+});
+
+test('deleting all data leaves no name in the files, and frees their space', async () => {
+  const files = () =>
+    Buffer.concat(readdirSync(folder).map((name) => readFileSync(join(folder, name))));
+  const repository = await open();
+  await repository.importAll(sampleBackup({ parts: 3000 }));
+  await repository.savePart(partInput('A secret name', 1, { note: 'A secret note' }));
+  const before = files();
+  expect(before.includes('secret')).toBe(true);
+  await repository.deleteAll();
+  expect(
+    ['secret', 'Jump ring', 'カニカン', 'Silk cord'].filter((text) => files().includes(text)),
+  ).toEqual([]);
+  expect(files().length).toBeLessThan(before.length / 5);
   await repository.close();
 });
 
 test('a new database has the schema of a migrated one, and durable settings', async () => {
   const schema = async () => {
     const repository = await open();
-    const pragmas = ['journal_mode', 'synchronous', 'foreign_keys'];
-    expect(pragmas.map((name) => raw.pragma(name, { simple: true }))).toEqual(['wal', 2, 1]);
+    const pragmas = ['journal_mode', 'synchronous', 'fullfsync', 'foreign_keys'];
+    expect(pragmas.map((name) => raw.pragma(name, { simple: true }))).toEqual(['wal', 2, 1, 1]);
     const statements = raw.prepare('SELECT sql FROM sqlite_schema ORDER BY name').pluck().all();
     await repository.close();
     return statements.join('\n');
@@ -49,10 +120,11 @@ test('a new database has the schema of a migrated one, and durable settings', as
 });
 
 test('on a full disk, writes fail by name and nothing is lost', async () => {
-  const repository = await open();
-  raw.pragma('max_page_count = 1');
+  await (await open()).close();
+  let pages = 1;
+  const repository = await open((database) => database.pragma(`max_page_count = ${pages}`));
   const backup = sampleBackup({ parts: 500 });
-  await expect(repository.importAll({ backup })).rejects.toThrow('storageFull');
+  await expect(repository.importAll(backup)).rejects.toThrow('storageFull');
   expect(await repository.exportAll()).toEqual(sample);
 
   const long = partInput('Pin', 1, { note: 'あ'.repeat(500) });
@@ -61,9 +133,10 @@ test('on a full disk, writes fail by name and nothing is lost', async () => {
   );
   const saved = results.filter(({ status }) => status === 'fulfilled').length;
   expect(results.at(-1).reason.problem.code).toBe('storageFull');
-  expect(await repository.countParts()).toBe(3 + saved);
+  expect((await repository.countRecords()).parts).toBe(3 + saved);
 
-  raw.pragma('max_page_count = 100000');
+  pages = 100_000;
+  await repository.close();
   await repository.savePart(long);
   expect(raw.pragma('integrity_check', { simple: true })).toBe('ok');
   await repository.close();

@@ -32,3 +32,9 @@ test('a refused record is named in the language of the app', () => {
     describeProblem(createI18n('ja').t, { code: 'wholeNumber', values: { min: 0 }, place }),
   ).toBe('2件目のパーツ「カニカン」 › quantity\n0〜99,999の整数で入力してください');
 });
+
+test('numbers get thousands commas, and digits in a name do not', () => {
+  expect(createI18n('en').t('form.saved', { name: '5328', quantity: 1200 })).toBe(
+    'Saved “5328” (1,200 in stock)',
+  );
+});

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { checkBackup } from '@/core/backup/check';
 import { decodeBackupFile } from '@/core/backup/decode';
+import { encodeBackup } from '@/core/backup/encode';
 import { NO_FILTER } from '@/core/filter';
 import { OPTION_KINDS, SORTS } from '@/core/types';
 import sample from '@/testing/fixtures/backup-v1.json';
@@ -13,7 +14,7 @@ let storage, repository;
 
 beforeEach(async () => {
   storage = new MemoryStorage();
-  repository = await storage.open();
+  repository = storage.open();
   await repository.savePart(partInput('Here before', 7));
 });
 
@@ -21,7 +22,7 @@ async function importFile(content, into = repository) {
   const bytes = Buffer.from(content);
   const data = await decodeBackupFile({ size: bytes.length, read: async () => bytes });
   const checked = checkBackup(data, storage.environment);
-  await into.importAll(checked);
+  await into.importAll(checked.backup);
   return checked;
 }
 
@@ -65,14 +66,17 @@ describe('a refused file changes nothing', () => {
     [
       ['fileNotUtf8', Buffer.concat([Buffer.from(head), shiftJisKanagu, Buffer.from(tail)])],
       ['fileNotUtf8', Buffer.from(`\ufeff${clean}`, 'utf16le')],
-      ['fileNotJson', 'name,quantity\nPin,3'],
+      ['fileIsSheet', 'name,quantity\nPin,3'],
+      ['fileNotBackup', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x2c])],
+      ['fileNotBackup', '%PDF-1.7\n1 0 obj, \xe2'],
+      ['fileNotBackup', '{"schemaVersion":2,"layers":[]}'],
       ['fileNotJson', clean.replace('"quantity":143,', '"quantity":143,,')],
       ['fileCutShort', ''],
       ['fileCutShort', clean.slice(0, -1)],
       ['fileCutShort', Buffer.from(clean).subarray(0, midCharacter)],
       ['fileNotBackup', 'null'],
       ['fileNotBackup', '['.repeat(200_000) + ']'.repeat(200_000)],
-      ['fileNewer', '{"schemaVersion":2}'],
+      ['fileNewer', '{"schemaVersion":2,"parts":{}}'],
       ['valueType', edited((f) => (f.schemaVersion = '1')), { field: 'schemaVersion' }],
       ['valueMissing', edited((f) => delete f.movements), { field: 'movements' }],
       ['valueType', edited((f) => (f.parts[1].quantity = '0')), at('parts', 2, 'quantity')],
@@ -144,8 +148,65 @@ test('a quantity edited in the file wins, and a movement closes the difference',
   expect(ledgerFaults(backup)).toEqual([]);
 });
 
+test('text that can no longer be entered still imports whole', async () => {
+  const content = edited((file) => {
+    file.parts[0].name = file.parts[0].note = file.options[0].label = '\u200b';
+    file.options[1].label = 'Unset';
+  });
+  await importFile(content);
+  expect(await repository.exportAll()).toEqual(JSON.parse(content));
+});
+
+test.each([2 ** 53 - 1, 2 ** 53])(
+  'after a sortIndex of %d, options add and export',
+  async (index) => {
+    await importFile(edited((file) => (file.options[1].sortIndex = index)));
+    await repository.createOption('color', { label: 'Blue', hex: null });
+    const { options } = await repository.exportAll();
+    expect(options.filter(({ kind }) => kind === 'color').map(({ label }) => label)).toEqual([
+      'Gold',
+      'Red',
+      'Blue',
+    ]);
+    expect(options.every(({ sortIndex }) => Number.isSafeInteger(sortIndex))).toBe(true);
+  },
+);
+
+describe('the exported file', () => {
+  const backup = sampleBackup({ parts: 30, movementsPerPart: 80, language: 'ja' });
+  const size = Buffer.byteLength(JSON.stringify(backup));
+
+  test('is the whole backup when that fits', () => {
+    const { pieces, keptPerPart } = encodeBackup(backup, size);
+    expect(Buffer.concat(pieces).toString()).toBe(JSON.stringify(backup));
+    expect(keptPerPart).toBeUndefined();
+  });
+
+  test.each([size - 1, size >> 1, size >> 3])(
+    'sums the oldest movements to fit %d bytes',
+    async (limit) => {
+      const { pieces, keptPerPart } = encodeBackup(backup, limit);
+      const file = Buffer.concat(pieces);
+      expect(file.length).toBeLessThanOrEqual(limit);
+      // No more is summed than is needed: one more for each part would be some 7 KB.
+      expect(file.length).toBeGreaterThan(limit - 8000);
+      expect((await importFile(file)).reconciledParts).toBe(0);
+      const imported = await repository.exportAll();
+      expect(imported.parts).toEqual(backup.parts);
+      expect(ledgerFaults(imported)).toEqual([]);
+      const newest = ({ movements }) =>
+        movements.filter(({ partId }) => partId === backup.parts[3].id).slice(-keptPerPart);
+      expect(newest(imported)).toEqual(newest(backup));
+    },
+  );
+
+  test('is refused when the parts alone are too much', () => {
+    expect(() => encodeBackup(backup, 1000)).toThrow('exportTooLarge');
+  });
+});
+
 test('a backup of several batches comes back whole', async () => {
-  const backup = sampleBackup({ parts: 2100, movementsPerPart: 2 });
+  const backup = sampleBackup({ parts: 2100, movementsPerPart: 3 });
   await importFile(JSON.stringify(backup));
   const { parts, movements } = await repository.exportAll();
   expect(JSON.stringify(parts)).toBe(JSON.stringify(backup.parts));
@@ -153,10 +214,13 @@ test('a backup of several batches comes back whole', async () => {
 });
 
 test('deleting all data keeps the language', async () => {
-  await repository.saveSettings({ language: 'ja', defaultSort: 'name' });
+  await repository.savePreferences({ language: 'ja', defaultSort: 'name' });
   await repository.deleteAll();
   expect(await repository.countRecords()).toEqual({ parts: 0, options: 0, movements: 0 });
-  expect(await repository.getSettings()).toMatchObject({ language: 'ja', defaultSort: 'custom' });
+  expect((await repository.readCatalog()).preferences).toMatchObject({
+    language: 'ja',
+    defaultSort: 'custom',
+  });
 });
 
 test('export, import and export give the same data for any reachable state', async () => {
@@ -173,7 +237,7 @@ test('export, import and export give the same data for any reachable state', asy
     remove: (r, _, part) => r.deletePart(part.id),
     async move(r, { n }, part) {
       for (let drop = 0; drop < n; drop++) {
-        const ids = await r.listPartIds(NO_FILTER, 'custom');
+        const ids = (await r.findMatches(NO_FILTER, 'custom')).ids;
         await r.reorder({ id: ids.at(-1), afterId: drop % 7 === 6 ? part.id : ids[0] });
       }
     },
@@ -181,7 +245,7 @@ test('export, import and export give the same data for any reachable state', asy
       r.createOption(OPTION_KINDS[n % 3], { label: a, hex: n % 3 === 1 ? '#aaBB00' : null }),
     moveOption: (r, _, __, option) => r.reorderOption({ id: option.id, afterId: null }),
     removeOption: (r, _, __, option) => r.deleteOption(option.id),
-    settings: (r, { n }) => r.saveSettings({ defaultSort: SORTS[n % 4], language: 'ja' }),
+    settings: (r, { n }) => r.savePreferences({ defaultSort: SORTS[n % 4], language: 'ja' }),
   };
   const kind = fc.constantFrom('create', 'create', 'addOption', ...Object.keys(actions));
   const step = fc.record({ kind, a: text, b: text, n: fc.nat(30) });
@@ -189,7 +253,7 @@ test('export, import and export give the same data for any reachable state', asy
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
       const source = new MemoryStorage();
-      const first = await source.open();
+      const first = source.open();
       for (const values of steps) {
         source.wallClock += (values.n - 15) * 1001;
         const { parts, options } = await first.exportAll();
@@ -201,7 +265,7 @@ test('export, import and export give the same data for any reachable state', asy
         );
       }
       const exported = JSON.stringify(await first.exportAll());
-      const second = await new MemoryStorage().open();
+      const second = new MemoryStorage().open();
       expect((await importFile(exported, second)).reconciledParts).toBe(0);
       expect(JSON.stringify(await second.exportAll())).toBe(exported);
     }),

@@ -6,13 +6,13 @@ let storage, repository;
 
 beforeEach(async () => {
   storage = new MemoryStorage();
-  repository = await storage.open();
+  repository = storage.open();
 });
 
-const create = async (quantity) => (await repository.savePart(partInput('Pin', quantity))).id;
+const create = async (quantity) => (await repository.savePart(partInput('Pin', quantity))).part.id;
 const read = async (id) => (await repository.getParts([id]))[0];
 const history = async (id) =>
-  (await repository.listMovements(id)).map((m) => `${m.reason} ${m.delta}`).reverse();
+  (await repository.readHistory(id)).movements.map((m) => `${m.reason} ${m.delta}`).reverse();
 
 test('a new part logs its first stock, unless it has none', async () => {
   expect(await history(await create(120))).toEqual(['initial 120']);
@@ -28,7 +28,9 @@ test('1,000 overlapping adjustments are all stored', async () => {
   expect(backup.parts[0].quantity).toBe(2000);
   expect(backup.movements).toHaveLength(1000);
   expect(ledgerFaults(backup)).toEqual([]);
-  expect(await repository.listMovements(id)).toEqual(backup.movements.slice(-50).reverse());
+  expect((await repository.readHistory(id)).movements).toEqual(
+    backup.movements.slice(-50).reverse(),
+  );
 });
 
 test('five taps of − at 1 leave 0 and one −1 movement', async () => {
@@ -100,9 +102,67 @@ test('a correction is measured from the stored quantity', async () => {
   expect(await history(id)).toEqual(['initial 40', 'consume -1', 'correction 11']);
 });
 
+test('a count logs the difference from the stored quantity, and the same number nothing', async () => {
+  const id = await create(40);
+  void repository.tapQuantity(id, -1);
+  await repository.countStock(id, 0, 'Recount');
+  expect((await repository.countStock(id, 0, null)).movement).toBeNull();
+  await expect(repository.countStock(id, 100_000, null)).rejects.toThrow('wholeNumber');
+  expect(await history(id)).toEqual(['initial 40', 'consume -1', 'correction -39']);
+});
+
+describe('undo', () => {
+  test('asked twice, it takes back one movement', async () => {
+    const id = await create(10);
+    const { movement } = await repository.adjustQuantity(id, -6, 'consume', null);
+    expect((await repository.undoMovement(movement)).quantity).toBe(10);
+    await expect(repository.undoMovement(movement)).rejects.toThrow('undoTooLate');
+    expect(await history(id)).toEqual(['initial 10']);
+  });
+
+  test('it is refused once a newer movement follows', async () => {
+    const id = await create(10);
+    const { movement } = await repository.adjustQuantity(id, -6, 'consume', null);
+    await repository.tapQuantity(id, 1);
+    await expect(repository.undoMovement(movement)).rejects.toThrow('undoTooLate');
+  });
+
+  test('it ends a run of taps', async () => {
+    const id = await create(10);
+    await repository.tapQuantity(id, 1);
+    await repository.undoMovement((await repository.readHistory(id)).movements[0]);
+    await repository.tapQuantity(id, 1);
+    expect(await history(id)).toEqual(['initial 10', 'replenish 1']);
+  });
+});
+
+test('the history says when it is cut', async () => {
+  const id = await create(1);
+  const cuts = [];
+  for (let count = 2; count <= 51; count++) {
+    await repository.countStock(id, count, null);
+    cuts.push((await repository.readHistory(id)).isCut);
+  }
+  expect(cuts).toEqual([...Array(49).fill(false), true]);
+});
+
+test('a connection is dropped after a failure, and kept after a refusal', async () => {
+  const id = await create(0);
+  await expect(repository.tapQuantity(id, -1)).rejects.toThrow('notEnoughStock');
+  await expect(repository.adjustQuantity(id, -1, 'consume', null)).rejects.toThrow(
+    'notEnoughStock',
+  );
+  await read(id);
+  expect(storage.connections).toBe(1);
+  storage.failAfter(0);
+  await expect(repository.tapQuantity(id, 1)).rejects.toThrow('storageFailed');
+  await repository.tapQuantity(id, 1);
+  expect(storage.connections).toBe(2);
+});
+
 test('updatedAt moves only when the part itself changes', async () => {
-  const red = await repository.createOption('color', { label: 'Red', hex: null });
-  const part = await repository.savePart(partInput('Pin', 1, { colorId: red.id }));
+  const { option: red } = await repository.createOption('color', { label: 'Red', hex: null });
+  const { part } = await repository.savePart(partInput('Pin', 1, { colorId: red.id }));
   const other = await create(1);
   storage.wait(1000);
   await repository.savePart({ ...part, name: ' Pin ' });
@@ -129,7 +189,7 @@ test.each([
   "UPDATE parts SET colorId = 'nothing'",
   'UPDATE movements SET delta = 0',
   "UPDATE movements SET partId = 'nothing'",
-  "INSERT INTO settings VALUES (2, 'name', 'en', 1)",
+  "INSERT INTO settings VALUES (2, 'name', 'en', 1, NULL)",
 ])('the schema refuses %s', async (statement) => {
   await create(3);
   expect(() => storage.database.exec(statement)).toThrow(/constraint|cannot store/);

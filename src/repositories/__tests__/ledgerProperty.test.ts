@@ -18,20 +18,29 @@ const step = fc.record({
       weight: 2,
       arbitrary: fc.record({ kind: fc.constant('adjust'), delta: fc.constantFrom(-7, -1, 1, 50) }),
     },
+    { weight: 2, arbitrary: fc.record({ kind: fc.constant('count'), quantity }) },
+    // How far from the newest the named movement is.
+    {
+      weight: 3,
+      arbitrary: fc.record({ kind: fc.constant('undo'), back: fc.constantFrom(0, 0, 1) }),
+    },
     { weight: 1, arbitrary: fc.record({ kind: fc.constant('delete') }) },
   ),
   target: fc.nat(2),
   pause: fc.constantFrom(0, 0, 700, 1500, 1501),
   clockJump: fc.constantFrom(0, 0, -86_400_000, 86_400_000),
-  // Failing twice takes the rollback down too.
+  // Failing twice takes the next connection down too.
   failure: fc.option(fc.record({ after: fc.nat(6), times: fc.constantFrom(1, 2) }), { freq: 2 }),
 });
 
 const total = (entries) => entries.reduce((sum, { delta }) => sum + delta, 0);
+const closed = (entries) => entries.map((entry) => ({ ...entry, open: false }));
 const direction = (delta) => (delta > 0 ? 'replenish' : 'consume');
 
 /** The model: a part's history after an action, or null when the action must be refused. */
 function expectedHistory(entries, action, now) {
+  if (action.kind === 'undo')
+    return action.back === 0 && entries.length > 0 ? entries.slice(0, -1) : null;
   const delta = action.delta ?? (action.quantity === null ? 0 : action.quantity - total(entries));
   if (total(entries) + delta < 0 || total(entries) + delta > 99_999) return null;
   const last = entries.at(-1);
@@ -39,12 +48,13 @@ function expectedHistory(entries, action, now) {
   const net = merges ? last.delta + delta : delta;
   const earlier = merges ? entries.slice(0, -1) : entries;
   if (net === 0) return earlier;
-  const reason = { create: 'initial', edit: 'correction' }[action.kind] ?? direction(net);
+  const reason =
+    { create: 'initial', edit: 'correction', count: 'correction' }[action.kind] ?? direction(net);
   const entry = { delta: net, reason, open: action.kind === 'tap', tappedAt: now };
-  return [...earlier.map((old) => ({ ...old, open: false })), entry];
+  return [...closed(earlier), entry];
 }
 
-function perform(repository, id, action) {
+function perform(repository, id, action, history) {
   switch (action.kind) {
     case 'create':
       return repository.savePart(partInput('Pin', action.quantity));
@@ -58,6 +68,10 @@ function perform(repository, id, action) {
       return repository.tapQuantity(id, action.delta);
     case 'adjust':
       return repository.adjustQuantity(id, action.delta, direction(action.delta), null);
+    case 'count':
+      return repository.countStock(id, action.quantity, null);
+    case 'undo':
+      return repository.undoMovement(history[action.back] ?? { id: 'none', partId: id });
     case 'delete':
       return repository.deletePart(id);
   }
@@ -68,15 +82,16 @@ test('any sequence of changes, clock jumps and failures matches the model', asyn
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 50, size: 'max' }), async (steps) => {
       const storage = new MemoryStorage();
-      const repository = await storage.open();
+      const repository = storage.open();
       const model = new Map();
       for (const { action, target, pause, clockJump, failure } of steps) {
         const id = action.kind === 'create' ? undefined : [...model.keys()][target % model.size];
         if (action.kind !== 'create' && id === undefined) continue;
         storage.wait(pause);
         storage.wallClock += clockJump;
+        const { movements } = await repository.readHistory(id ?? '');
         if (failure) storage.failAfter(failure.after, failure.times);
-        const result = await perform(repository, id, action).catch((error) => error);
+        const result = await perform(repository, id, action, movements).catch((error) => error);
         storage.heal();
 
         const expected =
@@ -85,14 +100,18 @@ test('any sequence of changes, clock jumps and failures matches the model', asyn
             : expectedHistory(model.get(id) ?? [], action, storage.monotonicClock);
         if (result?.problem?.code === 'storageFailed') {
           expect(failure).not.toBeNull();
+          // A failure ends every run of taps.
+          model.forEach((entries, partId) => model.set(partId, closed(entries)));
           outcomes.failed++;
         } else if (expected === null) {
-          expect(result.problem.code).toMatch(/^notEnough/);
+          expect(result.problem.code).toMatch(
+            action.kind === 'undo' ? 'undoTooLate' : /^notEnough/,
+          );
           outcomes.refused++;
         } else {
           expect(result?.problem).toBeUndefined();
           if (action.kind === 'delete') model.delete(id);
-          else model.set(id ?? result.id, expected);
+          else model.set(id ?? result.part.id, expected);
           outcomes.stored++;
         }
 

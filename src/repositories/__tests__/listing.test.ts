@@ -1,6 +1,7 @@
 import { checkBackup } from '@/core/backup/check';
 import { NO_FILTER, UNSET } from '@/core/filter';
 import { applyMove } from '@/core/ordering';
+import { searchLabels } from '@/core/search';
 import { SORTS } from '@/core/types';
 import cases from '@/testing/fixtures/text.json';
 import { MemoryStorage } from '@/testing/memoryStorage';
@@ -10,24 +11,143 @@ let storage, repository;
 
 beforeEach(async () => {
   storage = new MemoryStorage();
-  repository = await storage.open();
+  repository = storage.open();
 });
 
-const add = (...args) => repository.savePart(partInput(...args));
-const load = (backup) => repository.importAll(checkBackup(backup, storage.environment));
-const customIds = () => repository.listPartIds(NO_FILTER, 'custom');
+const add = async (...args) => (await repository.savePart(partInput(...args))).part;
+const labelled = (labels) => ({
+  labelled: Object.fromEntries(
+    Object.entries(labels).map(([kind, label]) => [kind, { label, hex: null }]),
+  ),
+});
+const find = (filter, sort = 'name') => repository.findMatches({ ...NO_FILTER, ...filter }, sort);
+const namesakes = (name, rest) =>
+  repository.findNamesakes({ ...partInput(name), limit: 3, ...rest });
+const load = (backup) => repository.importAll(checkBackup(backup, storage.environment).backup);
+const customIds = async () => (await find({}, 'custom')).ids;
 const names = async (filter = {}, sort = 'name') =>
   (await repository.listParts({ ...NO_FILTER, ...filter }, sort)).map((part) => part.name);
 
-test.each(cases.search)('searching for $name', async ({ name, finds, misses }) => {
-  await add(name);
-  for (const search of finds) expect([search, await names({ search })]).toEqual([search, [name]]);
-  for (const search of misses) expect([search, await names({ search })]).toEqual([search, []]);
-});
+const MORE_SEARCHES = [
+  { name: 'Square drop', finds: ['squaredrop', 'square-drop'], misses: ['red'] },
+  { name: 'Gold Silverlined', finds: ['silver-lined', 'silver lined'], misses: [] },
+  { name: '5328 4mm', finds: ['#5328', '4 mm'], misses: ['84', '53284'] },
+  { name: 'DB0200', finds: ['b0', 'db0', '020'], misses: ['db2000'] },
+  {
+    name: 'チェコ・ファイヤー ポリッシュ',
+    finds: ['チェコファイヤーポリッシュ'],
+    misses: ['ファイヤポリッシュ'],
+  },
+  {
+    name: '丸小ビーズ 2mm',
+    finds: ['びーz', 'びーｚ', '丸小 sh', 'ビーズ2mm'],
+    misses: ['びーず zzz', 'ビーズ3mm'],
+  },
+];
+
+test.each([...cases.search, ...MORE_SEARCHES])(
+  'searching for $name',
+  async ({ name, finds, misses }) => {
+    await add(name);
+    for (const search of finds) expect([search, await names({ search })]).toEqual([search, [name]]);
+    for (const search of misses) expect([search, await names({ search })]).toEqual([search, []]);
+    // Drop-downs and the Filter sheet search by the same rule.
+    const found = [...finds, ...misses].filter(
+      (search) => searchLabels([{ label: name }], search).length,
+    );
+    expect(found).toEqual(finds);
+  },
+);
 
 test.each(cases.nameOrder.map((order) => [order]))('names sort as %j', async (order) => {
   for (const name of [...order].reverse()) await add(name);
   expect(await names()).toEqual(order);
+});
+
+test.each(Object.entries(cases.searchWithOptions.results))(
+  '%s finds names first, then parts that need a label',
+  async (search, { byName, withOptions }) => {
+    const ids = [];
+    for (const { name, ...labels } of cases.searchWithOptions.parts)
+      ids.push((await add(name, 1, labelled(labels))).id);
+    expect(await find({ search })).toMatchObject({
+      ids: [...byName, ...withOptions].map((index) => ids[index]),
+      byName: byName.length,
+    });
+  },
+);
+
+test('a search follows a renamed label, and leaves notes alone', async () => {
+  const { colorId } = await add('Pin', 1, { ...labelled({ color: 'Gold' }), note: 'drawer' });
+  await repository.updateOption(colorId, { label: 'Brass', hex: null });
+  const found = async (search) => (await names({ search })).length;
+  expect([await found('pin brass'), await found('pin gold'), await found('drawer')]).toEqual([
+    1, 0, 0,
+  ]);
+});
+
+test('a letter that is still being converted counts when it finds something', async () => {
+  await add('びーず s');
+  await add('びーず m');
+  expect(await names({ search: 'びーず s' })).toEqual(['びーず s']);
+});
+
+test('matches that the filter hides are counted', async () => {
+  await Promise.all([add('Pin', 0), add('Pin', 1), add('Pin', 2), add('Ring', 2)]);
+  expect(await find({ search: 'pin', outOfStockOnly: true })).toMatchObject({
+    byName: 1,
+    hidden: 2,
+    total: 4,
+  });
+  expect(await find({ outOfStockOnly: true })).toMatchObject({ hidden: 0 });
+});
+
+test('the words on any row find its part, in any order', async () => {
+  const backup = sampleBackup({ parts: 150, language: 'ja' });
+  await load(backup);
+  const label = (id) => backup.options.find((option) => option.id === id)?.label ?? '';
+  for (const { id, name, colorId, sizeId, categoryId } of backup.parts) {
+    const search = [
+      label(sizeId),
+      ...name.split(' ').reverse(),
+      label(categoryId),
+      label(colorId),
+    ].join('　');
+    expect((await find({ search })).ids).toContain(id);
+  }
+});
+
+test.each([
+  ['丸カン', '丸かん'],
+  ['0.6×20', '0.6x20'],
+  ['DB-200', 'db0200'],
+])('%s is a namesake of %s', async (owned, typed) => {
+  await add(owned);
+  expect((await namesakes(typed)).count).toBe(1);
+});
+
+test('namesakes that share the colour and size come first', async () => {
+  const parts = [];
+  for (const [color, size] of [
+    ['Gold', '4mm'],
+    ['Silver', '6mm'],
+    ['Gold', '6mm'],
+    ['Black', '3mm'],
+    ['Black', '4mm'],
+  ]) {
+    storage.wait(1000);
+    parts.push(await add('丸カン', 1, labelled({ color, size })));
+  }
+  const { colorId, sizeId } = parts[1];
+  expect(await namesakes('丸カン', { colorId, sizeId })).toEqual({
+    count: 5,
+    parts: [parts[1], parts[2], parts[4]],
+  });
+});
+
+test('owned names are suggested once each, by the search rule', async () => {
+  for (const name of ['丸カン 4mm', '丸カン', '丸カン', 'カニカン', 'パール']) await add(name);
+  expect(await repository.suggestNames('丸か')).toEqual(['丸カン', '丸カン 4mm']);
 });
 
 test('ties are broken by name, then by age', async () => {
@@ -37,7 +157,7 @@ test('ties are broken by name, then by age', async () => {
     ids.push((await add(name, 5)).id);
   }
   const zero = await add('z', 0);
-  expect(await repository.listPartIds(NO_FILTER, 'quantityAsc')).toEqual([
+  expect((await repository.findMatches(NO_FILTER, 'quantityAsc')).ids).toEqual([
     zero.id,
     ids[1],
     ids[2],
@@ -49,7 +169,7 @@ test('ties are broken by name, then by age', async () => {
 
 test('filters are OR within an attribute and AND between them, with Unset as a value', async () => {
   const option = async (kind, label) =>
-    (await repository.createOption(kind, { label, hex: null })).id;
+    (await repository.createOption(kind, { label, hex: null })).option.id;
   const [beads, red, blue] = [
     await option('category', 'Beads'),
     await option('color', 'Red'),
@@ -68,16 +188,18 @@ test('a renamed part is found by its new name, and is no namesake of itself', as
   const part = await add('Old');
   await repository.savePart({ ...part, name: 'Ｐｉｎ' });
   expect(await names({ search: 'pin' })).toEqual(['Ｐｉｎ']);
-  expect((await repository.findNamesakes(' PIN')).count).toBe(1);
-  expect((await repository.findNamesakes('PIN', part.id)).count).toBe(0);
+  expect((await namesakes(' PIN')).count).toBe(1);
+  expect((await namesakes('PIN', { exceptId: part.id })).count).toBe(0);
 });
 
-test.each(SORTS)('the ids in %s order are those of the full list', async (sort) => {
+test.each(SORTS)('both groups of a search keep the %s order', async (sort) => {
   await load(sampleBackup({ parts: 600 }));
-  const filter = { ...NO_FILTER, search: 'm' };
-  const ids = await repository.listPartIds(filter, sort);
-  expect(ids.length).toBeGreaterThan(200);
-  expect(ids).toEqual((await repository.listParts(filter, sort)).map((part) => part.id));
+  const { ids, byName } = await find({ search: 'm' }, sort);
+  const all = (await find({}, sort)).ids;
+  for (const group of [ids.slice(0, byName), ids.slice(byName)]) {
+    expect(group.length).toBeGreaterThan(50);
+    expect(group).toEqual(all.filter((id) => group.includes(id)));
+  }
 });
 
 describe('query plans', () => {
@@ -89,17 +211,15 @@ describe('query plans', () => {
   }
 
   test.each(SORTS)('%s order comes from an index, filtered or not', async (sort) => {
-    for (const filter of [NO_FILTER, { ...NO_FILTER, search: 'a', colorIds: ['x', UNSET] }]) {
-      for (const list of [repository.listParts, repository.listPartIds]) {
-        const plan = await planOf(() => list(filter, sort));
-        expect(plan).toMatch(/INDEX parts_by_/);
-        expect(plan).not.toMatch(/TEMP B-TREE/);
-      }
+    for (const filter of [{}, { colorIds: ['x', UNSET] }]) {
+      const plan = await planOf(() => find(filter, sort));
+      expect(plan).toMatch(/SCAN parts USING (COVERING )?INDEX parts_by_/);
+      expect(plan).not.toMatch(/TEMP B-TREE/);
     }
   });
 
   test('the history comes from an index', async () => {
-    expect(await planOf(() => repository.listMovements('x'))).toBe(
+    expect(await planOf(() => repository.readHistory('x'))).toBe(
       'SEARCH movements USING INDEX movements_by_part (partId=?)',
     );
   });

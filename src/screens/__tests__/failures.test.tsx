@@ -1,7 +1,7 @@
-import { names, press, renderApp, row, settle, type } from '@/testing/jest/renderApp';
+import { names, press, renderApp, row, settle, texts, type } from '@/testing/jest/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-const WRITES = /^(INSERT|UPDATE|DELETE)/;
+const WRITES = /^(INSERT INTO|UPDATE|DELETE)/;
 
 test('a database that will not open shows Storage unavailable, and Retry works', async () => {
   const { storage } = await renderApp({ Pin: 7 }, (storage) => (storage.failsToOpen = true));
@@ -19,7 +19,7 @@ test('a database from a newer version says to update the app', async () => {
 
 test('a failed read never looks like "No parts yet"', async () => {
   const { storage } = await renderApp({ Pin: 7 }, (storage) =>
-    storage.failOn(/^SELECT.*FROM parts/),
+    storage.failOn(/^SELECT[^]*FROM parts/),
   );
   expect(screen.getByText('Couldn’t read your data')).toBeOnTheScreen();
   expect(screen.queryByText('No parts yet')).toBeNull();
@@ -43,7 +43,7 @@ test('a tap shows before it is written, and goes back if the write fails', async
 });
 
 test.each([
-  ['quantity', 'adjust-amount', 'adjust-save', [10]],
+  ['quantity', 'adjust-amount', 'adjust-save', [4]],
   ['add-part', 'field-name', 'form-save', [0, 7]],
 ])(
   'a failed save from %s keeps what was typed, and the next works',
@@ -60,6 +60,7 @@ test.each([
     fireEvent.press(button);
     await press(button);
     expect((await repository.exportAll()).parts.map((part) => part.quantity)).toEqual(stored);
+    expect(screen.queryByText(/Couldn’t save/)).toBeNull();
   },
 );
 
@@ -82,5 +83,60 @@ test('a failed deletion leaves the dialog open and the part in place', async () 
   storage.failOn(WRITES);
   await press('dialog-confirm');
   expect(screen.getByTestId('dialog-confirm')).toBeEnabled();
-  expect(await repository.countParts()).toBe(1);
+  expect((await repository.countRecords()).parts).toBe(1);
+});
+
+test('at 0, a + that fails and then a − never show −1', async () => {
+  const { storage } = await renderApp({ Pin: 0 });
+  const release = storage.stall();
+  storage.failAfter(0);
+  fireEvent.press(screen.getByTestId('plus'));
+  fireEvent.press(screen.getByTestId('minus'));
+  // The − stays under way after the + has failed.
+  let statements = 0;
+  storage.delay = () =>
+    statements++ > 0 ? new Promise((resolve) => setTimeout(resolve, 5000)) : undefined;
+  release();
+  await settle();
+  expect(screen.getByTestId('quantity')).toHaveTextContent('0');
+});
+
+test("a failed tap's toast goes with the next tap that is stored", async () => {
+  const { storage } = await renderApp({ Pin: 7 });
+  storage.failAfter(0);
+  await press('plus');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Couldn’t save/);
+  await press('plus');
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('two failed moves of options leave the stored order on screen', async () => {
+  const { storage } = await renderApp({}, async (_, repository) => {
+    for (const label of 'ABC') await repository.createOption('category', { label, hex: null });
+  });
+  await press('tab-lists');
+  const order = () =>
+    texts('option-row')
+      .map((text) => text.match(/[ABC]/)[0])
+      .join('');
+  const release = storage.stall();
+  storage.failOn(/^UPDATE options/);
+  for (const label of 'CB') {
+    fireEvent(screen.getByText(label), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveToTop' },
+    });
+  }
+  expect(order()).toBe('BCA');
+  release();
+  await settle();
+  expect(order()).toBe('ABC');
+});
+
+test('a failed settings write leaves the setting as it was, with a toast', async () => {
+  const { storage } = await renderApp();
+  await press('tab-settings');
+  storage.failOn(/^UPDATE settings/);
+  await press('language-ja');
+  expect(screen.getByTestId('language-en')).toBeChecked();
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Couldn’t save/);
 });

@@ -1,6 +1,6 @@
 import { press, renderApp, settle, type } from '@/testing/jest/renderApp';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 test('going back asks first, also for a half-typed option', async () => {
   await renderApp();
@@ -56,4 +56,70 @@ test("a drop-down's options are not merged into one element for VoiceOver", asyn
   }
   expect(groups).toBe(0);
   expect(screen.getByRole('radio', { name: 'Unset' })).toBeChecked();
+});
+
+async function startOption(kind, label) {
+  await press(`field-${kind}`);
+  await press('add-new-option');
+  await type('option-label', label);
+}
+
+test('a label that was never confirmed is stored only with the part', async () => {
+  const { repository } = await renderApp();
+  await press('add-part');
+  await startOption('color', 'Gre');
+  await startOption('size', '4mm');
+  expect(screen.getByTestId('field-color')).toHaveTextContent(/Gre/);
+  await press('form-cancel');
+  await press('dialog-confirm');
+  expect((await repository.countRecords()).options).toBe(0);
+});
+
+test.each([
+  [null, '#D4AF37', /will be used/],
+  ['#111111', '#111111', /keeps its own swatch/],
+])('a swatch typed for a colour that has %s gives %s, and says so', async (hex, stored, hint) => {
+  const { repository } = await renderApp({}, (_, repository) =>
+    repository.createOption('color', { label: 'Gold', hex }),
+  );
+  await press('add-part');
+  await type('field-name', 'Pin');
+  await startOption('color', 'gold');
+  await type('option-hex', '#D4AF37');
+  expect(screen.getByText(hint)).toBeOnTheScreen();
+  await press('form-save');
+  expect((await repository.exportAll()).options).toMatchObject([{ label: 'Gold', hex: stored }]);
+});
+
+test('during a slow Save & next the form is busy, cannot be discarded, and keeps the next name', async () => {
+  const { storage, repository } = await renderApp();
+  await press('add-part');
+  await type('field-name', 'Pin');
+  await type('field-quantity', '5');
+  const release = storage.stall();
+  await press('form-save-next');
+  expect(screen.getByTestId('form-save-next')).toBeBusy();
+  expect(screen.getByTestId('form-save')).toBeDisabled();
+  act(() => router.back());
+  await settle();
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+  fireEvent.changeText(screen.getByTestId('field-name'), 'Ring');
+  release();
+  await settle();
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Ring');
+  expect(screen.getByTestId('field-quantity')).toHaveDisplayValue('');
+  expect((await repository.exportAll()).parts).toMatchObject([{ name: 'Pin', quantity: 5 }]);
+});
+
+test('a stored label "Unset" is told from the real one', async () => {
+  await renderApp({}, (storage) =>
+    storage.database.exec(
+      "INSERT INTO options VALUES ('o', 'size', 'Unset', NULL, 1, '', 'unset', '')",
+    ),
+  );
+  await press('add-part');
+  await press('field-size');
+  expect(
+    screen.getAllByTestId('select-choice').map(({ props }) => props.accessibilityLabel),
+  ).toEqual(['Unset', '“Unset”']);
 });

@@ -1,7 +1,7 @@
 import { names, press, renderApp, row, settle, type } from '@/testing/jest/renderApp';
 import { selectionAsync } from 'expo-haptics';
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { checkBackup } from '@/core/backup/check';
@@ -18,10 +18,10 @@ jest.mock('../shared/attributes', () => {
 test('a tap at 5,000 parts renders one row, reads nothing, ticks and speaks', async () => {
   const backup = sampleBackup({ parts: 5000 });
   const { storage } = await renderApp({}, (storage, repository) =>
-    repository.importAll(checkBackup(backup, storage.environment)),
+    repository.importAll(checkBackup(backup, storage.environment).backup),
   );
   const { id, name, quantity } = backup.parts[1];
-  expect(screen.getByTestId('match-count')).toHaveTextContent('5000 parts');
+  expect(screen.getByTestId('match-count')).toHaveTextContent('5,000 parts');
   expect(names().length).toBeLessThan(30);
   describeAttributes.mockClear();
   storage.statements.length = 0;
@@ -81,4 +81,18 @@ test('gestures have their root view, without which a phone crashes', async () =>
   await renderApp({ Pin: 1 });
   const root = screen.UNSAFE_getByType(GestureHandlerRootView);
   expect(root.findAllByProps({ testID: 'part-row' })).not.toEqual([]);
+});
+
+test('the list settles when the app returns to the foreground', async () => {
+  await renderApp({ A: 1, B: 2 }, (_, repository) =>
+    repository.savePreferences({ defaultSort: 'quantityAsc' }),
+  );
+  for (let tap = 0; tap < 2; tap++) await press(row('A').getByTestId('plus'));
+  expect(names()).toEqual(['A', 'B']);
+  const [, onChange] = AppState.addEventListener.mock.calls.findLast(
+    ([event]) => event === 'change',
+  );
+  act(() => onChange('active'));
+  await settle();
+  expect(names()).toEqual(['B', 'A']);
 });

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OPTION_KINDS } from '@/core/types';
+import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useOptionsById } from '@/hooks/useOptions';
-import { useLivePart, useStoredPart } from '@/hooks/usePart';
-import { usePartActions, useTap } from '@/hooks/usePartActions';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useTap } from '@/hooks/useTap';
 import { formatMoment } from '@/i18n/format';
 import { AppText, Overline } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
-import { Spinner } from '@/ui/components/EmptyView';
+import { Fact } from '@/ui/components/Fact';
 import { Page } from '@/ui/components/Page';
 import { Swatch } from '@/ui/components/Swatch';
 import { space } from '@/ui/theme';
@@ -19,33 +20,33 @@ import { showToast } from '@/ui/toasts';
 
 import { AdjustSheet } from '../shared/AdjustSheet';
 import { optionOf } from '../shared/attributes';
+import { Bag } from '../shared/Bag';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
-import { ReadFailure } from '../shared/ReadFailure';
-import { Stepper, TapNet } from '../shared/Stepper';
+import { Stepper } from '../shared/Stepper';
+import { TapNet } from '../shared/TapNet';
+import { WithPart } from '../shared/WithPart';
 import { History } from './History';
 
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View accessible style={styles.fact}>
-      <AppText tone="secondary">{label}</AppText>
-      <AppText style={styles.value}>{value}</AppText>
-    </View>
-  );
+export function DetailScreen({ id }: { id: string }): ReactElement {
+  return <WithPart id={id}>{() => <Detail id={id} />}</WithPart>;
 }
 
-export function DetailScreen({ id }: { id: string }): ReactElement {
+function Detail({ id }: { id: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { problem, retry } = useStoredPart(id);
-  const live = useLivePart(id);
+  const inventory = useInventory();
+  const part = useLivePart(id);
   const options = useOptionsById();
   const onTap = useTap();
-  const { remove } = usePartActions();
+  const { submit } = useSubmit();
   const [sheet, setSheet] = useState<'adjust' | 'delete'>();
   const closeSheet = (): void => setSheet(undefined);
+  if (!part) return null;
 
-  if (problem) return <ReadFailure problem={problem} onRetry={retry} />;
-  if (!live) return <Spinner label={t('common.loading')} />;
-  const part = live.stored;
+  const moveToTop = (): void =>
+    submit(async () => {
+      await inventory.moveToTop(part);
+      showToast({ message: t('detail.movedToTop') });
+    });
 
   return (
     <>
@@ -59,6 +60,12 @@ export function DetailScreen({ id }: { id: string }): ReactElement {
               onPress={() => setSheet('delete')}
             />
             <Button
+              kind="secondary"
+              label={t('detail.copy')}
+              testID="copy-part"
+              onPress={() => router.navigate({ pathname: '/add-part', params: { copy: id } })}
+            />
+            <Button
               label={t('detail.edit')}
               testID="edit-part"
               onPress={() => router.navigate(`/part/${id}/edit`)}
@@ -68,45 +75,53 @@ export function DetailScreen({ id }: { id: string }): ReactElement {
       >
         <Card>
           <View style={styles.line}>
-            <Swatch hex={optionOf(options, part, 'color')?.hex} size={48} />
+            <Swatch hex={optionOf(options, part, 'color')?.hex} size={40} />
             <AppText role="heading" size="heading" bold style={styles.grow}>
               {part.name}
             </AppText>
           </View>
-          <Stepper t={t} live={live} onTap={onTap} onAdjust={() => setSheet('adjust')} isDetail />
+          <Stepper t={t} part={part} onTap={onTap} onAdjust={() => setSheet('adjust')} isDetail />
           <View style={[styles.line, styles.stockLine]}>
-            <Overline tone={live.quantity === 0 ? 'danger' : 'secondary'}>
-              {t(live.quantity === 0 ? 'common.outOfStock' : 'adjust.current')}
+            <Overline tone={part.quantity === 0 ? 'danger' : 'secondary'}>
+              {t(part.quantity === 0 ? 'common.outOfStock' : 'detail.inStock')}
             </Overline>
-            <TapNet net={live.tapNet} />
+            <TapNet net={part.tapNet} />
           </View>
         </Card>
         <Card title={t('detail.details')}>
           {OPTION_KINDS.map((kind) => (
             <Fact
               key={kind}
-              label={t(`kinds.${kind}`)}
+              label={t(`fields.${kind}`)}
               value={optionOf(options, part, kind)?.label ?? t('common.unset')}
             />
           ))}
-          {part.note ? <Fact label={t('common.note')} value={part.note} /> : null}
+          {part.note ? <Fact label={t('fields.note')} value={part.note} /> : null}
           <Fact label={t('detail.created')} value={formatMoment(t, part.createdAt)} />
           <Fact label={t('detail.updated')} value={formatMoment(t, part.updatedAt)} />
+          <Button
+            kind="plain"
+            label={t('common.moveToTop')}
+            testID="move-to-top"
+            onPress={moveToTop}
+            style={styles.move}
+          />
         </Card>
-        <History part={part} />
+        <History partId={id} />
       </Page>
-      {sheet === 'adjust' ? <AdjustSheet partId={id} onClosed={closeSheet} /> : null}
+      {sheet === 'adjust' ? <AdjustSheet partId={id} onClose={closeSheet} /> : null}
       {sheet === 'delete' ? (
         <ConfirmDialog
-          title={t('detail.deleteTitle')}
-          message={t('detail.deleteMessage', { name: part.name })}
+          title={t('detail.deleteTitle', { name: part.name })}
+          header={<Bag part={part} />}
+          message={t('detail.deleteMessage', { quantity: part.quantity })}
           confirmLabel={t('common.delete')}
-          onConfirm={() => remove(id)}
+          onConfirm={() => inventory.deletePart(id)}
           onConfirmed={() => {
             router.dismissTo('/');
-            showToast(t('detail.deleted'));
+            showToast({ message: t('detail.deleted') });
           }}
-          onClosed={closeSheet}
+          onClose={closeSheet}
         />
       ) : null}
     </>
@@ -117,11 +132,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   stockLine: { justifyContent: 'center', minHeight: space.xl, marginTop: -space.sm },
   grow: { flex: 1 },
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.lg,
-  },
-  value: { maxWidth: '100%' },
+  move: { marginVertical: -space.sm },
 });

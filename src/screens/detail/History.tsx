@@ -1,15 +1,33 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Movement, Part } from '@/core/types';
-import { useMovements } from '@/hooks/usePart';
+import type { Movement } from '@/core/types';
+import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useSubmit } from '@/hooks/useSubmit';
 import { formatMoment, signed } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
+import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { space, themedStyles } from '@/ui/theme';
 
 import { ReadFailure } from '../shared/ReadFailure';
+import { useStockNews } from '../shared/useStockNews';
+
+function UndoButton({ movement }: { movement: Movement }): ReactElement {
+  const { t } = useTranslation();
+  const { undo } = useStockNews();
+  const { submit, isBusy } = useSubmit();
+  return (
+    <Button
+      kind="secondary"
+      testID="undo-movement"
+      label={t('detail.undo')}
+      isBusy={isBusy}
+      onPress={() => submit(() => undo(movement))}
+    />
+  );
+}
 
 const MovementRow = memo(function MovementRow(movement: Movement): ReactElement {
   const { t } = useTranslation();
@@ -35,16 +53,30 @@ const MovementRow = memo(function MovementRow(movement: Movement): ReactElement 
   );
 });
 
-export const History = memo(function History({ part }: { part: Part }): ReactElement {
+export const History = memo(function History({ partId }: { partId: string }): ReactElement {
   const { t } = useTranslation();
-  const { value: movements, problem, retry } = useMovements(part);
+  const { value, problem, retry } = useLookup(
+    useCallback((lookups: Lookups) => lookups.readHistory(partId), [partId]),
+  );
+  const [newest, ...older] = value?.movements ?? [];
   return (
     <Card title={t('detail.history')}>
       {problem ? <ReadFailure problem={problem} onRetry={retry} /> : null}
-      {movements?.length === 0 ? <AppText tone="secondary">{t('detail.noHistory')}</AppText> : null}
-      {movements?.map((movement) => (
+      {value && !newest ? <AppText tone="secondary">{t('detail.noHistory')}</AppText> : null}
+      {newest ? (
+        <>
+          <MovementRow {...newest} />
+          <UndoButton movement={newest} />
+        </>
+      ) : null}
+      {older.map((movement) => (
         <MovementRow key={movement.id} {...movement} />
       ))}
+      {value?.isCut ? (
+        <AppText size="detail" tone="secondary">
+          {t('detail.historyCut', { shown: value.movements.length })}
+        </AppText>
+      ) : null}
     </Card>
   );
 });

@@ -1,40 +1,64 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { OptionDraft } from '@/core/drafts';
+import { checkHex, isBlank } from '@/core/fields';
 import { UNSET } from '@/core/filter';
-import { matchesSearch } from '@/core/folding';
-import type { OptionKind } from '@/core/types';
+import { searchLabels } from '@/core/search';
+import type { OptionInput, OptionKind } from '@/core/types';
 import { useOptions } from '@/hooks/useOptions';
-import { Select } from '@/ui/components/Select';
+import { Select, type Choice } from '@/ui/components/Select';
+
+import { CommonOptions } from '../shared/CommonOptions';
+
+/** The value of a label that is typed but not stored. No id can hold a bracket. */
+const TYPED = '(typed)';
 
 interface Props {
   kind: OptionKind;
   optionId: string | null;
+  /** A new label that waits to be saved with the part. */
+  typed?: OptionDraft;
   onChoose: (kind: OptionKind, optionId: string | null) => void;
+  onCreate: (kind: OptionKind, input: OptionInput) => void;
   onAddNew: (kind: OptionKind, label: string) => void;
 }
 
 // Memoized, so that typing a name costs the same with 200 colours as with none.
 export const AttributeSelect = memo(function AttributeSelect(props: Props): ReactElement {
-  const { kind, optionId, onChoose, onAddNew } = props;
+  const { kind, optionId, typed, onChoose, onCreate, onAddNew } = props;
   const { t } = useTranslation();
   const options = useOptions(kind);
-  const choices = useMemo(
+  const choices = useMemo<[Choice, ...Choice[]]>(
     () => [
-      { value: UNSET, label: t('common.unset') },
+      { value: UNSET, label: t('common.unset'), isQuiet: true },
       ...options.map(({ id, label, hex }) => ({ value: id, label, hex })),
     ],
     [options, t],
   );
+  const chosen =
+    typed && !isBlank(typed.label)
+      ? { value: TYPED, label: typed.label, hex: checkHex(typed.hex, kind).value }
+      : (choices.find(({ value }) => value === optionId) ?? choices[0]);
   return (
     <Select
       testID={`field-${kind}`}
-      label={t(`kinds.${kind}`)}
+      label={t(`fields.${kind}`)}
       choices={choices}
-      value={optionId ?? UNSET}
-      matches={matchesSearch}
+      chosen={chosen}
+      narrow={searchLabels}
       onChange={(value) => onChoose(kind, value === UNSET ? null : value)}
       onAddNew={(label) => onAddNew(kind, label)}
+      Footer={({ search, close }) => (
+        <CommonOptions
+          kind={kind}
+          search={search}
+          onPick={(input) => {
+            close();
+            onCreate(kind, input);
+          }}
+        />
+      )}
     />
   );
 });

@@ -2,36 +2,34 @@ import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { interceptBrowserBack } from '@/ui/browserQuirks';
+import { interceptBrowserBack } from '@/ui/browserBack';
 
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 
 interface Props {
   isDirty: boolean;
-  /** Leaves the screen, without asking. */
-  isFinished: boolean;
+  /** A save is under way, and it is too late to discard. */
+  isBusy: boolean;
+  /** Once given, it is called to leave the screen, without asking. */
+  leave?: () => void;
 }
 
 /** Asks before Cancel, a back button or the iOS swipe throws typed text away. */
-export function LeaveGuard({ isDirty, isFinished }: Props): ReactElement | null {
+export function LeaveGuard({ isDirty, isBusy, leave }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blocked, setBlocked] = useState<NavigationAction>();
-  const isGuarded = isDirty && !isFinished;
+  const isGuarded = isDirty && !leave;
 
   usePreventRemove(isGuarded, ({ data }) => {
-    Keyboard.dismiss();
-    setBlocked(data.action);
+    if (!isBusy) setBlocked(data.action);
   });
 
   useEffect(() => (isGuarded ? interceptBrowserBack(router.back) : undefined), [isGuarded]);
 
   // In an effect, so that the guard is down before the screen leaves.
-  useEffect(() => {
-    if (isFinished) router.back();
-  }, [isFinished]);
+  useEffect(() => leave?.(), [leave]);
 
   if (!blocked) return null;
   return (
@@ -41,7 +39,7 @@ export function LeaveGuard({ isDirty, isFinished }: Props): ReactElement | null 
       confirmLabel={t('form.discard')}
       cancelLabel={t('form.keepEditing')}
       onConfirmed={() => navigation.dispatch(blocked)}
-      onClosed={() => setBlocked(undefined)}
+      onClose={() => setBlocked(undefined)}
     />
   );
 }

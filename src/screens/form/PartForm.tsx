@@ -1,99 +1,98 @@
-import { router } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import { router, Stack } from 'expo-router';
+import { Fragment, useMemo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { checkDraftQuantity } from '@/core/drafts';
+import { checkDraftQuantity, draftOf, EMPTY_PART_DRAFT, type PartDraft } from '@/core/drafts';
 import { OPTION_KINDS, type Part } from '@/core/types';
-import { useStoredPart } from '@/hooks/usePart';
 import { signed } from '@/i18n/format';
-import { AppText } from '@/ui/components/AppText';
-import { Button, ButtonRow } from '@/ui/components/Button';
-import { Card } from '@/ui/components/Card';
-import { Spinner } from '@/ui/components/EmptyView';
+import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
+import { Live } from '@/ui/components/Live';
 import { Page } from '@/ui/components/Page';
+import { space } from '@/ui/theme';
 
-import { OptionFields } from '../shared/OptionFields';
-import { ReadFailure } from '../shared/ReadFailure';
 import { AttributeSelect } from './AttributeSelect';
 import { LeaveGuard } from './LeaveGuard';
-import { NamesakeNotice } from './NamesakeNotice';
-import type { NewOption } from './useNewOption';
-import { usePartForm } from './usePartForm';
+import { NameHelp } from './NameHelp';
+import { NamesakeList } from './NamesakeList';
+import { NewOptionEditor } from './NewOptionEditor';
+import { useAttributes } from './useAttributes';
+import { useNamesakes } from './useNamesakes';
+import { usePartDraft } from './usePartDraft';
+import { usePartSaving } from './usePartSaving';
 
-function InlineOptionEditor(props: { option: NewOption; onSave: () => void }): ReactElement | null {
-  const { t } = useTranslation();
-  const { editor, labelRef, hexRef, change, close } = props.option;
-  if (!editor) return null;
-  return (
-    <Card>
-      <OptionFields
-        {...editor}
-        title={t(`option.new.${editor.kind}`)}
-        labelRef={labelRef}
-        hexRef={hexRef}
-        onChange={change}
-        onSubmit={props.onSave}
+interface Props {
+  /** The part to edit. */
+  original?: Part;
+  /** The part whose name and options a new one starts from. */
+  copied?: Part;
+}
+
+function firstDraft({ original, copied }: Props): PartDraft {
+  if (original) return draftOf(original);
+  return copied ? { ...draftOf(copied), quantity: '', note: '' } : EMPTY_PART_DRAFT;
+}
+
+/** In the header, which leaves the bar over the keyboard to Save. */
+function CancelButton({ label, disabled }: { label: string; disabled: boolean }): ReactElement {
+  const options = useMemo(() => {
+    const headerRight = (): ReactElement => (
+      <Button
+        kind="plain"
+        testID="form-cancel"
+        {...{ label, disabled }}
+        onPress={() => router.back()}
+        style={styles.cancel}
       />
-      <ButtonRow>
-        <Button kind="plain" label={t('common.cancel')} testID="option-cancel" onPress={close} />
-        <Button
-          kind="secondary"
-          label={t('option.add')}
-          testID="option-save"
-          onPress={props.onSave}
-        />
-      </ButtonRow>
-    </Card>
-  );
+    );
+    return { headerRight };
+  }, [label, disabled]);
+  return <Stack.Screen options={options} />;
 }
 
-/** What an edit of the quantity will log. */
-function CorrectionHint({
-  typed,
-  original,
-}: {
-  typed: string;
-  original: Part;
-}): ReactElement | null {
+/** One form for adding and for editing. */
+export function PartForm(props: Props): ReactElement {
+  const { original, copied } = props;
   const { t } = useTranslation();
-  const { value = original.quantity } = checkDraftQuantity(typed, original);
-  if (value === original.quantity) return null;
-  return (
-    <AppText size="detail" tone="link" bold aria-live="polite">
-      {t('form.correction', { delta: signed(value - original.quantity) })}
-    </AppText>
-  );
-}
+  const form = usePartDraft(firstDraft(props), original);
+  const { draft, editor } = form;
+  const attributes = useAttributes(form);
+  const saving = usePartSaving(form, original, copied !== undefined);
+  const isBusy = saving.busyWith !== undefined;
+  const found = useNamesakes(draft, original);
+  // The part that was just saved is no namesake of the form that is leaving.
+  const namesakes = saving.leave ? { ...found, count: 0 } : found;
+  const quantity = checkDraftQuantity(draft.quantity, original).value;
 
-/** One form for adding (`original` is null) and for editing. */
-export function PartForm({ original }: { original: Part | null }): ReactElement {
-  const { t } = useTranslation();
-  const form = usePartForm(original);
-  const { draft, newOption } = form;
+  const saveButton = (afterwards: 'leave' | 'next'): Partial<ComponentProps<typeof Button>> => ({
+    isBusy: saving.busyWith === afterwards,
+    disabled: isBusy,
+    onPress: () => saving.save(afterwards),
+  });
+
   return (
     <>
+      <CancelButton
+        label={t(saving.isBetweenBags ? 'form.done' : 'common.cancel')}
+        disabled={isBusy}
+      />
       <Page
         actions={
           <>
-            <Button
-              kind="plain"
-              label={t('common.cancel')}
-              testID="form-cancel"
-              onPress={() => router.back()}
-            />
             {original ? null : (
               <Button
                 kind="secondary"
                 label={t('form.saveNext')}
                 testID="form-save-next"
-                onPress={() => form.save('next')}
+                {...saveButton('next')}
               />
             )}
             <Button
               label={t('common.save')}
               testID="form-save"
-              onPress={() => form.save('leave')}
+              {...saveButton('leave')}
+              style={styles.save}
             />
           </>
         }
@@ -101,39 +100,73 @@ export function PartForm({ original }: { original: Part | null }): ReactElement 
         <Field
           {...form.bind('name')}
           testID="field-name"
-          label={t('form.name')}
+          label={t('fields.name')}
           placeholder={t('form.nameExample')}
-          autoFocus={!original}
+          isRequired
+          wraps
+          keepsRoom
+          autoFocus={!original && !copied}
           autoComplete="off"
           enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.focus('quantity')}
         >
-          {form.isFinished ? null : <NamesakeNotice name={draft.name} exceptId={original?.id} />}
+          <NameHelp
+            name={draft.name}
+            isUnchanged={draft.name === original?.name}
+            isDuplicate={namesakes.count > 0}
+            onPick={form.bind('name').onChangeText}
+          />
         </Field>
         {OPTION_KINDS.map((kind) => (
           <Fragment key={kind}>
             <AttributeSelect
               kind={kind}
               optionId={draft[`${kind}Id`]}
-              onChoose={form.choose}
-              onAddNew={form.startOption}
+              typed={draft.typed[kind]}
+              onChoose={attributes.choose}
+              onCreate={attributes.create}
+              onAddNew={attributes.startTyping}
             />
-            {newOption.editor?.kind === kind ? (
-              <InlineOptionEditor option={newOption} onSave={form.saveOption} />
+            {editor?.kind === kind && draft.typed[kind] ? (
+              <NewOptionEditor
+                editor={editor}
+                draft={draft.typed[kind]}
+                isBusy={attributes.isCreating}
+                onChange={(typed) => attributes.type(kind, typed)}
+                onCreate={(input) => attributes.create(kind, input)}
+                onRefused={() => form.setEditor({ kind, showsProblems: true })}
+                onCancel={() => attributes.cancelTyping(kind)}
+              />
             ) : null}
           </Fragment>
         ))}
         <Field
           {...form.bind('quantity')}
           testID="field-quantity"
-          label={t('common.quantity')}
+          label={t('fields.quantity')}
           placeholder={original ? undefined : '0'}
           inputMode="numeric"
           autoComplete="off"
           selectTextOnFocus
         >
-          {original ? <CorrectionHint typed={draft.quantity} original={original} /> : null}
+          {original && quantity !== undefined && quantity !== original.quantity ? (
+            <Live
+              size="detail"
+              tone="link"
+              bold
+              text={t('form.correction', {
+                before: original.quantity,
+                after: quantity,
+                delta: signed(quantity - original.quantity),
+              })}
+            />
+          ) : null}
+          <NamesakeList
+            namesakes={namesakes}
+            amount={original ? undefined : quantity}
+            isBusy={isBusy}
+            onAdd={saving.addToOwned}
+          />
         </Field>
         <Field
           {...form.bind('note')}
@@ -142,18 +175,12 @@ export function PartForm({ original }: { original: Part | null }): ReactElement 
           multiline
         />
       </Page>
-      <LeaveGuard isDirty={form.isDirty} isFinished={form.isFinished} />
+      <LeaveGuard isDirty={form.isDirty} isBusy={isBusy} leave={saving.leave} />
     </>
   );
 }
 
-export function EditPartScreen({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
-  const { value: part, problem, retry } = useStoredPart(id);
-  if (problem) return <ReadFailure problem={problem} onRetry={retry} />;
-  return part ? (
-    <PartForm key={part.id} original={part} />
-  ) : (
-    <Spinner label={t('common.loading')} />
-  );
-}
+const styles = StyleSheet.create({
+  cancel: { flexGrow: 0, paddingHorizontal: space.lg },
+  save: { flexGrow: 8, minWidth: '52%' },
+});

@@ -4,14 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { moveBetween } from '@/core/ordering';
 import { OPTION_KINDS, type Option, type OptionKind } from '@/core/types';
-import { useOptionActions, useOptions, useOptionsById, useOptionUse } from '@/hooks/useOptions';
+import { useInventory } from '@/hooks/useInventory';
+import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useOptions, useOptionsById } from '@/hooks/useOptions';
+import { useReport } from '@/hooks/useSubmit';
+import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ChipChoice } from '@/ui/components/Chip';
 import { EmptyView } from '@/ui/components/EmptyView';
-import { ReorderableList, type RowDrag } from '@/ui/components/ReorderableList';
+import { ToastHost } from '@/ui/components/ToastHost';
+import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
 import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/theme';
+import { showToast } from '@/ui/toasts';
 
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { FLOATING_ADD_ROOM, FloatingAdd } from '../shared/FloatingAdd';
@@ -19,22 +25,32 @@ import { ReadFailure } from '../shared/ReadFailure';
 import { OptionRow, optionRowPitch } from './OptionRow';
 import { OptionSheet } from './OptionSheet';
 
+const countUse = (lookups: Lookups): Promise<Map<string, number>> => lookups.countOptionUse();
+
 export function ListsScreen(): ReactElement {
   const { t } = useTranslation();
+  const inventory = useInventory();
+  const report = useReport();
   const [kind, setKind] = useState<OptionKind>('category');
   const [editing, setEditing] = useState<{ option?: Option }>();
   const [deleting, setDeleting] = useState<Option>();
+  const [added, setAdded] = useState<{ index: number }>();
   const options = useOptions(kind);
   const optionsById = useOptionsById();
   const ids = useMemo(() => options.map(({ id }) => id), [options]);
-  const { value: use, problem, retry } = useOptionUse();
-  const actions = useOptionActions();
+  const { value: use, problem, retry } = useLookup(countUse);
   const pitch = optionRowPitch(useTextScale());
   const partCount = (option: Option): number | undefined => use && (use.get(option.id) ?? 0);
 
   function move(id: string, to: number): void {
     const step = moveBetween(ids, ids.indexOf(id), to);
-    if (step) actions.move(step);
+    if (step) void report(inventory.moveOption(step));
+  }
+
+  function showAdded({ id, label }: Option): void {
+    const now = inventory.watch.catalog.get().options.filter((option) => option.kind === kind);
+    setAdded({ index: now.findIndex((option) => option.id === id) });
+    showToast({ message: t('lists.added', { label }) });
   }
 
   function renderRow(id: string, drag: RowDrag): ReactElement | undefined {
@@ -65,23 +81,27 @@ export function ListsScreen(): ReactElement {
       );
     }
     return (
-      <>
+      <View style={styles.grow}>
+        <AppText size="caption" tone="secondary" style={styles.hint}>
+          {t('lists.dragHint')}
+        </AppText>
         <ReorderableList
-          key={kind}
           ids={ids}
           rowHeight={pitch}
           renderRow={renderRow}
           onMove={move}
+          topFor={kind}
+          target={added}
           footerHeight={FLOATING_ADD_ROOM}
         />
         <FloatingAdd {...add} aria-label={t(`lists.add.${kind}`)} />
-      </>
+      </View>
     );
   }
 
   const usedBy = deleting && partCount(deleting);
   return (
-    <View style={styles.screen}>
+    <View style={styles.grow}>
       <View style={styles.segments}>
         <ChipChoice
           testID="segment"
@@ -89,20 +109,29 @@ export function ListsScreen(): ReactElement {
           values={OPTION_KINDS}
           value={kind}
           labelOf={(value) => t(`lists.segments.${value}`)}
-          onChange={setKind}
+          onChange={(next) => {
+            setKind(next);
+            setAdded(undefined);
+          }}
         />
       </View>
       {renderBody()}
+      <ToastHost />
       {editing ? (
-        <OptionSheet kind={kind} option={editing.option} onClosed={() => setEditing(undefined)} />
+        <OptionSheet
+          kind={kind}
+          option={editing.option}
+          onAdded={showAdded}
+          onClose={() => setEditing(undefined)}
+        />
       ) : null}
       {deleting && usedBy !== undefined ? (
         <ConfirmDialog
           title={t('lists.deleteTitle', { label: deleting.label })}
           message={usedBy > 0 ? t('lists.used', { count: usedBy }) : t('lists.unused')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => actions.remove(deleting)}
-          onClosed={() => setDeleting(undefined)}
+          onConfirm={() => inventory.deleteOption(deleting)}
+          onClose={() => setDeleting(undefined)}
         />
       ) : null}
     </View>
@@ -110,6 +139,7 @@ export function ListsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  segments: { padding: space.md },
+  grow: { flex: 1 },
+  segments: { padding: space.md, paddingBottom: space.sm },
+  hint: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Option } from '@/core/types';
-import { AppText, Glyph } from '@/ui/components/AppText';
+import { AppText } from '@/ui/components/AppText';
 import { GlyphButton } from '@/ui/components/Button';
-import { LIFT_DELAY_MS, type RowDrag } from '@/ui/components/ReorderableList';
+import { FittedTitle } from '@/ui/components/FittedTitle';
 import { Swatch } from '@/ui/components/Swatch';
 import { Touchable } from '@/ui/components/Touchable';
-import { moveActions, type Nudge } from '@/ui/moveActions';
-import { ROW_GAP, rowCardStyles, space, themedStyles, TYPE } from '@/ui/theme';
+import { DragHandle } from '@/ui/list/DragHandle';
+import type { RowDrag } from '@/ui/list/ReorderableList';
+import { LIFT_DELAY_MS, moveActions, type Nudge } from '@/ui/moveActions';
+import { useTextScale } from '@/ui/textScale';
+import { ROW_GAP, rowCardStyles, space, TARGET, themedStyles, TYPE } from '@/ui/theme';
 
-const LABEL_LINES = 2;
+const SWATCH = 24;
+/** The margins and borders, the handle and the two buttons. */
+const TRIM = space.md * 2 + 2 + TARGET * 3;
 
 export function optionRowPitch(textScale: number): number {
-  const text = TYPE.body[1] * LABEL_LINES + TYPE.caption[1];
+  const text = TYPE.tight[1] * 2 + TYPE.caption[1];
   return Math.ceil(text * Math.max(1, textScale)) + space.sm + ROW_GAP;
 }
 
@@ -32,6 +37,8 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
   const { t } = useTranslation();
   const styles = useStyles();
   const { label } = option;
+  const hasSwatch = option.kind === 'color';
+  const room = useWindowDimensions().width - TRIM - (hasSwatch ? SWATCH + space.sm : 0);
   return (
     <View
       testID="option-row"
@@ -42,6 +49,7 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
         { height: props.pitch - ROW_GAP },
       ]}
     >
+      <DragHandle onGrab={props.lift} />
       <Touchable
         onPress={props.onRename}
         onLongPress={props.lift}
@@ -49,15 +57,10 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
         {...moveActions(t, props.onNudge)}
         style={[styles.row, styles.face]}
       >
-        <Glyph size="heading" tone="secondary">
-          ≡
-        </Glyph>
-        {option.kind === 'color' ? <Swatch hex={option.hex} size={28} /> : null}
+        {hasSwatch ? <Swatch hex={option.hex} size={SWATCH} /> : null}
         <View style={styles.words}>
-          <AppText bold numberOfLines={LABEL_LINES}>
-            {label}
-          </AppText>
-          <AppText size="caption" tone="secondary">
+          <FittedTitle text={label} width={room / useTextScale()} />
+          <AppText size="caption" tone="secondary" numberOfLines={1}>
             {partCount === undefined ? ' ' : t('parts.total', { count: partCount })}
           </AppText>
         </View>
@@ -65,7 +68,7 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
       <GlyphButton
         glyph="✎"
         tone="link"
-        label={t('lists.rename', { label })}
+        label={t('lists.edit', { label })}
         testID="rename-option"
         onPress={props.onRename}
       />
@@ -83,6 +86,6 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
 const useStyles = themedStyles((palette) => ({
   ...rowCardStyles(palette),
   row: { flexDirection: 'row', alignItems: 'center' },
-  face: { flex: 1, alignSelf: 'stretch', gap: space.md, paddingLeft: space.md },
+  face: { flex: 1, alignSelf: 'stretch', gap: space.sm },
   words: { flex: 1 },
 }));

@@ -1,83 +1,97 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { problemOf, type Problem } from '@/core/problem';
-import type { Option, OptionKind } from '@/core/types';
-import { useOptionActions } from '@/hooks/useOptions';
-import { useSubmit, type Outcome } from '@/hooks/useSubmit';
+import type { Option, OptionInput, OptionKind } from '@/core/types';
+import { useInventory } from '@/hooks/useInventory';
+import { useSubmit } from '@/hooks/useSubmit';
 import { Button } from '@/ui/components/Button';
-import { Sheet, useSheet } from '@/ui/components/Sheet';
+import { Sheet } from '@/ui/components/Sheet';
+import { space, TARGET } from '@/ui/theme';
 
+import { CommonOptions } from '../shared/CommonOptions';
 import { OptionFields } from '../shared/OptionFields';
 import { useOptionInputs } from '../shared/useOptionInputs';
 
 interface Props {
   kind: OptionKind;
-  /** The option to rename. Without one, the sheet adds an option. */
+  /** The option to edit. Without one, the sheet adds an option. */
   option?: Option;
-  onClosed: () => void;
+  onAdded: (option: Option) => void;
+  onClose: () => void;
 }
 
-export function OptionSheet({ kind, option, onClosed }: Props): ReactElement {
+export function OptionSheet({ kind, option, onAdded, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const sheet = useSheet(onClosed);
-  const { submit } = useSubmit();
-  const { create, update } = useOptionActions();
+  const inventory = useInventory();
+  const { submit, isBusy } = useSubmit();
   const [initial] = useState({ label: option?.label ?? '', hex: option?.hex ?? '' });
   const [draft, setDraft] = useState(initial);
   const [hasTriedSave, setTriedSave] = useState(false);
   const [taken, setTaken] = useState<Problem>();
   const { labelRef, hexRef, checkOrFocus } = useOptionInputs();
 
-  async function save(): Promise<Outcome> {
+  const store = (input: OptionInput): void =>
+    submit(async () => {
+      try {
+        if (option) await inventory.updateOption(option.id, input);
+        else onAdded(await inventory.createOption(kind, input));
+        onClose();
+      } catch (error) {
+        if (problemOf(error).code !== 'labelTaken') throw error;
+        setTaken(problemOf(error));
+        labelRef.current?.focus();
+      }
+    });
+
+  function save(): void {
     setTriedSave(true);
     const input = checkOrFocus(draft, kind);
-    if (!input) return 'stay';
-    try {
-      await (option ? update(option.id, input) : create(kind, input));
-    } catch (error) {
-      if (problemOf(error).code !== 'labelTaken') throw error;
-      setTaken(problemOf(error));
-      labelRef.current?.focus();
-      return 'stay';
-    }
-    sheet.close();
-    return 'done';
+    if (input) store(input);
   }
 
   return (
     <Sheet
-      control={sheet}
-      title={option ? t('lists.renameTitle') : t(`option.new.${kind}`)}
-      hasCloseButton={false}
+      title={t(`option.${option ? 'edit' : 'new'}.${kind}`)}
+      corner={null}
+      onClose={onClose}
+      isBusy={isBusy}
       hasTypedText={draft !== initial}
-      onShow={() => labelRef.current?.focus()}
+      onReady={() => labelRef.current?.focus()}
       actions={
         <>
           <Button
             kind="secondary"
             label={t('common.cancel')}
             testID="dialog-cancel"
-            onPress={() => sheet.close()}
+            disabled={isBusy}
+            onPress={onClose}
           />
-          <Button label={t('common.save')} testID="option-save" onPress={() => submit(save)} />
+          <Button label={t('common.save')} testID="option-save" isBusy={isBusy} onPress={save} />
         </>
       }
     >
       <OptionFields
-        kind={kind}
-        title={t('option.label')}
-        draft={draft}
+        {...{ kind, draft, labelRef, hexRef }}
         showsProblems={hasTriedSave}
         labelProblem={taken}
-        labelRef={labelRef}
-        hexRef={hexRef}
         onChange={(next) => {
           setDraft(next);
           setTaken(undefined);
         }}
-        onSubmit={() => submit(save)}
+        onSubmit={save}
+        hint={
+          option ? null : (
+            // Keeps its height as the labels narrow, or the field would move while it is typed in.
+            <View style={styles.common}>
+              <CommonOptions isStrip kind={kind} search={draft.label} onPick={store} />
+            </View>
+          )
+        }
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ common: { minHeight: TARGET + space.xs } });

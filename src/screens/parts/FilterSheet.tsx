@@ -1,90 +1,34 @@
 import xor from 'lodash/xor';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { NO_CHOICES, UNSET, type Choices } from '@/core/filter';
-import { matchesSearch } from '@/core/folding';
+import { NO_CHOICES, type Choices } from '@/core/filter';
 import { OPTION_KINDS, type OptionKind } from '@/core/types';
-import { useOptions, useOptionsById } from '@/hooks/useOptions';
-import { choicesApplied } from '@/store/listSlice';
-import { useAppSelector } from '@/store/store';
-import { AppText, Glyph, Overline } from '@/ui/components/AppText';
+import { useQuery } from '@/hooks/useInventory';
+import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useOptionsById } from '@/hooks/useOptions';
+import { choicesApplied } from '@/store/querySlice';
 import { Button } from '@/ui/components/Button';
 import { Chip, ChipGroup } from '@/ui/components/Chip';
+import { Live } from '@/ui/components/Live';
 import { SearchField } from '@/ui/components/SearchField';
-import { Sheet, useSheet } from '@/ui/components/Sheet';
-import { Touchable } from '@/ui/components/Touchable';
-import { space } from '@/ui/theme';
+import { Sheet } from '@/ui/components/Sheet';
 
-const SEARCH_FROM = 20;
+import { FilterSection } from './FilterSection';
 
-interface ChoiceProps {
-  kind: OptionKind;
-  id: string;
-  label: string;
-  hex: string | null;
-  checked: boolean;
-  onToggle: (kind: OptionKind, id: string) => void;
-}
+const SEARCH_FROM = 12;
 
-// Memoized, so that a tap among 200 colours renders one chip.
-const Choice = memo(function Choice({ kind, id, onToggle, ...chip }: ChoiceProps): ReactElement {
-  return <Chip {...chip} testID="filter-choice" onPress={() => onToggle(kind, id)} />;
-});
-
-interface SectionProps extends Pick<ChoiceProps, 'kind' | 'onToggle'> {
-  chosen: string[];
-  search: string;
-}
-
-/** Folds away, so that a long section doesn't bury the next. */
-function Section({ kind, chosen, search, onToggle }: SectionProps): ReactElement {
-  const { t } = useTranslation();
-  const [isFolded, setFolded] = useState(false);
-  const isOpen = !isFolded || search !== '';
-  const choices = [{ id: UNSET, label: t('common.unset'), hex: null }, ...useOptions(kind)].filter(
-    ({ label }) => search === '' || matchesSearch(search, label),
-  );
-  return (
-    <View role="group" aria-label={t(`kinds.${kind}`)}>
-      <Touchable aria-expanded={isOpen} onPress={() => setFolded(!isFolded)} style={styles.heading}>
-        <Overline style={styles.title}>{t(`kinds.${kind}`)}</Overline>
-        {chosen.length > 0 ? (
-          <AppText size="caption" tone="link" bold>
-            {t('filter.chosen', { chosen: chosen.length })}
-          </AppText>
-        ) : null}
-        <Glyph tone="secondary">{isOpen ? '▴' : '▾'}</Glyph>
-      </Touchable>
-      {isOpen ? (
-        <ChipGroup>
-          {choices.map(({ id, label, hex }) => (
-            <Choice
-              key={id}
-              {...{ kind, id, label, hex, onToggle }}
-              checked={chosen.includes(id)}
-            />
-          ))}
-          {choices.length === 0 ? (
-            <AppText size="detail" tone="secondary">
-              {t('filter.nothingFound')}
-            </AppText>
-          ) : null}
-        </ChipGroup>
-      ) : null}
-    </View>
-  );
-}
-
-export function FilterSheet({ onClosed }: { onClosed: () => void }): ReactElement {
+export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const sheet = useSheet(onClosed);
   const hasSearch = useOptionsById().size >= SEARCH_FROM;
-  const [draft, setDraft] = useState<Choices>(useAppSelector((state) => state.list.query.filter));
+  const [draft, setDraft] = useState(useQuery((query) => query.filter));
   const [search, setSearch] = useState('');
+  const { value: matches } = useLookup(
+    useCallback((lookups: Lookups) => lookups.findMatches(draft, 'name'), [draft]),
+  );
 
   const toggle = useCallback(
     (kind: OptionKind, id: string) =>
@@ -93,16 +37,28 @@ export function FilterSheet({ onClosed }: { onClosed: () => void }): ReactElemen
   );
 
   function apply(choices: Choices): void {
-    if (!sheet.isOpen) return;
     dispatch(choicesApplied(choices));
-    sheet.close();
+    onClose();
   }
 
   return (
     <Sheet
-      control={sheet}
       title={t('filter.title')}
-      isTall={hasSearch}
+      onClose={onClose}
+      height={hasSearch ? 1 : undefined}
+      corner={
+        <Live
+          testID="filter-count"
+          size="detail"
+          bold
+          style={styles.count}
+          text={
+            matches
+              ? t('parts.matching', { matches: matches.ids.length, count: matches.total })
+              : ''
+          }
+        />
+      }
       header={
         hasSearch && (
           <SearchField
@@ -125,30 +81,25 @@ export function FilterSheet({ onClosed }: { onClosed: () => void }): ReactElemen
         </>
       }
     >
-      <View>
-        <ChipGroup>
-          <Chip
-            testID="filter-out-of-stock"
-            label={t('filter.outOfStockOnly')}
-            checked={draft.outOfStockOnly}
-            onPress={() => setDraft({ ...draft, outOfStockOnly: !draft.outOfStockOnly })}
-          />
-        </ChipGroup>
-        {OPTION_KINDS.map((kind) => (
-          <Section
-            key={kind}
-            kind={kind}
-            chosen={draft[`${kind}Ids`]}
-            search={search}
-            onToggle={toggle}
-          />
-        ))}
-      </View>
+      <ChipGroup>
+        <Chip
+          testID="filter-out-of-stock"
+          label={t('filter.outOfStockOnly')}
+          checked={draft.outOfStockOnly}
+          onPress={() => setDraft({ ...draft, outOfStockOnly: !draft.outOfStockOnly })}
+        />
+      </ChipGroup>
+      {OPTION_KINDS.map((kind) => (
+        <FilterSection
+          key={kind}
+          kind={kind}
+          chosen={draft[`${kind}Ids`]}
+          search={search}
+          onToggle={toggle}
+        />
+      ))}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  title: { flex: 1 },
-});
+const styles = StyleSheet.create({ count: { flexShrink: 1, maxWidth: '45%' } });

@@ -1,77 +1,119 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
-import type { FlatList } from 'react-native-gesture-handler';
+import { router } from 'expo-router';
+import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { canReorder, type Listing } from '@/hooks/usePartList';
-import { ReorderableList, type RowDrag } from '@/ui/components/ReorderableList';
-import { DISMISS_ON_DRAG } from '@/ui/keyboard';
+import { canReorder } from '@/core/filter';
+import { moveBetween } from '@/core/ordering';
+import { useInventory } from '@/hooks/useInventory';
+import { useOptionsById } from '@/hooks/useOptions';
+import { useReport } from '@/hooks/useSubmit';
+import { useTap } from '@/hooks/useTap';
+import type { Listing } from '@/store/partListing';
+import { announce } from '@/ui/announce';
+import { AppText } from '@/ui/components/AppText';
+import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
+import { nudgedIndex } from '@/ui/moveActions';
+import { space } from '@/ui/theme';
 
 import { FLOATING_ADD_ROOM } from '../shared/FloatingAdd';
 import { PartRow, type RowKit } from './PartRow';
+import type { RowLayout } from './rowLayout';
+
+/** Stands among the ids, over the parts that match only with their labels. No id has a bracket. */
+const HEADING = '(heading)';
+const typeOf = (id: string): string => (id === HEADING ? id : 'part');
+
+// navigate, not push: it opens one screen, however often it is asked.
+const openPart = (id: string): void => router.navigate(`/part/${id}`);
 
 interface Props {
   listing: Listing;
-  kit: RowKit;
-  /** A row to bring into view. A new object scrolls again. */
-  target?: { index: number };
-  onTopRow: (index: number) => void;
-  onMove: (id: string, toIndex: () => number) => void;
+  layout: RowLayout;
+  /** A part to bring into view, by its place among the listing's ids. */
+  arrival?: { index: number };
+  onAdjust: (id: string) => void;
+  onScroll: (offset: number) => void;
 }
 
-const keyOf = (id: string): string => id;
-// Left on, FlashList keeps the old rows in place and hides a new top row.
-const FOLLOW_THE_DATA = { disabled: true };
-const CONTENT = { paddingBottom: FLOATING_ADD_ROOM };
-
 export const PartList = memo(function PartList(props: Props): ReactElement {
-  const { listing, kit, target, onTopRow, onMove } = props;
-  const { ids, query } = listing;
-  const { pitch } = kit.layout;
-  const reorderable = useRef<FlatList<string>>(null);
-  const plain = useRef<FlashListRef<string>>(null);
-  const scrollTo = useCallback(
-    (offset: number) =>
-      (reorderable.current ?? plain.current)?.scrollToOffset({ offset, animated: false }),
-    [],
+  const { listing, layout, arrival, onAdjust, onScroll } = props;
+  const { ids, byName, query } = listing;
+  const { t } = useTranslation();
+  const inventory = useInventory();
+  const options = useOptionsById();
+  const report = useReport();
+  const onTap = useTap();
+
+  const items = useMemo(
+    () => (byName < ids.length ? [...ids.slice(0, byName), HEADING, ...ids.slice(byName)] : ids),
+    [ids, byName],
   );
 
-  useEffect(() => scrollTo(0), [query, scrollTo]);
+  // One function for good: rows hold it, and must not render again when the order changes.
+  const move = useCallback(
+    (id: string, toIndex: (from: number) => number): number | null => {
+      const order = inventory.watch.list.get().listing?.ids ?? [];
+      const from = order.indexOf(id);
+      const step = moveBetween(order, from, toIndex(from));
+      if (step) void report(inventory.movePart(step));
+      return step && toIndex(from);
+    },
+    [inventory, report],
+  );
 
-  useEffect(() => {
-    if (!target) return;
-    // With a row above it, to show where it belongs.
-    const frame = requestAnimationFrame(() => scrollTo(Math.max(0, target.index - 1) * pitch));
-    return () => cancelAnimationFrame(frame);
-  }, [target, pitch, scrollTo]);
+  const kit = useMemo<RowKit>(() => {
+    const onNudge: RowKit['onNudge'] = (id, nudge) => {
+      const index = move(id, (from) => nudgedIndex(from, nudge));
+      if (index !== null) announce(t('common.moved', { position: index + 1 }));
+    };
+    return { t, options, layout, onOpen: openPart, onTap, onAdjust, onNudge };
+  }, [t, options, layout, onTap, onAdjust, move]);
 
   const renderRow = useCallback(
-    (id: string, drag?: RowDrag) => <PartRow id={id} kit={kit} {...drag} />,
+    (id: string, drag: RowDrag) =>
+      id === HEADING ? (
+        <AppText
+          testID="option-matches"
+          role="heading"
+          size="caption"
+          tone="secondary"
+          bold
+          style={styles.heading}
+        >
+          {kit.t('parts.optionMatches')}
+        </AppText>
+      ) : (
+        <PartRow id={id} kit={kit} {...drag} />
+      ),
     [kit],
   );
-  const renderItem = useCallback(({ item }: { item: string }) => renderRow(item), [renderRow]);
-  const onScroll = useCallback((offset: number) => onTopRow(offset / pitch), [onTopRow, pitch]);
 
-  return canReorder(query) ? (
+  const follow = useCallback(
+    (offset: number) => {
+      inventory.showRow(offset / layout.pitch);
+      onScroll(offset);
+    },
+    [inventory, layout, onScroll],
+  );
+
+  useEffect(() => inventory.readAhead(), [inventory, ids]);
+
+  return (
     <ReorderableList
-      ref={reorderable}
-      ids={ids}
-      rowHeight={pitch}
+      ids={items}
+      typeOf={typeOf}
+      rowHeight={layout.pitch}
       renderRow={renderRow}
       footerHeight={FLOATING_ADD_ROOM}
-      onScroll={onScroll}
-      onMove={(id, to) => onMove(id, () => to)}
-    />
-  ) : (
-    <FlashList
-      ref={plain}
-      data={ids}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={FOLLOW_THE_DATA}
-      contentContainerStyle={CONTENT}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={DISMISS_ON_DRAG}
-      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
+      topFor={query}
+      target={arrival}
+      onScroll={follow}
+      onMove={canReorder(query) ? (id, to) => move(id, () => to) : undefined}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.sm },
 });

@@ -2,24 +2,29 @@ import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Option } from '@/core/types';
-import { useLivePart } from '@/hooks/usePart';
-import type { TapHandler } from '@/hooks/usePartActions';
+import type { OptionKind } from '@/core/types';
+import { useLivePart } from '@/hooks/useInventory';
+import type { OptionsById } from '@/hooks/useOptions';
+import type { TapHandler } from '@/hooks/useTap';
 import { formatDay } from '@/i18n/format';
-import { AppText, Glyph } from '@/ui/components/AppText';
-import { LIFT_DELAY_MS, type RowDrag } from '@/ui/components/ReorderableList';
+import { AppText, Glyph, type Tone } from '@/ui/components/AppText';
+import { FittedTitle } from '@/ui/components/FittedTitle';
 import { Swatch } from '@/ui/components/Swatch';
 import { Touchable } from '@/ui/components/Touchable';
-import { moveActions, type Nudge } from '@/ui/moveActions';
+import type { RowDrag } from '@/ui/list/ReorderableList';
+import { LIFT_DELAY_MS, moveActions, type Nudge } from '@/ui/moveActions';
 
 import { describeAttributes, optionOf } from '../shared/attributes';
-import { Stepper, TapNet } from '../shared/Stepper';
+import { Stepper } from '../shared/Stepper';
+import { stockWords } from '../shared/stockWords';
+import { TapNet } from '../shared/TapNet';
+import { detailLines, DOT, type Line, type Piece } from './rowDetails';
 import { SWATCH_SIZE, type RowLayout } from './rowLayout';
 
-/** What all rows share. The list looks it up once, since rows mount many times a second. */
+/** What all rows share. The list looks it up once, since rows are drawn many times a second. */
 export interface RowKit {
   t: TFunction;
-  options: ReadonlyMap<string, Option>;
+  options: OptionsById;
   layout: RowLayout;
   onOpen: (id: string) => void;
   onTap: TapHandler;
@@ -32,76 +37,82 @@ interface Props extends RowDrag {
   kit: RowKit;
 }
 
+/** One Text where it can be, since each costs time in a fast scroll. */
+function renderLine({ size, pieces }: Line, key: number): ReactElement {
+  const tone = pieces.at(-1)?.tone;
+  return (
+    <AppText key={key} size={size} tone={tone} numberOfLines={1}>
+      {pieces.map((piece, index) => {
+        const text = index < pieces.length - 1 ? piece.text + DOT : piece.text;
+        return piece.tone === tone ? (
+          text
+        ) : (
+          <AppText key={index} size={size} tone={piece.tone}>
+            {text}
+          </AppText>
+        );
+      })}
+    </AppText>
+  );
+}
+
 /** Keeps no state of its own: FlashList hands a row's state on to another part. */
-export const PartRow = memo(function PartRow({
-  id,
-  kit,
-  lift,
-  look,
-  isInFlight,
-}: Props): ReactElement {
-  const live = useLivePart(id);
+export const PartRow = memo(function PartRow({ id, kit, lift, look }: Props): ReactElement {
+  const part = useLivePart(id);
   const { t, options, layout } = kit;
   const { styles } = layout;
   const card = [styles.card, look && styles[look]];
-  if (!live) return <View style={card} />;
+  if (!part) return <View style={card} />;
 
-  const { stored } = live;
-  const attributes = describeAttributes(t, options, stored);
-  const summary = (
-    <>
-      <Swatch
-        hex={optionOf(options, stored, 'color')?.hex}
-        size={SWATCH_SIZE}
-        style={styles.swatch}
-      />
-      <AppText testID="part-name" bold numberOfLines={layout.nameLines}>
-        {stored.name}
-      </AppText>
-      <AppText size="detail" tone="secondary" numberOfLines={layout.attributeLines}>
-        {attributes}
-      </AppText>
-    </>
-  );
-  // Mounting the buttons is most of a row's cost, and nobody taps one that is flying past.
-  if (isInFlight) return <View style={[card, styles.sketch]}>{summary}</View>;
-
-  const updated = t('parts.updated');
-  const day = formatDay(t, stored.updatedAt);
-  const outOfStock = live.quantity === 0 ? t('common.outOfStock') : null;
+  const words = stockWords(t);
+  const label = (kind: OptionKind, tone: Tone): Piece => {
+    const text = optionOf(options, part, kind)?.label;
+    return text ? { text, tone } : { text: words.unset, tone: 'secondary' };
+  };
+  const day = formatDay(t, part.updatedAt);
+  const outOfStock = part.quantity === 0 ? words.outOfStock : null;
+  const details = {
+    color: label('color', 'text'),
+    size: label('size', 'text'),
+    category: label('category', 'secondary'),
+    date: { text: day, tone: 'secondary' },
+    status: outOfStock ? ({ text: outOfStock, tone: 'danger' } as const) : undefined,
+  } as const;
+  const spoken = [
+    part.name,
+    describeAttributes(t, options, part),
+    outOfStock,
+    `${words.updated} ${day}`,
+  ];
 
   return (
     <View testID="part-row" style={card}>
       <Touchable
-        aria-label={[stored.name, attributes, outOfStock, `${updated} ${day}`]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => kit.onOpen(id)}
         onLongPress={lift}
         delayLongPress={LIFT_DELAY_MS}
         {...(lift && moveActions(t, (nudge) => kit.onNudge(id, nudge)))}
         style={styles.face}
       >
-        {summary}
+        <Swatch
+          hex={optionOf(options, part, 'color')?.hex}
+          size={SWATCH_SIZE}
+          style={styles.swatch}
+        />
+        <FittedTitle testID="part-name" text={part.name} width={layout.nameWidth} />
+        <View style={styles.details}>
+          {detailLines(details, layout.detailsWidth, layout.isNarrow).map(renderLine)}
+        </View>
         {lift || look ? (
-          <Glyph testID="drag-handle" size="heading" tone="secondary" style={styles.handle}>
+          <Glyph testID="drag-handle" tone="secondary" style={styles.handle}>
             ≡
           </Glyph>
         ) : null}
-        <AppText size="caption" tone="secondary" numberOfLines={2} style={styles.status}>
-          {outOfStock ? (
-            <AppText size="caption" tone="danger" bold>
-              {outOfStock}
-            </AppText>
-          ) : (
-            updated
-          )}
-          {`\n${day}`}
-        </AppText>
-        <TapNet net={live.tapNet} style={styles.net} />
+        <TapNet net={part.tapNet} style={styles.net} />
       </Touchable>
       {/* Beside the face, not in it, so that a tap on a disabled button can't open the part. */}
-      <Stepper t={t} live={live} onTap={kit.onTap} onAdjust={kit.onAdjust} style={styles.stepper} />
+      <Stepper t={t} part={part} onTap={kit.onTap} onAdjust={kit.onAdjust} style={styles.stepper} />
     </View>
   );
 });

@@ -1,62 +1,66 @@
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
-import { useOptionsById } from '@/hooks/useOptions';
-import { useTap } from '@/hooks/usePartActions';
+import { useGeneration, useInventory } from '@/hooks/useInventory';
 import { usePartList } from '@/hooks/usePartList';
-import { filtersCleared } from '@/store/listSlice';
-import { useAppSelector } from '@/store/store';
-import { announce } from '@/ui/announce';
+import { useTransfer, type Transfer } from '@/hooks/useTransfer';
+import { filtersCleared } from '@/store/querySlice';
 import { Button } from '@/ui/components/Button';
 import { EmptyView, Spinner } from '@/ui/components/EmptyView';
-import { nudgedIndex } from '@/ui/moveActions';
+import { ToastHost } from '@/ui/components/ToastHost';
 import { useTextScale } from '@/ui/textScale';
 import { usePalette } from '@/ui/theme';
+import { addWarning } from '@/ui/toasts';
 
 import { AdjustSheet } from '../shared/AdjustSheet';
-import { FloatingAdd } from '../shared/FloatingAdd';
+import { FLOATING_ADD_ROOM, FloatingAdd } from '../shared/FloatingAdd';
 import { ReadFailure } from '../shared/ReadFailure';
+import { TransferDialog } from '../transfer/TransferDialog';
+import { ListStatus } from './ListStatus';
+import { NoParts } from './NoParts';
 import { PartList } from './PartList';
-import type { RowKit } from './PartRow';
 import { rowLayout } from './rowLayout';
-import { ListStatus, Toolbar } from './Toolbar';
-import { useArrival } from './useArrival';
+import { Toolbar } from './Toolbar';
+import { useScrollingDown } from './useScrollingDown';
 
-// navigate, not push: a double tap must open one screen.
 const addPart = (): void => router.navigate('/add-part');
-const openPart = (id: string): void => router.navigate(`/part/${id}`);
 
-/** Starts afresh, search text and scroll included, when all data is replaced. */
 export function PartsScreen(): ReactElement {
-  return <Parts key={useAppSelector((state) => state.catalog.generation)} />;
+  const transfer = useTransfer();
+  return (
+    <View style={[styles.grow, { paddingTop: useSafeAreaInsets().top }]}>
+      {/* Starts afresh, search text and scroll included, when all data is replaced. */}
+      <Parts key={useGeneration()} transfer={transfer} />
+      <TransferDialog transfer={transfer} />
+    </View>
+  );
 }
 
-function Parts(): ReactElement {
-  const { t } = useTranslation();
+function Parts({ transfer }: { transfer: Transfer }): ReactElement {
+  const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
-  const { target, onSettled } = useArrival();
-  const { listing, problem, settle, showRow, move } = usePartList(onSettled);
+  const inventory = useInventory();
+  const { listing, problem, arrival } = usePartList();
   const [adjustedId, setAdjustedId] = useState<string>();
   const [clearings, setClearings] = useState(0);
-  const options = useOptionsById();
+  const [isScrollingDown, trackScroll] = useScrollingDown();
   const palette = usePalette();
   const textScale = useTextScale();
-  const onTap = useTap();
+  const { width } = useWindowDimensions();
+  const layout = useMemo(() => rowLayout(palette, textScale, width), [palette, textScale, width]);
+  const hasRows = listing !== undefined && listing.ids.length > 0;
+  // Beside the steppers, so that a toast hides no − or +, and Undo never lands under one.
+  const toastRight = hasRows ? layout.stepperColumn : undefined;
 
-  const onNudge = useCallback<RowKit['onNudge']>(
-    (id, nudge) => {
-      const index = move(id, (from) => nudgedIndex(from, nudge));
-      if (index !== null) announce(t('common.moved', { position: index + 1 }));
-    },
-    [move, t],
-  );
-  const kit = useMemo<RowKit>(() => {
-    const layout = rowLayout(palette, textScale);
-    return { t, options, layout, onOpen: openPart, onTap, onAdjust: setAdjustedId, onNudge };
-  }, [t, options, palette, textScale, onTap, onNudge]);
+  const [translator] = useState(i18n);
+  useEffect(() => {
+    if (arrival?.index === -1)
+      addWarning(translator.t('parts.hiddenArrival', { name: arrival.name }));
+  }, [arrival, translator]);
 
   function clearFilters(): void {
     dispatch(filtersCleared());
@@ -64,44 +68,59 @@ function Parts(): ReactElement {
   }
 
   function renderBody(): ReactElement {
-    if (problem) return <ReadFailure problem={problem} onRetry={settle} />;
+    if (problem)
+      return <ReadFailure problem={problem} onRetry={() => void inventory.settleList()} />;
     if (!listing) return <Spinner label={t('common.loading')} />;
-    if (listing.total === 0) {
-      return (
-        <EmptyView glyph="🧵" title={t('parts.empty')} message={t('parts.emptyHint')}>
-          <Button label={t('parts.add')} testID="add-part" onPress={addPart} />
-          <Button
-            kind="plain"
-            label={t('parts.setUpLists')}
-            onPress={() => router.navigate('/lists')}
-          />
-        </EmptyView>
-      );
-    }
+    if (listing.total === 0) return <NoParts transfer={transfer} onAdd={addPart} />;
     return (
       <>
         <ListStatus listing={listing} />
-        {listing.ids.length > 0 ? (
-          <PartList listing={listing} kit={kit} target={target} onTopRow={showRow} onMove={move} />
-        ) : (
-          <EmptyView glyph="🔍" title={t('parts.noMatches')} message={t('parts.noMatchesHint')}>
-            <Button label={t('parts.clearFilters')} testID="clear-filters" onPress={clearFilters} />
-          </EmptyView>
-        )}
-        <FloatingAdd testID="add-part" aria-label={t('parts.addLabel')} onPress={addPart} />
+        <View style={styles.grow}>
+          {/* Stays while nothing matches: mounting it again would slow the next search. */}
+          <PartList
+            listing={listing}
+            layout={layout}
+            arrival={arrival}
+            onAdjust={setAdjustedId}
+            onScroll={trackScroll}
+          />
+          {hasRows ? null : (
+            <View style={StyleSheet.absoluteFill}>
+              <EmptyView glyph="🔍" title={t('parts.noMatches')} message={t('parts.noMatchesHint')}>
+                <Button
+                  label={t('parts.clearFilters')}
+                  testID="clear-filters"
+                  onPress={clearFilters}
+                />
+              </EmptyView>
+            </View>
+          )}
+          <FloatingAdd
+            testID="add-part"
+            aria-label={t('parts.addLabel')}
+            isAway={isScrollingDown}
+            onPress={addPart}
+          />
+        </View>
       </>
     );
   }
 
   return (
-    <View style={styles.screen}>
+    <>
       <Toolbar key={clearings} />
       {renderBody()}
+      <ToastHost
+        style={toastRight !== undefined && [styles.floatingToast, { right: toastRight }]}
+      />
       {adjustedId ? (
-        <AdjustSheet partId={adjustedId} onClosed={() => setAdjustedId(undefined)} />
+        <AdjustSheet partId={adjustedId} onClose={() => setAdjustedId(undefined)} />
       ) : null}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  floatingToast: { position: 'absolute', left: 0, bottom: FLOATING_ADD_ROOM - 4, marginRight: 4 },
+});

@@ -1,23 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { SORTS, type Sort } from '@/core/types';
-import { sorted } from '@/store/listSlice';
-import { useAppSelector } from '@/store/store';
+import { useQuery } from '@/hooks/useInventory';
+import { sorted } from '@/store/querySlice';
 import { AppText } from '@/ui/components/AppText';
 import { Chip } from '@/ui/components/Chip';
-import { Sheet, useSheet } from '@/ui/components/Sheet';
+import { Sheet } from '@/ui/components/Sheet';
 import { Touchable } from '@/ui/components/Touchable';
 import { space } from '@/ui/theme';
 
-function SortSheet({ current, onClosed }: { current: Sort; onClosed: () => void }): ReactElement {
+function SortSheet({ current, onClose }: { current: Sort; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const sheet = useSheet(onClosed);
   return (
-    <Sheet control={sheet} title={t('parts.sort')}>
+    <Sheet title={t('parts.sort')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('parts.sort')} style={styles.sorts}>
         {SORTS.map((sort) => (
           <Chip
@@ -28,7 +27,7 @@ function SortSheet({ current, onClosed }: { current: Sort; onClosed: () => void 
             checked={sort === current}
             onPress={() => {
               dispatch(sorted(sort));
-              sheet.close();
+              onClose();
             }}
           />
         ))}
@@ -37,9 +36,9 @@ function SortSheet({ current, onClosed }: { current: Sort; onClosed: () => void 
   );
 }
 
-export function SortButton(): ReactElement {
+export const SortButton = memo(function SortButton(): ReactElement {
   const { t } = useTranslation();
-  const sort = useAppSelector((state) => state.list.query.sort);
+  const sort = useQuery((query) => query.sort);
   const [isChoosing, setChoosing] = useState(false);
   return (
     <>
@@ -49,16 +48,16 @@ export function SortButton(): ReactElement {
         onPress={() => setChoosing(true)}
         style={styles.button}
       >
-        <AppText size="detail" tone="link" bold numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText size="detail" tone="link" bold>
           ⇅ {t(`sorts.${sort}`)}
         </AppText>
       </Touchable>
-      {isChoosing ? <SortSheet current={sort} onClosed={() => setChoosing(false)} /> : null}
+      {isChoosing ? <SortSheet current={sort} onClose={() => setChoosing(false)} /> : null}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, paddingHorizontal: space.lg },
-  sorts: { gap: space.sm },
+  button: { maxWidth: '55%', paddingLeft: space.sm, paddingRight: space.lg },
+  sorts: { gap: space.sm, paddingBottom: space.sm },
 });

@@ -2,16 +2,16 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { foldWidth } from '@/core/folding';
-import { useDataActions } from '@/hooks/useSettings';
+import { plainCode } from '@/core/fields';
+import { useDeleteAll } from '@/hooks/useDeleteAll';
 import { Field } from '@/ui/components/Field';
 import { showToast } from '@/ui/toasts';
 
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 
-export function DeleteAllDialog({ onClosed }: { onClosed: () => void }): ReactElement {
+export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { deleteAll } = useDataActions();
+  const deleteAll = useDeleteAll();
   const [typed, setTyped] = useState('');
   const field = useRef<TextInput>(null);
   return (
@@ -19,12 +19,11 @@ export function DeleteAllDialog({ onClosed }: { onClosed: () => void }): ReactEl
       title={t('settings.deleteAllTitle')}
       message={t('settings.deleteAllMessage')}
       confirmLabel={t('common.delete')}
-      busyLabel={t('settings.deleting')}
-      canConfirm={foldWidth(typed).trim() === 'DELETE'}
+      canConfirm={plainCode(typed) === 'DELETE'}
       onConfirm={deleteAll}
-      onConfirmed={() => showToast(t('settings.deletedAll'))}
-      onClosed={onClosed}
-      onShow={() => field.current?.focus()}
+      onConfirmed={() => showToast({ message: t('settings.deletedAll') })}
+      onClose={onClose}
+      onReady={() => field.current?.focus()}
     >
       <Field
         ref={field}

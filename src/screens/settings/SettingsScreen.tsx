@@ -1,20 +1,39 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGES, SORTS } from '@/core/types';
-import { usePreferences } from '@/hooks/useSettings';
-import { Button } from '@/ui/components/Button';
+import { LANGUAGES, SORTS, type Preferences, type RecordCounts } from '@/core/types';
+import { installedVersion } from '@/hooks/installedVersion';
+import { useCatalog, useInventory } from '@/hooks/useInventory';
+import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useReport } from '@/hooks/useSubmit';
+import { CAN_SAVE_TO_FOLDER, useTransfer } from '@/hooks/useTransfer';
+import { formatMoment, withCommas } from '@/i18n/format';
+import { ActionRow } from '@/ui/components/ActionRow';
+import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
 import { ChipChoice } from '@/ui/components/Chip';
+import { Fact } from '@/ui/components/Fact';
 import { FieldScroller } from '@/ui/components/FieldScroller';
+import { ToastHost } from '@/ui/components/ToastHost';
 
-import { BackupCard } from './BackupCard';
+import { TransferDialog } from '../transfer/TransferDialog';
 import { DeleteAllDialog } from './DeleteAllDialog';
+
+const COUNTED = ['parts', 'options', 'movements'] as const;
+const countRecords = (lookups: Lookups): Promise<RecordCounts> => lookups.countRecords();
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [preferences, savePreferences] = usePreferences();
+  const inventory = useInventory();
+  const report = useReport();
+  const transfer = useTransfer();
+  const preferences = useCatalog('preferences');
+  const lastExportAt = useCatalog('lastExportAt');
+  const { value: counts } = useLookup(countRecords);
   const [isDeleting, setDeleting] = useState(false);
+  const save = (changes: Partial<Preferences>): void =>
+    void report(inventory.savePreferences(changes));
+
   return (
     <>
       <FieldScroller>
@@ -25,7 +44,7 @@ export function SettingsScreen(): ReactElement {
             values={SORTS}
             value={preferences.defaultSort}
             labelOf={(sort) => t(`sorts.${sort}`)}
-            onChange={(defaultSort) => savePreferences({ defaultSort })}
+            onChange={(defaultSort) => save({ defaultSort })}
           />
         </Card>
         <Card title={t('settings.language')}>
@@ -35,20 +54,69 @@ export function SettingsScreen(): ReactElement {
             values={LANGUAGES}
             value={preferences.language}
             labelOf={(language) => t(`settings.languages.${language}`)}
-            onChange={(language) => savePreferences({ language })}
+            onChange={(language) => save({ language })}
           />
         </Card>
-        <BackupCard />
+        <Card title={t('settings.backup')}>
+          <AppText size="detail" tone="secondary">
+            {t('settings.backupHint')}
+          </AppText>
+          <Fact
+            label={t('settings.lastExport')}
+            value={lastExportAt ? formatMoment(t, lastExportAt) : t('settings.never')}
+          />
+          <ActionRow
+            testID="export-backup"
+            label={t('transfer.exportBackup')}
+            onPress={() => transfer.exportBackup('share')}
+          />
+          {CAN_SAVE_TO_FOLDER ? (
+            <ActionRow
+              testID="save-backup"
+              label={t('transfer.saveToFolder')}
+              onPress={() => transfer.exportBackup('folder')}
+            />
+          ) : null}
+          <ActionRow
+            testID="import-backup"
+            label={t('transfer.importBackup')}
+            onPress={transfer.importBackup}
+          />
+        </Card>
+        <Card title={t('settings.spreadsheets')}>
+          <ActionRow
+            testID="import-csv"
+            label={t('transfer.importSheet')}
+            onPress={transfer.importSheet}
+          />
+          <ActionRow
+            testID="export-csv"
+            label={t('transfer.exportSheet')}
+            onPress={transfer.exportSheet}
+          />
+        </Card>
         <Card title={t('settings.data')}>
-          <Button
-            kind="plainDanger"
-            label={t('settings.deleteAll')}
+          {COUNTED.map((records) => (
+            <Fact
+              key={records}
+              label={t(`records.${records}`)}
+              value={counts ? withCommas(counts[records]) : '–'}
+            />
+          ))}
+          <ActionRow
             testID="delete-all"
+            tone="danger"
+            label={t('settings.deleteAll')}
             onPress={() => setDeleting(true)}
           />
         </Card>
+        <Card>
+          <Fact label={t('settings.version')} value={installedVersion()} />
+        </Card>
       </FieldScroller>
-      {isDeleting ? <DeleteAllDialog onClosed={() => setDeleting(false)} /> : null}
+      <ToastHost />
+      <TransferDialog transfer={transfer} />
+      {isDeleting ? <DeleteAllDialog onClose={() => setDeleting(false)} /> : null}
     </>
   );
 }

@@ -1,87 +1,109 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { checkAdjustDraft, type AdjustDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
-import { useLivePart } from '@/hooks/usePart';
-import { usePartActions } from '@/hooks/usePartActions';
+import { ADJUST_MODES } from '@/core/ledger';
+import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
-import { describeProblem } from '@/i18n/format';
-import { announce } from '@/ui/announce';
-import { AppText, Overline } from '@/ui/components/AppText';
+import { describeProblem, fromTo, signed } from '@/i18n/format';
+import type { LivePart } from '@/store/partShelf';
+import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
-import { ChipChoice } from '@/ui/components/Chip';
+import { ChipChoice, ChipStrip, SlimChip } from '@/ui/components/Chip';
 import { Field } from '@/ui/components/Field';
-import { Sheet, useSheet } from '@/ui/components/Sheet';
-import { space } from '@/ui/theme';
+import { Live } from '@/ui/components/Live';
+import { Sheet } from '@/ui/components/Sheet';
+import { cutMiddle } from '@/ui/fitText';
+import { useTextScale } from '@/ui/textScale';
+import { TYPE } from '@/ui/theme';
 
-const DIRECTIONS = ['replenish', 'consume'] as const;
+import { Bag } from './Bag';
+import { useStockNews } from './useStockNews';
 
-interface Props {
-  partId: string;
-  onClosed: () => void;
+const NOTE_EMS = 18;
+
+function Result({ stock, result }: { stock: number; result?: number }): ReactElement {
+  const { t } = useTranslation();
+  const change =
+    result === undefined ? t('stock.inStock', { quantity: stock }) : fromTo(stock, result);
+  const delta = (result ?? stock) - stock;
+  const sign = delta === 0 ? '' : ` ${signed(delta)}`;
+  return (
+    <Live testID="adjust-result" size="heading" bold text={change + sign} style={styles.result}>
+      {change}
+      <AppText size="heading" bold tone={delta > 0 ? 'gain' : 'danger'}>
+        {sign}
+      </AppText>
+    </Live>
+  );
 }
 
-export function AdjustSheet({ partId, onClosed }: Props): ReactElement {
+function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const sheet = useSheet(onClosed);
+  const inventory = useInventory();
   const { submit, isBusy } = useSubmit();
-  const { adjust } = usePartActions();
+  const news = useStockNews();
+  // About two lines, so that the keyboard leaves room for the amount.
+  const titleEms = (useWindowDimensions().width * 1.4) / (TYPE.heading[0] * useTextScale());
   const amountField = useRef<TextInput>(null);
-  const [draft, setDraft] = useState<AdjustDraft>({ direction: 'replenish', amount: '', note: '' });
+  const [{ mode: lastMode, note: lastNote }] = useState(inventory.habits);
+  const mode = lastMode === 'consume' && part.quantity === 0 ? 'replenish' : lastMode;
+  const [draft, setDraft] = useState<AdjustDraft>({ mode, amount: '', note: '' });
   const change = (fields: Partial<AdjustDraft>): void => setDraft((old) => ({ ...old, ...fields }));
 
-  const live = useLivePart(partId);
-  // Held while saving, or the closing sheet would check the amount against the new stock.
+  // Held while saving, or the amount would be checked against the new stock for a moment.
   const [stockAtSave, setStockAtSave] = useState(0);
-  const stock = isBusy ? stockAtSave : (live?.quantity ?? 0);
-  const { problems, input } = checkAdjustDraft(draft, stock);
+  const stock = isBusy ? stockAtSave : part.quantity;
+  const { problems, input, result } = checkAdjustDraft(draft, stock);
 
   function save(): void {
-    if (!input || !sheet.isOpen) return;
+    if (!input) return;
     submit(async () => {
       setStockAtSave(stock);
-      const { quantity, name } = await adjust(partId, input.delta, input.note);
-      announce(t('stock.changed', { quantity, name }));
-      sheet.close();
-      return 'done';
+      news.confirm(await inventory.adjust(part.id, input));
+      onClose();
     });
   }
 
   return (
     <Sheet
-      control={sheet}
-      title={live?.stored.name ?? ''}
+      title={cutMiddle(part.name, titleEms)}
+      onClose={onClose}
+      isBusy={isBusy}
       hasTypedText={draft.amount !== '' || draft.note !== ''}
-      onShow={() => amountField.current?.focus()}
+      onReady={() => amountField.current?.focus()}
+      header={<Bag part={part} />}
       actions={
-        <Button label={t('common.save')} testID="adjust-save" disabled={!input} onPress={save} />
+        <Button
+          label={t('common.save')}
+          testID="adjust-save"
+          isBusy={isBusy}
+          disabled={!input}
+          onPress={save}
+        />
       }
     >
-      <View style={styles.stock}>
-        <Overline>{t('adjust.current')}</Overline>
-        <AppText testID="adjust-result" size="heading" bold aria-live="polite">
-          {input ? `${stock} → ${input.result}` : stock}
-        </AppText>
-      </View>
       <ChipChoice
         testID="adjust"
-        label={t('adjust.direction')}
-        values={DIRECTIONS}
-        value={draft.direction}
-        labelOf={(direction) => t(`reasons.${direction}`)}
-        onChange={(direction) => change({ direction })}
+        label={t('adjust.mode')}
+        values={ADJUST_MODES}
+        value={draft.mode}
+        labelOf={(value) => t(`adjust.modes.${value}`)}
+        onChange={(value) => change({ mode: value })}
       />
       <Field
         ref={amountField}
         testID="adjust-amount"
-        label={t('adjust.amount')}
+        label={t(draft.mode === 'count' ? 'adjust.counted' : 'adjust.amount')}
         inputMode="numeric"
+        autoComplete="off"
         value={draft.amount}
         onChangeText={(amount) => change({ amount })}
         onSubmitEditing={save}
         error={isBlank(draft.amount) ? undefined : describeProblem(t, problems.amount)}
+        beside={<Result stock={stock} result={result} />}
       />
       <Field
         testID="adjust-note"
@@ -89,11 +111,36 @@ export function AdjustSheet({ partId, onClosed }: Props): ReactElement {
         value={draft.note}
         onChangeText={(note) => change({ note })}
         error={describeProblem(t, problems.note)}
-      />
+      >
+        {lastNote === null ? null : (
+          <View style={styles.lastNote}>
+            <ChipStrip>
+              <SlimChip
+                testID="last-note"
+                label={cutMiddle(lastNote, NOTE_EMS)}
+                aria-label={t('adjust.useNote', { note: lastNote })}
+                onPress={() => change({ note: lastNote })}
+              />
+            </ChipStrip>
+          </View>
+        )}
+      </Field>
     </Sheet>
   );
 }
 
+export function AdjustSheet({
+  partId,
+  onClose,
+}: {
+  partId: string;
+  onClose: () => void;
+}): ReactElement | null {
+  const part = useLivePart(partId);
+  return part ? <Adjust part={part} onClose={onClose} /> : null;
+}
+
 const styles = StyleSheet.create({
-  stock: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: space.md },
+  result: { width: '56%' },
+  lastNote: { marginVertical: -4 },
 });

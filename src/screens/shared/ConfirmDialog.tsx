@@ -4,67 +4,67 @@ import { useTranslation } from 'react-i18next';
 import { useSubmit } from '@/hooks/useSubmit';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
-import { Sheet, useSheet } from '@/ui/components/Sheet';
+import { Sheet } from '@/ui/components/Sheet';
 
 interface Props {
   title: string;
-  message: string;
+  /** Stands over the message. */
+  header?: ReactNode;
+  message?: string;
   children?: ReactNode;
   confirmLabel: string;
-  /** Replaces the label while `onConfirm` runs. */
-  busyLabel?: string;
   cancelLabel?: string;
+  /** Confirming loses nothing. */
+  isHarmless?: boolean;
   canConfirm?: boolean;
   /** If this fails, the dialog stays open. */
   onConfirm?: () => Promise<void>;
-  /** Runs after a confirmation, once the dialog has gone. */
+  /** Runs after a confirmation, as the dialog closes. */
   onConfirmed?: () => void;
-  onClosed: () => void;
-  onShow?: () => void;
+  onClose: () => void;
+  onReady?: () => void;
 }
 
-/** Asks before something that can't be undone. */
 export function ConfirmDialog({ canConfirm = true, ...props }: Props): ReactElement {
   const { t } = useTranslation();
-  const sheet = useSheet(props.onClosed);
   const { submit, isBusy } = useSubmit();
   const confirm = (): void =>
     submit(async () => {
       await props.onConfirm?.();
-      sheet.close(props.onConfirmed);
-      return 'done';
+      props.onClose();
+      props.onConfirmed?.();
     });
-  // Once cancelled, a second tap on the way out must not confirm.
-  const isSettled = isBusy || !sheet.isOpen;
 
   return (
     <Sheet
-      control={sheet}
       title={props.title}
-      hasCloseButton={false}
+      corner={null}
+      header={props.header}
       isBusy={isBusy}
-      onShow={props.onShow}
+      hasTypedText={props.children !== undefined}
+      onClose={props.onClose}
+      onReady={props.onReady}
       actions={
         <>
           <Button
             kind="secondary"
             label={props.cancelLabel ?? t('common.cancel')}
             testID="dialog-cancel"
-            disabled={isSettled}
-            onPress={() => sheet.close()}
+            disabled={isBusy}
+            onPress={props.onClose}
           />
           <Button
-            kind="danger"
-            label={(isBusy && props.busyLabel) || props.confirmLabel}
+            kind={props.isHarmless ? 'primary' : 'danger'}
+            label={props.confirmLabel}
             testID="dialog-confirm"
-            aria-busy={isBusy}
-            disabled={isSettled || !canConfirm}
+            isBusy={isBusy}
+            disabled={!canConfirm}
             onPress={confirm}
           />
         </>
       }
     >
-      <AppText>{props.message}</AppText>
+      {props.message ? <AppText>{props.message}</AppText> : null}
       {props.children}
     </Sheet>
   );

@@ -7,22 +7,31 @@ import type { TouchableProps } from '@/ui/components/Touchable';
 import { corner, FLOATING_SHADOW, space } from '@/ui/theme';
 
 /** The room that a list leaves under its last row. */
-export const FLOATING_ADD_ROOM = 88;
+export const FLOATING_ADD_ROOM = 68;
 
-/** On the left, because every row has its buttons on the right. */
-export function FloatingAdd(props: TouchableProps): ReactElement {
+/** The bottom left corner, because every row has its buttons on the right. */
+export function FloatingAdd({
+  isAway,
+  ...props
+}: TouchableProps & { isAway?: boolean }): ReactElement {
   const { t } = useTranslation();
-  return <Button {...props} label={`＋ ${t('parts.add')}`} style={styles.floating} />;
+  return (
+    <Button
+      {...props}
+      label={`＋ ${t('parts.add')}`}
+      style={[styles.floating, isAway && styles.away]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   floating: {
     position: 'absolute',
-    left: space.lg,
-    bottom: space.lg,
-    minHeight: 56,
-    paddingHorizontal: space.xl,
+    left: space.md,
+    bottom: space.md,
+    paddingHorizontal: space.lg,
     borderRadius: corner.pill,
     boxShadow: FLOATING_SHADOW,
   },
+  away: { display: 'none' },
 });

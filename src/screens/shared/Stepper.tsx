@@ -1,18 +1,20 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { quantityAfter, type Step } from '@/core/ledger';
-import type { TapHandler } from '@/hooks/usePartActions';
-import { signed } from '@/i18n/format';
-import type { LivePart } from '@/store/partCache';
+import type { TapHandler } from '@/hooks/useTap';
+import { withCommas } from '@/i18n/format';
+import type { LivePart } from '@/store/partShelf';
 import { AppText, Glyph } from '@/ui/components/AppText';
 import { Touchable } from '@/ui/components/Touchable';
 import { corner, space, TARGET, themedStyles } from '@/ui/theme';
 
+import { stockWords } from './stockWords';
+
 interface Props {
   t: TFunction;
-  live: LivePart;
+  part: LivePart;
   onTap: TapHandler;
   onAdjust: (id: string) => void;
   /** The detail screen's is larger, and has its own test ids. */
@@ -35,17 +37,18 @@ const sign = (glyph: string): ReactElement => (
 const SIGNS = { minus: sign('−'), plus: sign('+') };
 
 /** −, the quantity and +. The owner gives it a fixed width, so the buttons never move. */
-export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): ReactElement {
+export function Stepper({ t, part, onTap, onAdjust, isDetail, style }: Props): ReactElement {
   const styles = useStyles();
-  const { id, name } = live.stored;
-  const { quantity } = live;
+  const { id, quantity } = part;
+  const words = stockWords(t);
   const prefix = isDetail ? 'detail-' : '';
 
   const stepButton = (step: Step, key: keyof typeof SIGNS): ReactElement => (
     <Touchable
       testID={prefix + key}
-      aria-label={t(`stock.${key}`, { name })}
+      aria-label={words[key](part)}
       disabled={quantityAfter(quantity, step).problem !== undefined}
+      repeats
       onPress={() => onTap(id, step)}
       style={[styles.step, isDetail && styles.largeStep]}
     >
@@ -58,19 +61,19 @@ export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): R
       {stepButton(-1, 'minus')}
       <Touchable
         testID={`${prefix}quantity`}
-        aria-label={t('stock.adjust', { quantity, name })}
+        aria-label={words.adjust(part)}
         onPress={() => onAdjust(id)}
         style={styles.quantity}
       >
         <AppText
-          size={isDetail ? 'display' : 'heading'}
+          size={isDetail ? 'display' : 'body'}
           tone={quantity === 0 ? 'danger' : 'text'}
           bold
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_DIGIT_SCALE}
           style={styles.digits}
         >
-          {quantity}
+          {withCommas(quantity)}
         </AppText>
       </Touchable>
       {stepButton(1, 'plus')}
@@ -78,21 +81,19 @@ export function Stepper({ t, live, onTap, onAdjust, isDetail, style }: Props): R
   );
 }
 
-/** The net of the taps that are merging, so that a stray one gets noticed. */
-export function TapNet({ net, style }: { net: number; style?: TextStyle }): ReactElement | null {
-  if (net === 0) return null;
-  return (
-    <AppText testID="tap-net" tone={net > 0 ? 'gain' : 'danger'} bold style={style}>
-      {signed(net)}
-    </AppText>
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
   stepper: { flexDirection: 'row', borderRadius: corner.pill, backgroundColor: palette.inset },
   empty: { backgroundColor: palette.dangerTint },
   step: { alignItems: 'center' },
-  largeStep: { width: TARGET + space.lg, minHeight: TARGET + space.lg },
-  quantity: { flex: 1 },
-  digits: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  largeStep: { width: TARGET + space.md, minHeight: TARGET + space.lg },
+  quantity: { flex: 1, paddingVertical: space.xs },
+  // Boxed like a field, so that it looks tappable.
+  digits: {
+    paddingVertical: space.sm,
+    borderRadius: corner.sm,
+    overflow: 'hidden',
+    backgroundColor: palette.card,
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+  },
 }));

@@ -1,50 +1,51 @@
 // Stands in for expo-sqlite's native module, following its SQLiteModule.swift.
-import Database from 'better-sqlite3';
+let storage;
 
+/** The options of each open since `serveFrom`. */
 export const opened = [];
+
+/** From now on, the app's database is this MemoryStorage. */
+export function serveFrom(memoryStorage) {
+  opened.length = 0;
+  return (storage = memoryStorage);
+}
 
 class NativeStatement {
   // `run` takes the first step only, and `getAll` the rest.
-  async runAsync(_database, params) {
-    const values = Object.values(params);
-    const rows = this.statement.reader ? this.statement.raw().all(values) : [];
-    if (!this.statement.reader) this.statement.run(values);
-    this.rest = rows.slice(1);
-    return { lastInsertRowId: 0, changes: 0, firstRowValues: rows[0] ?? [] };
+  async runAsync({ connection }, params) {
+    const method = storage.database.prepare(this.source).reader ? 'rows' : 'change';
+    this.rows = (await connection[method](this.source, Object.values(params))) ?? [];
+    return { lastInsertRowId: 0, changes: 0, firstRowValues: Object.values(this.rows[0] ?? {}) };
   }
 
   async getAllAsync() {
-    return this.rest;
+    return this.rows.slice(1).map(Object.values);
   }
 
   async getColumnNamesAsync() {
-    return this.statement.columns().map(({ name }) => name);
+    return Object.keys(this.rows[0]);
   }
 }
 
 class NativeDatabase {
-  constructor(path, options) {
-    opened.push({ path, options });
+  constructor(_path, options) {
+    opened.push(options);
   }
 
   async initAsync() {
-    this.database = new Database(':memory:');
+    this.connection = await storage.connect();
   }
 
-  async execAsync(source) {
-    this.database.exec(source);
+  execAsync(source) {
+    return this.connection.script(source);
   }
 
   async prepareAsync(native, source) {
-    native.statement = this.database.prepare(source);
+    native.source = source;
   }
 
-  async isInTransactionAsync() {
-    return this.database.inTransaction;
-  }
-
-  async closeAsync() {
-    this.database.close();
+  closeAsync() {
+    return this.connection.close();
   }
 }
 

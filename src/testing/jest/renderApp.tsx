@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 
-import { resetStorage } from '@/services/storage';
+import { forgetInventory } from '@/providers/openInventory';
+import { guardedSpot } from '@/ui/tapGuard';
+import { currentToast } from '@/ui/toasts';
 
 import { MemoryStorage } from '../memoryStorage';
 import { partInput } from '../sampleData';
-
-let mockStorage;
-jest.mock('@/db/expoConnection', () => ({ connect: () => mockStorage.connect() }));
+import { serveFrom } from './nativeSqlite';
 
 /** Lets reads, writes, paints and animations finish. */
 export async function settle(milliseconds = 400) {
@@ -18,13 +18,16 @@ export async function settle(milliseconds = 400) {
 
 /** Starts the real app on the in-memory repository. `parts` is { name: quantity }, top first. */
 export async function renderApp(parts = {}, beforeStart = async () => {}) {
-  await resetStorage();
+  forgetInventory();
+  currentToast.set(null);
+  guardedSpot.set(null);
   await AsyncStorage.clear();
-  const storage = (mockStorage = new MemoryStorage());
-  const repository = await storage.open();
+  const storage = serveFrom(new MemoryStorage());
+  const repository = storage.open();
   for (const [name, quantity] of Object.entries(parts).reverse()) {
     await repository.savePart(partInput(name, quantity));
   }
+  await repository.readCatalog();
   await beforeStart(storage, repository);
   renderRouter('./app');
   await settle();
@@ -41,6 +44,16 @@ export async function type(testId, text) {
   await settle();
 }
 
-export const names = () => screen.queryAllByTestId('part-name').map((name) => name.props.children);
+export const textOf = (node) =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
 
-export const row = (name) => within(screen.getAllByTestId('part-row')[names().indexOf(name)]);
+/** Top to bottom. FlashList recycles rows, so the tree's own order says nothing. */
+function inListOrder(testId) {
+  const indexOf = (node) => node.props.layout?.y ?? indexOf(node.parent);
+  return screen.queryAllByTestId(testId).sort((a, b) => indexOf(a) - indexOf(b));
+}
+
+export const texts = (testId) => inListOrder(testId).map(textOf);
+export const names = () => texts('part-name');
+
+export const row = (name) => within(inListOrder('part-row')[names().indexOf(name)]);

@@ -15,6 +15,10 @@ test.each(Object.entries(PALETTES))('text is readable in the %s scheme', (_, pal
     ['onAction', 'danger'],
     ['danger', 'dangerTint'],
     ['link', 'dangerTint'],
+    ['link', 'actionTint'],
+    ['onInverse', 'inverse'],
+    ['linkOnInverse', 'inverse'],
+    ['link', 'warningTint'],
     ['warning', 'warningTint'],
   ];
   expect(pairs.filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5)).toEqual(

@@ -52,13 +52,17 @@ const sizes = StyleSheet.create({
   heading: typeStyle('heading'),
   body: typeStyle('body'),
   detail: typeStyle('detail'),
+  tight: typeStyle('tight'),
   caption: typeStyle('caption'),
+  fine: typeStyle('fine'),
 });
 
 const useTones = themedStyles((palette) => ({
   text: { color: palette.text },
   secondary: { color: palette.secondary },
   onAction: { color: palette.onAction },
+  onInverse: { color: palette.onInverse },
+  linkOnInverse: { color: palette.linkOnInverse },
   link: { color: palette.link },
   gain: { color: palette.gain },
   danger: { color: palette.danger },

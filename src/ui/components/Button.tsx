@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { corner, space, themedStyles } from '../theme';
+import { corner, space, themedStyles, usePalette } from '../theme';
 import { AppText, Glyph, type Tone } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const TONES = {
   primary: 'onAction',
   secondary: 'text',
+  tinted: 'link',
   plain: 'link',
   danger: 'onAction',
   plainDanger: 'danger',
@@ -16,15 +17,30 @@ const TONES = {
 interface Props extends TouchableProps {
   label: string;
   kind?: keyof typeof TONES;
+  /** Its work is under way. It takes no press meanwhile. */
+  isBusy?: boolean;
 }
 
-export function Button({ label, kind = 'primary', style, ...rest }: Props): ReactElement {
+export function Button({ label, kind = 'primary', isBusy, style, ...rest }: Props): ReactElement {
   const grounds = useGrounds();
+  const palette = usePalette();
   return (
-    <Touchable {...rest} style={[styles.button, grounds[kind], style]}>
-      <AppText tone={TONES[kind]} style={styles.label}>
+    <Touchable
+      {...rest}
+      aria-busy={isBusy}
+      disabled={isBusy || rest.disabled}
+      style={[styles.button, grounds[kind], style]}
+    >
+      <AppText tone={TONES[kind]} style={[styles.label, isBusy && styles.behindSpinner]}>
         {label}
       </AppText>
+      {isBusy ? (
+        <ActivityIndicator
+          aria-hidden
+          color={TONES[kind] === 'onAction' ? palette.onAction : palette.action}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </Touchable>
   );
 }
@@ -52,6 +68,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 const useGrounds = themedStyles((palette) => ({
   primary: { backgroundColor: palette.action },
   secondary: { backgroundColor: palette.inset },
+  tinted: { backgroundColor: palette.actionTint },
   plain: {},
   danger: { backgroundColor: palette.danger },
   plainDanger: {},
@@ -60,5 +77,7 @@ const useGrounds = themedStyles((palette) => ({
 const styles = StyleSheet.create({
   button: { flexGrow: 1, maxWidth: '100%', padding: space.sm, borderRadius: corner.md },
   label: { fontWeight: '600', textAlign: 'center' },
+  // Still there, so that the button keeps its size and its name.
+  behindSpinner: { opacity: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

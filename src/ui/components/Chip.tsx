@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { corner, space, themedStyles } from '../theme';
 import { AppText } from './AppText';
@@ -8,17 +8,17 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
   label: string;
-  checked: boolean;
+  /** Absent for a chip that acts and has no state. */
+  checked?: boolean;
   hex?: string | null;
-  role?: 'checkbox' | 'radio';
 }
 
-export function Chip({ label, checked, hex, role = 'checkbox', ...rest }: Props): ReactElement {
+export function Chip({ label, checked, hex, ...rest }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
       {...rest}
-      role={role}
       aria-checked={checked}
       style={[styles.chip, checked && styles.checked, rest.style]}
     >
@@ -27,6 +27,31 @@ export function Chip({ label, checked, hex, role = 'checkbox', ...rest }: Props)
         {label}
       </AppText>
     </Touchable>
+  );
+}
+
+/** A light chip for a suggestion or an active filter. Its target is taller than its pill. */
+export function SlimChip({ label, ...rest }: TouchableProps & { label: string }): ReactElement {
+  return (
+    <Touchable {...rest}>
+      <AppText size="detail" tone="link" bold numberOfLines={1} style={useStyles().slim}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={useStyles().strip}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -78,6 +103,15 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.inset,
   },
   checked: { borderColor: palette.action, backgroundColor: palette.action },
-  filling: { flexGrow: 1 },
+  slim: {
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: corner.lg,
+    overflow: 'hidden',
+    textAlign: 'center',
+    backgroundColor: palette.actionTint,
+  },
+  strip: { alignItems: 'center', gap: space.sm },
+  filling: { flexGrow: 1, paddingHorizontal: space.sm },
   label: { flexShrink: 1, fontWeight: '600' },
 }));

@@ -1,32 +1,47 @@
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { announce } from '../announce';
-import { selectOnFocus } from '../browserQuirks';
+import { selectAll } from '../selectAll';
 import { cardStyle, corner, space, TARGET, themedStyles, usePalette } from '../theme';
 import { AppText, Overline, typeStyle } from './AppText';
 import { KeepInViewContext } from './FieldScroller';
 
+/** One line of text that wraps. Return submits; the browser knows that by the older name. */
+const WRAPPING = {
+  multiline: true,
+  submitBehavior: 'submit',
+  ...(Platform.OS === 'web' ? { blurOnSubmit: true, rows: 1 } : { scrollEnabled: false }),
+} as const;
+
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
+  isRequired?: boolean;
+  /** Grows, so that a long line can be read whole. */
+  wraps?: boolean;
+  /** Stands on the input's right. */
+  beside?: ReactNode;
   /** Shown under the field while it has no error. */
   children?: ReactNode;
-  ref?: Ref<TextInput>;
+  /** Keeps a line for the children or the error, so that nothing below moves as they change. */
+  keepsRoom?: boolean;
+  ref?: Ref<TextInput | null>;
 }
 
-export function Field({
-  label,
-  error,
-  children,
-  selectTextOnFocus,
-  ...input
-}: Props): ReactElement {
+export function Field(props: Props): ReactElement {
+  const { label, error, isRequired, wraps, beside, children, keepsRoom, ref, ...rest } = props;
+  const { selectTextOnFocus, ...inputProps } = rest;
+  const { t } = useTranslation();
   const styles = useStyles();
   const frame = useRef<View>(null);
+  const input = useRef<TextInput>(null);
   const keepInView = useContext(KeepInViewContext);
   const [isFocused, setFocused] = useState(false);
+
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -38,51 +53,70 @@ export function Field({
     if (error) announce(error);
   }, [error]);
 
+  const below =
+    error === undefined ? (
+      children
+    ) : (
+      <AppText size="detail" tone="danger">
+        {error}
+      </AppText>
+    );
+
   return (
     <View ref={frame} onLayout={() => isFocused && keepInView(frame.current)} style={styles.frame}>
-      <Overline aria-hidden>{label}</Overline>
-      <TextInput
-        {...input}
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        accessibilityHint={error}
-        placeholderTextColor={usePalette().secondary}
-        selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
-        onFocus={(event) => {
-          if (selectTextOnFocus) selectOnFocus(event.target);
-          setFocused(true);
-        }}
-        onBlur={() => setFocused(false)}
-        style={[
-          styles.input,
-          input.multiline && styles.multiline,
-          isFocused && styles.focused,
-          error !== undefined && styles.invalid,
-        ]}
-      />
-      {error === undefined ? (
-        children
-      ) : (
-        <AppText size="detail" tone="danger">
-          {error}
-        </AppText>
-      )}
+      <Overline aria-hidden>{isRequired ? `${label} *` : label}</Overline>
+      <View style={styles.line}>
+        <TextInput
+          {...inputProps}
+          {...(wraps && WRAPPING)}
+          ref={input}
+          aria-label={isRequired ? t('common.required', { label }) : label}
+          aria-invalid={error !== undefined}
+          accessibilityHint={error}
+          placeholderTextColor={usePalette().secondary}
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
+          onFocus={() => {
+            if (selectTextOnFocus && input.current) selectAll(input.current, props.value ?? '');
+            setFocused(true);
+          }}
+          onBlur={() => setFocused(false)}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            isFocused && styles.focused,
+            error !== undefined && styles.invalid,
+          ]}
+        />
+        {beside}
+      </View>
+      {keepsRoom ? <View style={styles.room}>{below}</View> : below}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   frame: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   input: {
     ...cardStyle(palette, corner.md),
+    flex: 1,
+    minWidth: TARGET * 2,
     fontSize: typeStyle('body').fontSize,
     color: palette.text,
     minHeight: TARGET,
-    padding: space.md,
+    paddingHorizontal: space.md,
+    paddingTop: space.md + 1,
+    paddingBottom: space.md,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: TARGET * 2, textAlignVertical: 'top' },
+  multiline: { minHeight: TARGET * 1.5, textAlignVertical: 'top' },
   focused: { borderColor: palette.action, outlineColor: palette.action, outlineWidth: 1 },
   invalid: { borderColor: palette.danger, outlineColor: palette.danger },
+  room: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    marginTop: -space.xs,
+    marginBottom: -space.md,
+  },
 }));

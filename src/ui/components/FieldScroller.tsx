@@ -1,13 +1,26 @@
-import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
 
 /** A field calls this with its frame when it has the focus, and with null when it loses it. */
 export const KeepInViewContext = createContext<(field: View | null) => void>(() => undefined);
 
+interface Props {
+  children: ReactNode;
+  /** For a sheet, which has little height to spare. */
+  isCompact?: boolean;
+}
+
 /** Keeps the focused field and its message in view as the keyboard takes the room. */
-export function FieldScroller({ children }: { children: ReactNode }): ReactElement {
+export function FieldScroller({ children, isCompact }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef<View | null>(null);
@@ -23,6 +36,12 @@ export function FieldScroller({ children }: { children: ReactNode }): ReactEleme
     });
   }, []);
 
+  useEffect(() => {
+    // While the keyboard slides in, iOS cuts a scroll short at the old bounds.
+    const shown = Keyboard.addListener('keyboardDidShow', () => keepInView(focused.current));
+    return () => shown.remove();
+  }, [keepInView]);
+
   return (
     <ScrollView
       ref={scroller}
@@ -35,7 +54,7 @@ export function FieldScroller({ children }: { children: ReactNode }): ReactEleme
         keepInView(focused.current);
       }}
     >
-      <View ref={content} collapsable={false} style={styles.content}>
+      <View ref={content} collapsable={false} style={[styles.content, isCompact && styles.compact]}>
         <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
       </View>
     </ScrollView>
@@ -44,4 +63,5 @@ export function FieldScroller({ children }: { children: ReactNode }): ReactEleme
 
 const styles = StyleSheet.create({
   content: { padding: space.lg, gap: space.lg },
+  compact: { paddingTop: space.xs, paddingBottom: space.sm, gap: space.md },
 });

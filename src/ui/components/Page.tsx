@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../theme';
 import { ButtonRow } from './Button';
 import { FieldScroller } from './FieldScroller';
+import { ToastHost } from './ToastHost';
 
 /** Scrolling content over a pinned bar of buttons, both kept above the keyboard. */
 export function Page({
@@ -13,7 +14,7 @@ export function Page({
   actions,
 }: {
   children: ReactNode;
-  actions?: ReactNode;
+  actions: ReactNode;
 }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -25,11 +26,10 @@ export function Page({
       style={styles.page}
     >
       <FieldScroller>{children}</FieldScroller>
-      {actions ? (
-        <View style={[styles.bar, { paddingBottom: space.sm + bottom }]}>
-          <ButtonRow>{actions}</ButtonRow>
-        </View>
-      ) : null}
+      <ToastHost />
+      <View style={[styles.bar, { paddingBottom: space.sm + bottom }]}>
+        <ButtonRow>{actions}</ButtonRow>
+      </View>
     </KeyboardAvoidingView>
   );
 }

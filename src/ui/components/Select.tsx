@@ -1,78 +1,119 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { cutMiddle } from '../fitText';
 import { DISMISS_ON_DRAG } from '../keyboard';
-import { cardStyle, corner, space, TARGET, themedStyles, usePalette } from '../theme';
+import { useTextScale } from '../textScale';
+import { cardStyle, corner, space, TARGET, themedStyles, TYPE } from '../theme';
 import { AppText, Glyph, Overline, typeStyle } from './AppText';
 import { Button } from './Button';
 import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
 import { Swatch } from './Swatch';
+import { Touchable } from './Touchable';
 
 const SEARCH_FROM = 9;
+const SWATCH = 24;
+/** What a row spends on its padding, swatch and tick. */
+const ROW_TRIM = 104;
+/** Rows that stay in view above the chosen one. */
+const ROWS_ABOVE = 2;
+const MENU_HEIGHT = 0.66;
 
 export interface Choice {
   value: string;
   label: string;
   hex?: string | null;
+  /** Stands for "none". */
+  isQuiet?: boolean;
 }
 
 interface Props {
   label: string;
   choices: readonly Choice[];
-  value: string;
+  chosen: Choice;
   onChange: (value: string) => void;
   /** Called with what had been typed into the search. */
   onAddNew: (searched: string) => void;
-  matches: (search: string, label: string) => boolean;
+  narrow: (choices: readonly Choice[], search: string) => Choice[];
+  /** Stands under the choices. */
+  Footer: ComponentType<{ search: string; close: () => void }>;
   testID: string;
 }
 
-/** A drop-down whose "+ Add new…" stays pinned over its choices, however many there are. */
-export function Select({ label, choices, value, testID, ...props }: Props): ReactElement {
+/** A drop-down whose menu rises from the bottom, with "+ Add new…" pinned over its choices. */
+export function Select({ label, choices, chosen, testID, narrow, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const palette = usePalette();
-  const { top } = useSafeAreaInsets();
-  const { height } = useSafeAreaFrame();
+  const scale = useTextScale();
+  const labelEms = (useWindowDimensions().width - ROW_TRIM) / (TYPE.body[0] * scale);
+  const rowHeight = Math.max(TARGET, Math.ceil(TYPE.body[1] * scale) + space.lg);
   const dropdown = useRef<IDropdownRef>(null);
   const [search, setSearch] = useState('');
   // The library writes into its items.
   const items = useMemo(
-    () => choices.map((choice) => ({ ...choice, testID: 'select-choice' })),
-    [choices],
+    () => (search === '' ? choices : narrow(choices, search)).map((choice) => ({ ...choice })),
+    [choices, narrow, search],
   );
-  const chosen = choices.find((choice) => choice.value === value);
+  const hasSwatches = useMemo(() => choices.some(({ hex }) => hex), [choices]);
+  const chosenIndex = choices.findIndex(({ value }) => value === chosen.value);
+  const close = (): void => dropdown.current?.close();
 
-  const renderHeader = (onSearch: (text: string) => void): ReactElement => (
-    <View style={styles.header}>
-      <View style={styles.titleRow}>
-        <Overline role="heading" style={styles.grow}>
-          {label}
-        </Overline>
-        <View>
+  const renderMenu = (list: ReactNode): ReactElement => (
+    <Sheet
+      title={label}
+      onClose={close}
+      height={MENU_HEIGHT}
+      isList
+      corner={
+        <View style={styles.addNew}>
           <Button
             kind="plain"
             label={t('form.addNew')}
             testID="add-new-option"
             onPress={() => {
-              onSearch('');
-              dropdown.current?.close();
+              close();
               props.onAddNew(search);
             }}
           />
         </View>
-      </View>
-      {choices.length >= SEARCH_FROM ? (
-        <SearchField
-          label={t('common.search')}
-          testID="option-search"
-          value={search}
-          onChangeText={onSearch}
-        />
-      ) : null}
+      }
+      header={
+        choices.length >= SEARCH_FROM && (
+          <SearchField
+            label={t('common.search')}
+            testID="option-search"
+            value={search}
+            onChangeText={setSearch}
+          />
+        )
+      }
+    >
+      {list}
+    </Sheet>
+  );
+
+  const renderItem = (choice: Choice, isChosen?: boolean): ReactElement => (
+    <View style={[styles.item, isChosen && styles.chosenItem, { height: rowHeight }]}>
+      {hasSwatches ? <Swatch hex={choice.hex} size={SWATCH} /> : null}
+      <AppText
+        bold={isChosen}
+        tone={choice.isQuiet ? 'secondary' : 'text'}
+        numberOfLines={1}
+        style={styles.grow}
+      >
+        {cutMiddle(choice.label, labelEms)}
+      </AppText>
+      {isChosen ? <Glyph tone="link">✓</Glyph> : null}
     </View>
   );
 
@@ -82,54 +123,48 @@ export function Select({ label, choices, value, testID, ...props }: Props): Reac
       <Dropdown
         ref={dropdown}
         testID={testID}
-        accessibilityLabel={`${label}: ${chosen?.label}`}
+        accessibilityLabel={`${label}: ${chosen.label}`}
         data={items}
         labelField="label"
         valueField="value"
-        value={value}
-        placeholder={chosen?.label}
+        value={chosen.value}
+        placeholder={chosen.label}
         onChange={(choice: Choice) => props.onChange(choice.value)}
-        onFocus={Keyboard.dismiss}
-        // The default mode misplaces the list on edge-to-edge Android.
-        mode="modal"
-        dropdownPosition="bottom"
-        inverted={false}
+        onBlur={() => setSearch('')}
+        Touchable={Touchable}
+        renderMenu={renderMenu}
+        renderItem={renderItem}
         autoScroll={false}
-        search
-        searchQuery={props.matches}
-        onChangeText={setSearch}
-        renderInputSearch={renderHeader}
         flatListProps={{
           accessibilityLabel: undefined,
           initialNumToRender: 12,
+          initialScrollIndex:
+            chosenIndex > ROWS_ABOVE * 2 && search === '' ? chosenIndex - ROWS_ABOVE : undefined,
+          getItemLayout: (_, index) => ({ length: rowHeight, offset: rowHeight * index, index }),
           keyboardDismissMode: DISMISS_ON_DRAG,
+          ListEmptyComponent: (
+            <AppText tone="secondary" style={styles.nothing}>
+              {t('common.nothingFound')}
+            </AppText>
+          ),
+          ListFooterComponent: (
+            <View style={styles.footer}>
+              <props.Footer search={search} close={close} />
+            </View>
+          ),
         }}
-        itemTestIDField="testID"
-        backgroundColor={palette.scrim}
-        activeColor={palette.inset}
         style={styles.box}
-        // At the top of the screen, so that the keyboard leaves its search and matches in view.
-        containerStyle={[styles.menu, { top: top + space.xl, maxHeight: height * 0.75 }]}
-        selectedTextStyle={styles.value}
+        selectedTextStyle={[styles.value, chosen.isQuiet && styles.quiet]}
         placeholderStyle={styles.value}
         renderLeftIcon={() => (
-          <View style={[styles.lead, chosen?.hex ? styles.beforeLabel : null]}>
-            {chosen?.hex ? <Swatch hex={chosen.hex} size={24} /> : null}
+          <View style={[styles.lead, chosen.hex ? styles.beforeLabel : null]}>
+            {chosen.hex ? <Swatch hex={chosen.hex} size={SWATCH} /> : null}
           </View>
         )}
         renderRightIcon={() => (
           <Glyph tone="secondary" style={styles.arrow}>
             ▾
           </Glyph>
-        )}
-        renderItem={(choice: Choice, isChosen) => (
-          <View style={styles.item}>
-            {choice.hex ? <Swatch hex={choice.hex} size={24} /> : null}
-            <AppText bold={isChosen} style={styles.grow}>
-              {choice.label}
-            </AppText>
-            {isChosen ? <Glyph tone="link">✓</Glyph> : null}
-          </View>
         )}
       />
     </View>
@@ -139,20 +174,15 @@ export function Select({ label, choices, value, testID, ...props }: Props): Reac
 const useStyles = themedStyles((palette) => ({
   frame: { gap: space.xs },
   box: cardStyle(palette, corner.md),
-  lead: { minHeight: TARGET, justifyContent: 'center', paddingLeft: space.md },
+  lead: { justifyContent: 'center', paddingLeft: space.md },
   beforeLabel: { paddingRight: space.sm },
   value: { ...typeStyle('body'), color: palette.text, paddingVertical: space.sm },
+  quiet: { color: palette.secondary },
   arrow: { paddingHorizontal: space.lg },
-  menu: { ...cardStyle(palette), position: 'absolute', overflow: 'hidden' },
-  header: { padding: space.sm, paddingTop: 0, borderBottomWidth: 1, borderColor: palette.border },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: space.sm },
+  addNew: { flexShrink: 1, maxWidth: '55%' },
   grow: { flex: 1 },
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: TARGET,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
+  item: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg },
+  chosenItem: { backgroundColor: palette.inset },
+  nothing: { padding: space.lg },
+  footer: { padding: space.lg, paddingTop: space.sm },
 }));

@@ -1,46 +1,26 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { admitPress } from '../tapGuard';
 import { corner, space, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { ButtonRow, GlyphButton } from './Button';
 import { FieldScroller } from './FieldScroller';
+import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 const SLIDE_MS = 200;
 
-export interface SheetControl {
-  isOpen: boolean;
-  /** `then` runs once the sheet has gone: iOS drops a modal that opens while another closes. */
-  close(then?: () => void): void;
-  onGone(): void;
-}
-
-/** A sheet is open from when it is mounted. `onClosed` tells its owner to unmount it. */
-export function useSheet(onClosed: () => void): SheetControl {
-  const [isOpen, setOpen] = useState(true);
-  const afterwards = useRef<(() => void) | undefined>(undefined);
-  return {
-    isOpen,
-    close(then) {
-      afterwards.current ??= then;
-      Keyboard.dismiss();
-      setOpen(false);
-    },
-    onGone() {
-      onClosed();
-      afterwards.current?.();
-    },
-  };
-}
-
 interface Props {
-  control: SheetControl;
   title: string;
+  /** Unmounts the sheet. It leaves at once, so it can't take a tap that was meant for the screen. */
+  onClose: () => void;
   children: ReactNode;
+  /** Stands between the title and ✕. Null takes ✕ away, for a dialog with its own Cancel. */
+  corner?: ReactNode;
   /** Stays above the scrolling content. */
   header?: ReactNode;
   actions?: ReactNode;
@@ -48,42 +28,49 @@ interface Props {
   hasTypedText?: boolean;
   /** While work goes on, nothing closes the sheet. */
   isBusy?: boolean;
-  /** A dialog has a Cancel button of its own. */
-  hasCloseButton?: boolean;
-  /** Keeps one height, for content that a search narrows. */
-  isTall?: boolean;
-  /** The place to focus a field: autoFocus in a modal brings no keyboard on Android. */
-  onShow?: () => void;
+  /** A share of the screen's height to keep, for content that changes while it is used. */
+  height?: number;
+  /** The children scroll by themselves. */
+  isList?: boolean;
+  /** Called as soon as a field can take the focus and bring the keyboard. */
+  onReady?: () => void;
 }
 
-export function Sheet({ control, hasCloseButton = true, ...props }: Props): ReactElement {
+export function Sheet({ onReady, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const dismiss = (): void => (props.isBusy ? undefined : control.close());
+  const dismiss = (): void => (props.isBusy ? undefined : props.onClose());
+  const height = props.height && frame.height * props.height;
+
+  // A KeyboardAvoidingView takes no notice of a keyboard that was up before it.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return Keyboard.dismiss;
+  }, []);
+
   return (
     <Modal
-      isVisible={control.isOpen}
+      isVisible
       aria-label={props.title}
-      onShow={props.onShow}
-      onModalHide={control.onGone}
+      // On Android the sheet's window can't take the keyboard until after onShow.
+      {...(Platform.OS === 'android' ? onReady && { onModalShow: onReady } : { onShow: onReady })}
       onBackButtonPress={dismiss}
       // The library's own backdrop logs a React 19 error in a browser.
       customBackdrop={
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={props.hasTypedText ? Keyboard.dismiss : dismiss}
+          onPress={(event) =>
+            admitPress(event, false) && (props.hasTypedText ? Keyboard.dismiss() : dismiss())
+          }
           style={styles.backdrop}
         />
       }
       animationInTiming={SLIDE_MS}
-      animationOutTiming={SLIDE_MS}
       backdropOpacity={1}
       backdropTransitionInTiming={SLIDE_MS}
-      // Any longer and the backdrop flickers as it closes.
-      backdropTransitionOutTiming={1}
       deviceHeight={frame.height}
       deviceWidth={frame.width}
       statusBarTranslucent
@@ -93,24 +80,33 @@ export function Sheet({ control, hasCloseButton = true, ...props }: Props): Reac
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
-        style={[styles.room, { paddingTop: top + space.xl }]}
+        style={[styles.room, { paddingTop: top + space.lg }]}
       >
-        <View style={[styles.sheet, props.isTall && styles.tall, { paddingBottom: bottom }]}>
+        <View
+          onAccessibilityEscape={dismiss}
+          style={[styles.sheet, { height, paddingBottom: bottom }]}
+        >
           <View style={styles.titleRow}>
-            <AppText role="heading" size="heading" bold numberOfLines={3} style={styles.title}>
+            <AppText role="heading" size="heading" bold style={styles.title}>
               {props.title}
             </AppText>
-            {hasCloseButton ? (
+            {props.corner}
+            {props.corner === null ? null : (
               <GlyphButton
                 glyph="✕"
                 label={t('common.close')}
                 testID="close-sheet"
                 onPress={dismiss}
               />
-            ) : null}
+            )}
           </View>
           {props.header ? <View style={styles.header}>{props.header}</View> : null}
-          <FieldScroller>{props.children}</FieldScroller>
+          {props.isList ? (
+            <View style={styles.list}>{props.children}</View>
+          ) : (
+            <FieldScroller isCompact>{props.children}</FieldScroller>
+          )}
+          <ToastHost failuresOnly />
           {props.actions ? (
             <View style={styles.actions}>
               <ButtonRow>{props.actions}</ButtonRow>
@@ -118,13 +114,13 @@ export function Sheet({ control, hasCloseButton = true, ...props }: Props): Reac
           ) : null}
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <TapShield />
     </Modal>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  backdrop: { flex: 1, backgroundColor: palette.scrim },
+  backdrop: { flex: 1, backgroundColor: palette.scrim, outlineStyle: 'solid', outlineWidth: 0 },
   modal: { margin: 0 },
   room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
@@ -133,9 +129,17 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: corner.lg,
     backgroundColor: palette.card,
   },
-  tall: { flexGrow: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', padding: space.xs, paddingBottom: 0 },
-  title: { flex: 1, padding: space.md, paddingBottom: 0 },
-  header: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  actions: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.lg },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 56,
+    paddingTop: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  title: { flex: 1, paddingVertical: space.sm, paddingRight: space.md },
+  header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  list: { flex: 1 },
+  actions: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 }));

@@ -10,10 +10,11 @@ interface Props {
   hex?: string | null;
   size: number;
   style?: ViewStyle;
+  testID?: string;
 }
 
 /** A user's colour, outlined when it would vanish into the card. With none, an empty bead. */
-export const Swatch = memo(function Swatch({ hex, size, style }: Props): ReactElement {
+export const Swatch = memo(function Swatch({ hex, size, style, testID }: Props): ReactElement {
   const palette = usePalette();
   const look: ViewStyle = hex
     ? {
@@ -23,5 +24,5 @@ export const Swatch = memo(function Swatch({ hex, size, style }: Props): ReactEl
         backgroundColor: hex,
       }
     : { borderRadius: size / 2, borderWidth: size / 3, borderColor: palette.border };
-  return <View style={[style, { width: size, height: size, ...look }]} />;
+  return <View testID={testID} style={[style, { width: size, height: size, ...look }]} />;
 });

@@ -2,22 +2,33 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 
+import { KEEP_FOCUS } from '../keepFocus';
+import { admitPress } from '../tapGuard';
 import { TARGET } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Each quick tap counts, as on − and +. */
+  repeats?: boolean;
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  repeats = false,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...KEEP_FOCUS}
       {...rest}
+      onPress={(event) => admitPress(event, repeats) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,
-        rest.disabled ? styles.disabled : pressed && styles.pressed,
+        rest.disabled ? !rest['aria-busy'] && styles.disabled : pressed && styles.pressed,
       ]}
     />
   );

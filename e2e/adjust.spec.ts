@@ -1,0 +1,114 @@
+import { expect, test } from './support/app';
+import { backupOf, numbered, sampleBackup } from './support/data';
+import { countTaps } from './support/gestures';
+
+const RINGS = backupOf(['丸カン', 340, 'Findings', 'Gold', '4mm'], ['Pin', 0]);
+
+test('Adjust says which bag, shows the result, and keeps the keyboard and the amount', async ({
+  app,
+}) => {
+  await app.load(RINGS);
+  await app.adjust(null, '２５', '丸カン');
+  await expect(app.id('bag')).toHaveText('Gold · 4mm · Findings');
+  for (const [mode, result] of [
+    ['consume', '340 → 315 −25'],
+    ['replenish', '340 → 365 +25'],
+    ['count', '340 → 25 −315'],
+  ]) {
+    await app.id(`adjust-${mode}`).tap();
+    await expect(app.id('adjust-result')).toHaveText(result);
+    await expect(app.id('adjust-amount')).toBeFocused();
+  }
+  await app.id('adjust-replenish').tap();
+  await app.id('adjust-amount').fill('99999');
+  await expect(app.text('Only 99,659 more will fit')).toBeVisible();
+  await app.finishSheet('close-sheet');
+  await app.open('丸カン');
+  await app.id('delete-part').tap();
+  await expect(app.id('bag')).toHaveText('Gold · 4mm · Findings');
+});
+
+test('it opens on the last choice, never Consume at 0, and only offers the last note', async ({
+  app,
+}) => {
+  await app.load(RINGS);
+  await app.adjust(null, 6, '丸カン');
+  await expect(app.id('adjust-consume')).toBeChecked();
+  await app.id('adjust-note').fill('<b>Earrings</b>');
+  await app.finishSheet('adjust-save');
+
+  await app.adjust(null, 6, 'Pin');
+  await expect(app.id('adjust-replenish')).toBeChecked();
+  await expect(app.id('adjust-note')).toHaveValue('');
+  await app.id('last-note').tap();
+  await app.finishSheet('adjust-save');
+  await app.adjust(null, 1, '丸カン');
+  await expect(app.id('adjust-replenish')).toBeChecked();
+  await app.finishSheet('close-sheet');
+  await app.open('Pin');
+  await expect(app.id('movement-row')).toHaveText([/<b>Earrings<\/b>\+6/]);
+});
+
+test('counting 15 parts takes 31 taps', async ({ app, page }) => {
+  await app.load(numbered(15));
+  const taps = await countTaps(page);
+  for (let index = 0; index < 15; index++) {
+    await app.scrollToRow(Math.min(index, 8));
+    await app.row(`Part ${index}`).getByTestId('quantity').tap();
+    if (index === 0) await app.id('adjust-count').tap();
+    await expect(app.id('adjust-amount')).toBeFocused();
+    await page.keyboard.type(String(index));
+    await app.finishSheet('adjust-save');
+  }
+  expect(await taps()).toBe(31);
+  const { parts, movements } = await app.exported();
+  expect(parts.map(({ quantity }) => quantity)).toEqual([...Array(15).keys()]);
+  // The count of 5 agreed.
+  expect(movements.filter(({ reason }) => reason === 'correction')).toHaveLength(14);
+});
+
+for (const [width, height] of [
+  [390, 844],
+  [320, 568],
+]) {
+  test(`at ${width} px the toast covers no control, and its Undo takes the change back`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.load(numbered(20));
+    await app.startOnOwnClock();
+    await app.adjust('consume', 2);
+    await app.id('adjust-save').hover();
+    await app.freeze();
+    await app.finishSheet('adjust-save');
+    await page.clock.runFor(5000);
+    await expect(app.id('toast')).toContainText('Part 05 → 3 (−2)');
+    const toast = await app.id('toast').boundingBox();
+    const [minus, sort] = [
+      await app.id('minus').first().boundingBox(),
+      await app.id('open-sort').boundingBox(),
+    ];
+    expect(toast.x + toast.width).toBeLessThanOrEqual(minus.x);
+    expect(toast.y).toBeGreaterThan(sort.y + sort.height);
+    await app.id('undo').tap();
+    await expect(app.row('Part 0').getByTestId('quantity')).toHaveText('5');
+    await page.clock.resume();
+    expect((await app.exported()).movements).toHaveLength(20);
+  });
+}
+
+test('the newest entry can be undone after a restart, and a cut history says so', async ({
+  app,
+}) => {
+  const backup = sampleBackup({ parts: 1, movementsPerPart: 51 });
+  await app.load(backup);
+  await app.start();
+  await app.id('part-name').tap();
+  await expect(app.text('Only the newest 50 entries')).toBeAttached();
+  await app.id('undo-movement').tap();
+  await expect(app.id('detail-quantity')).toHaveText(
+    backup.movements.at(-2).quantityAfter.toLocaleString('en'),
+  );
+  await expect(app.text('Only the newest')).toHaveCount(0);
+});

@@ -1,0 +1,98 @@
+// Works out what importing a spreadsheet would add, and what it would leave out.
+import memoize from 'lodash/memoize';
+
+import {
+  checkLabel,
+  checkName,
+  checkNote,
+  checkTypedCount,
+  isBlank,
+  isUnsetWord,
+  plainCode,
+} from '../fields';
+import { labelKey, nameKey } from '../folding';
+import { refused, type Checked, type Problem } from '../problem';
+import { OPTION_KINDS, type Option, type SheetPart } from '../types';
+import { SHEET_FIELDS, type SheetField, type SheetLayout, type SheetRow } from './columns';
+import { withoutApostrophe } from './formulas';
+
+const TITLE_LENGTH = 30;
+
+export interface LeftOut {
+  row: number;
+  /** The start of the row's name. */
+  title: string;
+  field?: SheetField;
+  problem: Problem;
+}
+
+export interface SheetPlan {
+  parts: SheetPart[];
+  newOptions: number;
+  /** Rows that break a rule. */
+  faulty: LeftOut[];
+  /** Rows that match a part that is already owned. */
+  owned: LeftOut[];
+}
+
+export interface Owned {
+  parts: SheetPart[];
+  options: Option[];
+}
+
+function checkSheetQuantity(cell: string): Checked<number> {
+  if (isBlank(cell)) return { value: 0 };
+  // Not ".000", which is a thousand in much of Europe.
+  return checkTypedCount(plainCode(cell).replace(/(?<=\d)(\.00?)? ?(個|pcs?\.?)?$/i, ''), 0);
+}
+
+function checkSheetLabel(cell: string): Checked<string | null> {
+  return isBlank(cell) || isUnsetWord(cell.trim()) ? { value: null } : checkLabel(cell);
+}
+
+export function planSheet(
+  rows: SheetRow[],
+  { header, columns }: SheetLayout,
+  owned: Owned,
+): SheetPlan {
+  // A few labels fill thousands of cells.
+  const [label, keyOf] = [memoize(checkSheetLabel), memoize(labelKey)];
+  const rules: { [Field in SheetField]: (cell: string) => Checked<SheetPart[Field]> } = {
+    name: checkName,
+    category: label,
+    color: label,
+    size: label,
+    quantity: checkSheetQuantity,
+    note: checkNote,
+  };
+  const identity = (part: SheetPart): string =>
+    [nameKey(part.name), ...OPTION_KINDS.map((kind) => keyOf(part[kind] ?? ''))].join('\n');
+  const ownedParts = new Set(owned.parts.map(identity));
+  const width = rows[header]?.cells.length ?? Infinity;
+  const plan: SheetPlan = { parts: [], newOptions: 0, faulty: [], owned: [] };
+
+  for (const { number, cells } of rows.slice(header + 1)) {
+    const cell = (field: SheetField): string =>
+      withoutApostrophe(cells[columns[field] ?? -1]?.trim() ?? '');
+    const place = { row: number, title: cell('name').slice(0, TITLE_LENGTH) };
+    const checked = SHEET_FIELDS.map((field) => ({ field, ...rules[field](cell(field)) }));
+    // An unquoted comma, as in 1,200, has moved every cell after it.
+    const fault = cells.slice(width).every(isBlank)
+      ? checked.find(({ problem }) => problem)
+      : { field: undefined, ...refused('extraCells') };
+    if (fault?.problem) {
+      plan.faulty.push({ ...place, field: fault.field, problem: fault.problem });
+      continue;
+    }
+    const part = Object.fromEntries(checked.map(({ field, value }) => [field, value])) as SheetPart;
+    const isOwned = ownedParts.size > 0 && ownedParts.has(identity(part));
+    if (isOwned) plan.owned.push({ ...place, ...refused('alreadyOwned') });
+    else plan.parts.push(part);
+  }
+
+  const labels = new Set(owned.options.map((option) => option.kind + keyOf(option.label)));
+  for (const part of plan.parts) {
+    for (const kind of OPTION_KINDS) if (part[kind] !== null) labels.add(kind + keyOf(part[kind]));
+  }
+  return { ...plan, newOptions: labels.size - owned.options.length };
+}

@@ -1,0 +1,92 @@
+// Turns a CSV or TSV file into rows of cells.
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
+import maxBy from 'lodash/maxBy';
+import { parse } from 'papaparse';
+
+import { isBlank } from '../fields';
+import { fileKindOf, type FileKind } from '../fileKind';
+import { ProblemError, type ProblemCode } from '../problem';
+import type { PickedFile } from '../types';
+import {
+  findLayout,
+  HEADER_DEPTH,
+  type Encoding,
+  type SheetLayout,
+  type SheetRow,
+} from './columns';
+
+const SIZE_LIMIT = 10 * 1024 * 1024;
+const ROW_LIMIT = 50_000;
+const SEPARATORS = [',', '\t', ';', '|'];
+const SAMPLE_LENGTH = 65_536;
+
+const WRONG_KINDS: Partial<Record<FileKind, ProblemCode>> = {
+  workbook: 'sheetIsWorkbook',
+  binary: 'sheetNotText',
+  json: 'sheetIsBackup',
+};
+
+export interface Sheet {
+  rows: SheetRow[];
+  layout: SheetLayout;
+}
+
+function decode(bytes: Uint8Array, encoding: Encoding): string {
+  try {
+    const text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    // UTF-16 can pass for other encodings, with NULs, and the other byte order for it.
+    if (!/\0|^\ufffe/.test(text.slice(0, 8))) return text;
+  } catch {}
+  throw new ProblemError({ code: 'sheetEncoding' });
+}
+
+/** The one under which a header appears. Title rows mislead the library's own choice. */
+function dialectOf(text: string): { delimiter: string; newline: '\r' | '\n' } {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const options = { preview: HEADER_DEPTH * 2, skipEmptyLines: 'greedy' } as const;
+  const guess = parse(sample, { ...options, delimitersToGuess: SEPARATORS }).meta;
+  // A CR before the LF is trimmed with the cell, so files that mix the two read too.
+  const newline = guess.linebreak === '\r' ? '\r' : '\n';
+  const delimiter = maxBy([guess.delimiter, ...SEPARATORS], (candidate) => {
+    const { data } = parse<string[]>(sample, { ...options, delimiter: candidate, newline });
+    const { header, columns } = findLayout(data.map((cells) => ({ number: 0, cells })));
+    return header < 0 ? 0 : Object.keys(columns).length;
+  });
+  return { delimiter: delimiter ?? guess.delimiter, newline };
+}
+
+function rowsOf(text: string): SheetRow[] {
+  const dialect = dialectOf(text);
+  // Typed by hand, a quoted cell often has a space before it, and would be split.
+  const quotedCell = new RegExp(
+    `(^|[\\r\\n${dialect.delimiter}])[ \u3000]*("[^"]*(?:""[^"]*)*")`,
+    'g',
+  );
+  const rows: SheetRow[] = [];
+  let number = 0;
+  parse<string[]>(text.replace(quotedCell, '$1$2').trimEnd(), {
+    ...dialect,
+    step({ data: cells, errors }) {
+      number++;
+      // An open quote swallows the rows after it, so none of them can be trusted.
+      if (errors.length > 0)
+        throw new ProblemError({ code: 'sheetQuotes', values: { row: number } });
+      if (!cells.every(isBlank)) rows.push({ number, cells });
+      if (rows.length > ROW_LIMIT + HEADER_DEPTH) throw new ProblemError({ code: 'sheetTooLarge' });
+    },
+  });
+  return rows;
+}
+
+export async function readSheet(file: PickedFile, encoding: Encoding): Promise<Sheet> {
+  if (file.size > SIZE_LIMIT) throw new ProblemError({ code: 'sheetTooLarge' });
+  const bytes = await file.read();
+  const wrongKind = WRONG_KINDS[fileKindOf(bytes)];
+  if (wrongKind) throw new ProblemError({ code: wrongKind });
+  const rows = rowsOf(decode(bytes, encoding));
+  const layout = findLayout(rows);
+  const count = rows.length - layout.header - 1;
+  if (count === 0) throw new ProblemError({ code: 'sheetEmpty' });
+  if (count > ROW_LIMIT) throw new ProblemError({ code: 'sheetTooLarge' });
+  return { rows, layout };
+}

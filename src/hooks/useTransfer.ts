@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { problemOf, type Problem } from '@/core/problem';
+import type { Encoding } from '@/core/sheet/columns';
+import type { PickedFile } from '@/core/types';
+import { describeProblem } from '@/i18n/format';
+import { CAN_SAVE_TO_FOLDER, pickFile, saveToFolder, shareFile } from '@/services/files';
+import type { OutgoingFile } from '@/services/outgoingFile';
+import * as transfer from '@/services/transfer';
+import type { BackupPreview, SheetPreview } from '@/services/transfer';
+import { holdScreen } from '@/ui/screenHold';
+import { sheetGone } from '@/ui/sheetGone';
+import { dismissToast, showToast, shownFailure } from '@/ui/toasts';
+
+import { useInventory } from './useInventory';
+
+export { CAN_SAVE_TO_FOLDER, type BackupPreview, type SheetPreview };
+
+type Destination = 'share' | 'folder';
+
+/** What the user has to read or decide before a transfer goes on. */
+export type Question =
+  | { kind: 'backup'; preview: BackupPreview }
+  | { kind: 'sheet'; preview: SheetPreview }
+  | { kind: 'encoding'; choose(encoding: Encoding): void }
+  | { kind: 'shortened'; keptPerPart: number; proceed(): void }
+  | { kind: 'refused'; problem: Problem };
+
+export interface Transfer {
+  question?: Question;
+  dismiss(): void;
+  exportBackup(destination: Destination): void;
+  exportSheet(): void;
+  importBackup(): void;
+  importSheet(): void;
+}
+
+/** Exports and imports. Each holds the screen until it ends or has a question. */
+export function useTransfer(): Transfer {
+  const { t } = useTranslation();
+  const inventory = useInventory();
+  const { lookups } = inventory;
+  const [question, ask] = useState<Question>();
+
+  function exporting(task: () => Promise<void>): void {
+    dismissToast(shownFailure());
+    holdScreen(t('transfer.exporting'), task).catch((error: unknown) => {
+      const cause = describeProblem(t, transfer.asFileProblem(error).problem);
+      showToast({ message: t('transfer.exportFailed', { cause }), tone: 'danger' });
+    });
+  }
+
+  function checking(task: () => Promise<void>): void {
+    holdScreen(t('transfer.checking'), task).catch((error: unknown) =>
+      ask({ kind: 'refused', problem: transfer.asFileProblem(error).problem }),
+    );
+  }
+
+  const afterAnswer = (run: typeof checking, task: () => Promise<void>): void => {
+    ask(undefined);
+    run(() => sheetGone().then(task));
+  };
+
+  async function deliverBackup(file: OutgoingFile, destination: Destination): Promise<void> {
+    // No "saved" after sharing: the share sheet doesn't say whether the user cancelled.
+    if (destination === 'share') await shareFile(file);
+    else if (await saveToFolder(file))
+      showToast({ message: t('transfer.savedAs', { name: file.name }) });
+    else return;
+    // The backup is out, even if a full disk has no room for its date.
+    await inventory.recordExport().catch(() => undefined);
+  }
+
+  async function previewSheet(file: PickedFile, encoding: Encoding): Promise<void> {
+    const { options } = inventory.watch.catalog.get();
+    try {
+      ask({
+        kind: 'sheet',
+        preview: await transfer.previewSheet(file, encoding, lookups, options),
+      });
+    } catch (error) {
+      if (problemOf(error).code !== 'sheetEncoding') throw error;
+      const choose = (next: Encoding): void =>
+        afterAnswer(checking, () => previewSheet(file, next));
+      ask({ kind: 'encoding', choose });
+    }
+  }
+
+  return {
+    question,
+    dismiss: () => ask(undefined),
+    exportBackup: (destination) =>
+      exporting(async () => {
+        const { keptPerPart, ...file } = await transfer.backupFile(lookups);
+        const deliver = (): Promise<void> => deliverBackup(file, destination);
+        if (keptPerPart === undefined) return deliver();
+        ask({ kind: 'shortened', keptPerPart, proceed: () => afterAnswer(exporting, deliver) });
+      }),
+    exportSheet: () =>
+      exporting(async () =>
+        shareFile(await transfer.sheetFile(lookups, (field) => t(`fields.${field}`))),
+      ),
+    importBackup: () =>
+      checking(async () => {
+        const file = await pickFile();
+        if (file) ask({ kind: 'backup', preview: await transfer.previewBackup(file, lookups) });
+      }),
+    importSheet: () =>
+      checking(async () => {
+        const file = await pickFile();
+        if (file) await previewSheet(file, 'utf-8');
+      }),
+  };
+}

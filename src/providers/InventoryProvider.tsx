@@ -1,0 +1,56 @@
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { problemOf, type Problem } from '@/core/problem';
+import { removeCachedFiles } from '@/services/files';
+import type { Inventory } from '@/store/inventory';
+
+import { followPreferences } from './followPreferences';
+import { forgetInventory, openInventory } from './openInventory';
+
+export const InventoryContext = createContext<Inventory | null>(null);
+
+interface Props {
+  children: ReactNode;
+  opening: ReactElement;
+  renderFailure: (problem: Problem, retry: () => void) => ReactElement;
+}
+
+/** Shows its children only once the database is open. */
+export function InventoryProvider({ children, opening, renderFailure }: Props): ReactElement {
+  const { i18n } = useTranslation();
+  const [translator] = useState(i18n);
+  const [attempt, setAttempt] = useState(0);
+  const [{ inventory, problem }, setOutcome] = useState<{
+    inventory?: Inventory;
+    problem?: Problem;
+  }>({});
+
+  useEffect(() => {
+    const opened = openInventory();
+    const stop = followPreferences(opened, translator);
+    opened.then(
+      (ready) => setOutcome({ inventory: ready }),
+      (error: unknown) => setOutcome({ problem: problemOf(error) }),
+    );
+    void removeCachedFiles();
+    return stop;
+  }, [attempt, translator]);
+
+  function retry(): void {
+    // Once its open has failed, the browser's SQLite worker fails until the page is loaded again.
+    if (Platform.OS === 'web') return location.reload();
+    forgetInventory();
+    setOutcome({});
+    setAttempt(attempt + 1);
+  }
+
+  if (!inventory) return problem ? renderFailure(problem, retry) : opening;
+  return (
+    <InventoryContext value={inventory}>
+      <Provider store={inventory.query}>{children}</Provider>
+    </InventoryContext>
+  );
+}

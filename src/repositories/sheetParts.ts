@@ -1,0 +1,61 @@
+// Parts as a spreadsheet holds them, with labels in place of ids.
+import uniq from 'lodash/uniq';
+
+import { OPTION_KINDS } from '@/core/types';
+import type { Environment, Movement, OptionKind, Part, SheetPart } from '@/core/types';
+import type { Sql } from '@/db/connection';
+
+import { topIndex } from './customOrder';
+import { ensureOptions } from './options';
+import { ORDERS } from './partQueries';
+import { MOVEMENTS, PARTS } from './tables';
+
+export function listSheetParts(sql: Sql): Promise<SheetPart[]> {
+  const labels = OPTION_KINDS.map(
+    (kind) => `(SELECT label FROM options WHERE id = ${kind}Id) AS ${kind}`,
+  );
+  return sql.rows(`SELECT name, ${labels}, quantity, note FROM parts ORDER BY ${ORDERS.custom}`);
+}
+
+/** Adds the parts above all the others, in their own order. */
+export async function addSheetParts(
+  sql: Sql,
+  environment: Environment,
+  rows: readonly SheetPart[],
+): Promise<void> {
+  async function idsByLabel(kind: OptionKind): Promise<Map<string | null, string | undefined>> {
+    const labels = uniq(rows.flatMap((row) => row[kind] ?? []));
+    const inputs = labels.map((label) => ({ label, hex: null }));
+    const ids = await ensureOptions(sql, environment, kind, inputs);
+    return new Map(labels.map((label, index) => [label, ids[index]]));
+  }
+  const categories = await idsByLabel('category');
+  const colors = await idsByLabel('color');
+  const sizes = await idsByLabel('size');
+  const firstIndex = (await topIndex(sql)) - rows.length + 1;
+  const at = environment.now();
+
+  const parts = rows.map(({ category, color, size, ...row }, index): Part => ({
+    ...row,
+    id: environment.makeUuid(),
+    categoryId: categories.get(category) ?? null,
+    colorId: colors.get(color) ?? null,
+    sizeId: sizes.get(size) ?? null,
+    customIndex: firstIndex + index,
+    createdAt: at,
+    updatedAt: at,
+  }));
+  const movements = parts
+    .filter(({ quantity }) => quantity > 0)
+    .map(({ id, quantity }): Movement => ({
+      id: environment.makeUuid(),
+      partId: id,
+      delta: quantity,
+      reason: 'initial',
+      note: null,
+      at,
+      quantityAfter: quantity,
+    }));
+  await PARTS.insert(sql, parts);
+  await MOVEMENTS.insert(sql, movements);
+}

@@ -1,0 +1,132 @@
+// Focus, the keyboard and leaving a form, on the phone's own code.
+import { press, renderApp, settle, type } from '@/testing/jest/renderApp';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Keyboard,
+  Modal,
+  Platform,
+  ScrollView,
+  TextInput,
+  View,
+} from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
+
+const isAndroid = Platform.OS === 'android';
+
+afterEach(() => jest.clearAllMocks());
+
+/** The test ids of the fields that were asked to take the focus. */
+const focused = () => TextInput.prototype.focus.mock.contexts.map(({ props }) => props.testID);
+
+function goBack() {
+  if (isAndroid) return DeviceEventEmitter.emit('hardwareBackPress');
+  // What the native stack reports of a swipe, by whether it was told to hold the screen.
+  const { props } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  const report = props.preventNativeDismiss ? props.onNativeDismissCancelled : props.onDismissed;
+  report({ nativeEvent: { dismissCount: 1 } });
+}
+
+test("Android's back button and the iOS swipe ask before discarding", async () => {
+  await renderApp();
+  await press('add-part');
+  await type('field-name', 'Pin');
+  act(goBack);
+  await settle();
+  await press('dialog-cancel');
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Pin');
+  act(goBack);
+  await settle();
+  await press('dialog-confirm');
+  expect(screen).toHavePathname('/');
+});
+
+test('a low field is scrolled into view again once the keyboard has arrived', async () => {
+  await renderApp();
+  await press('add-part');
+  View.prototype.measureLayout.mockImplementation((_, done) => done(0, 500, 300, 70));
+  const scroller = screen.UNSAFE_getAllByType(ScrollView).find(({ props }) => props.tabIndex === 0);
+  fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 300 } } });
+  fireEvent(screen.getByTestId('field-quantity'), 'focus');
+  ScrollView.prototype.scrollTo.mockClear();
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 400 } }),
+  );
+  await settle();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 278, animated: false });
+});
+
+test('a tap on Quantity selects its text', async () => {
+  await renderApp({ Pin: 12 });
+  await press('part-name');
+  await press('edit-part');
+  fireEvent(screen.getByTestId('field-quantity'), 'focus');
+  await settle();
+  expect(TextInput.prototype.setSelection).toHaveBeenCalledWith(0, 2);
+});
+
+test('Adjust puts an open keyboard away, and asks for it again once its window can have it', async () => {
+  await renderApp({ Pin: 12 });
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent.press(screen.getByTestId('quantity'));
+  expect(dismiss).toHaveBeenCalled();
+  act(() => screen.UNSAFE_getByType(Modal).props.onShow?.());
+  expect(focused()).toEqual(isAndroid ? [] : ['adjust-amount']);
+  await settle();
+  expect(focused()).toEqual(['adjust-amount']);
+});
+
+test('after "+ Add new…", the field takes the focus only when the menu has gone', async () => {
+  await renderApp();
+  await press('add-part');
+  await press('field-color');
+  fireEvent.press(screen.getByTestId('add-new-option'));
+  await settle(100);
+  expect(focused()).toEqual([]);
+  if (isAndroid)
+    act(() => AppState.addEventListener.mock.calls.findLast(([event]) => event === 'focus')[1]());
+  await settle(100);
+  expect(focused()).toEqual(['option-label']);
+});
+
+test('Save & next during composition saves what is shown, and never rewrites the text before', async () => {
+  const { repository } = await renderApp({ 丸カン: 1 });
+  await press('add-part');
+  const field = screen.getByTestId('field-name');
+  for (const composing of ['ｍ', 'ま', 'まｒ', '丸', '丸ｋ', '丸か ']) {
+    await type('field-name', composing);
+    expect(screen.getByTestId('field-name')).toBe(field);
+    expect(field).toHaveDisplayValue(composing, { normalizer: String });
+  }
+  await press('form-save-next');
+  expect(field).toHaveDisplayValue('');
+  expect((await repository.exportAll()).parts.map(({ name }) => name)).toEqual(['丸か', '丸カン']);
+});
+
+test('a screen reader hears the match count', async () => {
+  await renderApp({ Pin: 1, Ring: 1 });
+  await type('search', 'pin');
+  let region = screen.getByTestId('match-count').parent;
+  while (region.type !== 'View') region = region.parent;
+  expect(region.props['aria-live']).toBe('polite');
+  const spoken = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(spoken).toEqual(isAndroid ? [] : ['1 of 2 parts']);
+});
+
+test('the second half of a double tap is ignored, but not a tap elsewhere or on one +', async () => {
+  await renderApp({ Pin: 10 });
+  const tap = (testId, pageX, pageY) =>
+    fireEvent.press(screen.getByTestId(testId), { nativeEvent: { pageX, pageY } });
+  await press('quantity');
+  tap('close-sheet', 350, 400);
+  await settle(300);
+  tap('plus', 345, 408);
+  expect(screen.getByTestId('quantity')).toHaveTextContent('10');
+  for (let count = 0; count < 2; count++) tap('plus', 350, 150);
+  await settle();
+  tap('plus', 350, 400);
+  await settle();
+  expect(screen.getByTestId('quantity')).toHaveTextContent('13');
+});

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { WithPart } from '../shared/WithPart';
+import { PartForm } from './PartForm';
+
+export function EditPartScreen({ id }: { id: string }): ReactElement {
+  return <WithPart id={id}>{(part) => <PartForm original={part} />}</WithPart>;
+}

@@ -1,0 +1,80 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isBlank } from '@/core/fields';
+import { useInventory } from '@/hooks/useInventory';
+import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { AppText } from '@/ui/components/AppText';
+import { ChipStrip, SlimChip } from '@/ui/components/Chip';
+import { Live } from '@/ui/components/Live';
+import { cutMiddle } from '@/ui/fitText';
+import { space } from '@/ui/theme';
+
+const SUGGESTION_EMS = 18;
+
+interface Props {
+  name: string;
+  /** The name is the one that the edited part already has. */
+  isUnchanged: boolean;
+  isDuplicate: boolean;
+  onPick: (name: string) => void;
+}
+
+/** The line under Name: the duplicate warning, and owned names to pick from. */
+export function NameHelp({ name, isUnchanged, isDuplicate, onPick }: Props): ReactElement {
+  const { t } = useTranslation();
+  const lastSaved = useInventory().habits.name;
+  const isEmpty = isBlank(name);
+  const { value: owned = [] } = useLookup(
+    useCallback(
+      async (lookups: Lookups) => (isEmpty || isUnchanged ? [] : lookups.suggestNames(name)),
+      [name, isEmpty, isUnchanged],
+    ),
+  );
+  const suggestions = (isEmpty ? [lastSaved] : owned).flatMap((one) =>
+    one && one !== name.trim() ? one : [],
+  );
+
+  const hasAny = suggestions.length > 0;
+  if (!hasAny && !isDuplicate) {
+    return (
+      <AppText size="caption" tone="secondary">
+        {t('form.onlyName')}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.line}>
+      {isDuplicate ? (
+        <Live
+          testID="duplicate-notice"
+          size="detail"
+          tone="warning"
+          bold
+          text={t('form.duplicate')}
+          style={hasAny ? styles.half : styles.whole}
+        />
+      ) : null}
+      {hasAny ? (
+        <ChipStrip>
+          {suggestions.map((suggestion) => (
+            <SlimChip
+              key={suggestion}
+              testID="name-suggestion"
+              label={cutMiddle(suggestion, SUGGESTION_EMS)}
+              aria-label={suggestion}
+              onPress={() => onPick(suggestion)}
+            />
+          ))}
+        </ChipStrip>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  half: { width: '45%' },
+  whole: { flex: 1 },
+});

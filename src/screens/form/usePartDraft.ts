@@ -1,0 +1,86 @@
+import isEqual from 'lodash/isEqual';
+import { useRef, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { checkPartDraft, draftForNextPart, typedKinds, type PartDraft } from '@/core/drafts';
+import type { Part, PartInput } from '@/core/types';
+import { describeProblem } from '@/i18n/format';
+
+import type { OpenEditor } from './NewOptionEditor';
+
+const TEXT_FIELDS = ['name', 'quantity', 'note'] as const;
+type TypedField = (typeof TEXT_FIELDS)[number];
+
+export interface Drafting {
+  draft: PartDraft;
+  isDirty: boolean;
+  editor?: OpenEditor;
+  update(change: (draft: PartDraft) => PartDraft): void;
+  setEditor(editor: OpenEditor | undefined): void;
+  /** The props that tie an input to its field. */
+  bind(field: TypedField): {
+    ref: RefObject<TextInput | null>;
+    value: string;
+    onChangeText(text: string): void;
+    error?: string;
+  };
+  focus(field: TypedField): void;
+  isTyping(): boolean;
+  /** The draft as input, or null after showing its problems and moving the focus to the first. */
+  checkOrFocus(draft?: PartDraft): PartInput | null;
+  /** Makes way for the next bag, after `saved` was stored as `part`. */
+  startNext(saved: PartDraft, part: Part): void;
+}
+
+/** What is typed into the part form. `original` is the part that is being edited. */
+export function usePartDraft(first: PartDraft, original?: Part): Drafting {
+  const { t } = useTranslation();
+  const [baseline, setBaseline] = useState(first);
+  const [draft, setDraft] = useState(first);
+  const [editor, setEditor] = useState<OpenEditor>();
+  const [hasTriedSave, setTriedSave] = useState(false);
+  const refs = {
+    name: useRef<TextInput>(null),
+    quantity: useRef<TextInput>(null),
+    note: useRef<TextInput>(null),
+  };
+  const { problems } = checkPartDraft(draft, original);
+  const focus = (field: TypedField): void => refs[field].current?.focus();
+
+  return {
+    draft,
+    editor,
+    setEditor,
+    focus,
+    isDirty: typedKinds(draft).length > 0 || !isEqual({ ...draft, typed: {} }, baseline),
+    update: setDraft,
+    isTyping: () => TEXT_FIELDS.some((field) => refs[field].current?.isFocused()),
+    bind(field) {
+      const problem = problems[field];
+      // A blank field or half of "1,200" is no mistake until Save. Too much text already is.
+      const isShown = hasTriedSave || problem?.code === 'textTooLong';
+      return {
+        ref: refs[field],
+        value: draft[field],
+        onChangeText: (text) => setDraft((old) => ({ ...old, [field]: text })),
+        error: isShown ? describeProblem(t, problem) : undefined,
+      };
+    },
+    checkOrFocus(checked = draft) {
+      const { input, faultyKind, problems: found } = checkPartDraft(checked, original);
+      if (input) return input;
+      setTriedSave(true);
+      const field = TEXT_FIELDS.find((name) => found[name]);
+      if (field) focus(field);
+      else if (faultyKind) setEditor({ kind: faultyKind, showsProblems: true });
+      return null;
+    },
+    startNext(saved, part) {
+      setBaseline(draftForNextPart(saved, saved, part));
+      setDraft((now) => draftForNextPart(now, saved, part));
+      setTriedSave(false);
+      setEditor(undefined);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Movement, Part, StockChange } from '@/core/types';
+import { useInventory } from '@/hooks/useInventory';
+import { useOptionsById } from '@/hooks/useOptions';
+import { useReport } from '@/hooks/useSubmit';
+import { fromTo, signed } from '@/i18n/format';
+import { cutMiddle } from '@/ui/fitText';
+import { showToast, type Toast } from '@/ui/toasts';
+
+import { optionOf } from './attributes';
+
+const NAME_EMS = 20;
+
+interface StockNews {
+  /** Says what happened to which part, and offers to take it back. */
+  confirm(change: StockChange): void;
+  undo(movement: Movement): Promise<void>;
+}
+
+export function useStockNews(): StockNews {
+  const { t } = useTranslation();
+  const inventory = useInventory();
+  const options = useOptionsById();
+  const report = useReport();
+
+  function about(part: Part, message: string): Toast {
+    const labels = (['color', 'size'] as const).flatMap(
+      (kind) => optionOf(options, part, kind)?.label ?? [],
+    );
+    return { title: [cutMiddle(part.name, NAME_EMS), ...labels].join(' · '), message };
+  }
+
+  async function undo(movement: Movement): Promise<void> {
+    const part = await inventory.undo(movement);
+    const change = fromTo(movement.quantityAfter, part.quantity);
+    showToast(about(part, t('stock.undone', { change })));
+  }
+
+  return {
+    undo,
+    confirm({ part, movement }) {
+      const { quantity } = part;
+      if (!movement) return showToast(about(part, t('stock.countMatches', { quantity })));
+      const news = `${fromTo(quantity - movement.delta, quantity)} (${signed(movement.delta)})`;
+      showToast({ ...about(part, news), onUndo: () => void report(undo(movement)) });
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import omitBy from 'lodash/omitBy';
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  SHEET_FIELDS,
+  type SheetField,
+  type SheetLayout,
+  type SheetRow,
+} from '@/core/sheet/columns';
+import { ActionRow } from '@/ui/components/ActionRow';
+import { Card } from '@/ui/components/Card';
+import { Chip, ChipGroup } from '@/ui/components/Chip';
+import { ShowMore } from '@/ui/components/ShowMore';
+import { cutMiddle } from '@/ui/fitText';
+
+const SAMPLE_EMS = 9;
+const SAMPLE_ROWS = 20;
+
+/** A, B … Z, AA, as a spreadsheet names its columns. */
+function letterOf(column: number): string {
+  const letter = String.fromCharCode(65 + (column % 26));
+  return column < 26 ? letter : letterOf(Math.floor(column / 26) - 1) + letter;
+}
+
+interface Props {
+  rows: SheetRow[];
+  layout: SheetLayout;
+  /** The row that is the header, if there is one. */
+  headerRow: number;
+  onChange: (layout: SheetLayout) => void;
+}
+
+/** Which column feeds which field. */
+export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<SheetField>();
+  const top = rows.slice(Math.max(0, layout.header)).slice(0, SAMPLE_ROWS);
+  const width = Math.max(...top.map(({ cells }) => cells.length));
+  const choices = [undefined, ...Array.from({ length: width }, (_, column) => column)];
+
+  function labelOf(column: number | undefined): string {
+    if (column === undefined) return t('sheet.noColumn');
+    const sample = top.map(({ cells }) => cells[column]?.trim()).find(Boolean) ?? '';
+    return `${letterOf(column)}: ${cutMiddle(sample.slice(0, 100), SAMPLE_EMS)}`;
+  }
+
+  function choose(field: SheetField, column: number | undefined): void {
+    const others = omitBy(layout.columns, (used) => used === column);
+    onChange({ ...layout, columns: { ...others, [field]: column } });
+    setOpen(undefined);
+  }
+
+  return (
+    <Card title={t('sheet.columns')}>
+      {SHEET_FIELDS.map((field) => (
+        <Fragment key={field}>
+          <ActionRow
+            testID={`column-${field}`}
+            label={t(`fields.${field}`)}
+            value={labelOf(layout.columns[field])}
+            aria-expanded={open === field}
+            onPress={() => setOpen(open === field ? undefined : field)}
+          />
+          {open === field ? (
+            <ChipGroup>
+              <ShowMore items={choices} first={SAMPLE_ROWS}>
+                {(shown) =>
+                  shown.map((column) => (
+                    <Chip
+                      key={column ?? -1}
+                      testID="column-choice"
+                      label={labelOf(column)}
+                      checked={column === layout.columns[field]}
+                      onPress={() => choose(field, column)}
+                    />
+                  ))
+                }
+              </ShowMore>
+            </ChipGroup>
+          ) : null}
+        </Fragment>
+      ))}
+      <ChipGroup>
+        <Chip
+          testID="has-header"
+          label={t('sheet.hasHeader', { row: rows[headerRow]?.number })}
+          checked={layout.header >= 0}
+          onPress={() => onChange({ ...layout, header: layout.header < 0 ? headerRow : -1 })}
+        />
+      </ChipGroup>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ENCODINGS } from '@/core/sheet/columns';
+import type { Transfer } from '@/hooks/useTransfer';
+import { describeProblem } from '@/i18n/format';
+import { AppText } from '@/ui/components/AppText';
+import { Button } from '@/ui/components/Button';
+
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { BackupConfirmation } from './BackupConfirmation';
+import { ImportRefusal } from './ImportRefusal';
+import { SheetConfirmation } from './SheetConfirmation';
+
+/** Puts a transfer's question to the user. */
+export function TransferDialog({
+  transfer: { question, dismiss },
+}: {
+  transfer: Transfer;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  switch (question?.kind) {
+    case undefined:
+      return null;
+    case 'backup':
+      return <BackupConfirmation preview={question.preview} onClose={dismiss} />;
+    case 'sheet':
+      return <SheetConfirmation preview={question.preview} onClose={dismiss} />;
+    case 'refused':
+      return (
+        <ImportRefusal
+          title={t('transfer.refusedTitle')}
+          cause={describeProblem(t, question.problem)}
+          onClose={dismiss}
+        >
+          <AppText tone="secondary">{t('transfer.unchanged')}</AppText>
+        </ImportRefusal>
+      );
+    case 'encoding':
+      return (
+        <ImportRefusal
+          title={t('sheet.encodingTitle')}
+          cause={t('problems.sheetEncoding')}
+          onClose={dismiss}
+        >
+          {ENCODINGS.map((encoding) => (
+            <Button
+              key={encoding}
+              kind="tinted"
+              testID={`encoding-${encoding}`}
+              label={t(`sheet.encodings.${encoding}`)}
+              onPress={() => question.choose(encoding)}
+            />
+          ))}
+        </ImportRefusal>
+      );
+    case 'shortened':
+      return (
+        <ConfirmDialog
+          isHarmless
+          title={t('transfer.shortenedTitle')}
+          message={t('transfer.shortenedMessage', { kept: question.keptPerPart })}
+          confirmLabel={t('transfer.export')}
+          onConfirmed={question.proceed}
+          onClose={dismiss}
+        />
+      );
+  }
+}

@@ -1,0 +1,31 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { PickedFile } from '@/core/types';
+
+import { FILE_TYPES, type OutgoingFile } from './outgoingFile';
+
+let lastDownload = '';
+
+export const CAN_SAVE_TO_FOLDER = false;
+
+export async function shareFile({ name, type, pieces }: OutgoingFile): Promise<void> {
+  await removeCachedFiles();
+  const blob = new Blob(pieces as BlobPart[], { type: FILE_TYPES[type].mimeType });
+  lastDownload = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();
+}
+
+export async function pickFile(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  const file = assets?.[0]?.file;
+  if (!file) return null;
+  return {
+    name: file.name,
+    size: file.size,
+    read: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
+
+export async function removeCachedFiles(): Promise<void> {
+  URL.revokeObjectURL(lastDownload);
+}

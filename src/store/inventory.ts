@@ -1,0 +1,273 @@
+import type { Store } from '@reduxjs/toolkit';
+
+import type { ListQuery } from '@/core/filter';
+import { deltaOf, type AdjustMode, type Adjustment, type Step } from '@/core/ledger';
+import { applyMove, type Move } from '@/core/ordering';
+import { isStorageFailure, ProblemError } from '@/core/problem';
+import type {
+  Backup,
+  Movement,
+  Option,
+  OptionInput,
+  OptionKind,
+  Part,
+  PartInput,
+  Preferences,
+  SheetPart,
+  StockChange,
+} from '@/core/types';
+import type { Catalog, Lookups, Repository, WithOptions } from '@/repositories/repository';
+
+import { PartListing, type ListState } from './partListing';
+import { PartShelf, type LivePart } from './partShelf';
+import { choiceRemoved, createQueryStore, restarted, sorted } from './querySlice';
+import { Shown, type Watchable } from './shown';
+
+/** What the user did last, to be offered again. */
+export interface Habits {
+  mode: AdjustMode;
+  note: string | null;
+  name: string | null;
+}
+
+const FIRST_HABITS: Habits = { mode: 'consume', note: null, name: null };
+
+/** The one place that writes, and then updates what is on screen. Screens only watch it. */
+export class Inventory {
+  readonly query: Store<ListQuery>;
+  readonly lookups: Lookups;
+  readonly watch: {
+    catalog: Watchable<Catalog>;
+    list: Watchable<ListState>;
+    part(id: string): Watchable<LivePart | undefined>;
+    /** Counts the writes that have ended. */
+    revision: Watchable<number>;
+    /** Counts the times that all data was replaced. */
+    generation: Watchable<number>;
+  };
+  habits: Readonly<Habits> = FIRST_HABITS;
+
+  private readonly repository: Repository;
+  private readonly catalog: Shown<Catalog>;
+  private readonly shelf: PartShelf;
+  private readonly listing: PartListing;
+  private readonly revision = new Shown(0);
+  private readonly generation = new Shown(0);
+  /** A write has failed, and what it left in the database is yet to be read. */
+  private isUnsure = false;
+
+  static async open(repository: Repository): Promise<Inventory> {
+    const inventory = new Inventory(repository, await repository.readCatalog());
+    await inventory.settleList();
+    return inventory;
+  }
+
+  private constructor(repository: Repository, catalog: Catalog) {
+    this.repository = this.lookups = repository;
+    this.catalog = new Shown(catalog);
+    this.query = createQueryStore(catalog.preferences.defaultSort);
+    this.shelf = new PartShelf(repository);
+    this.listing = new PartListing(repository, this.shelf, this.query);
+    this.watch = {
+      catalog: this.catalog,
+      list: this.listing.state,
+      part: (id) => this.shelf.of(id),
+      revision: this.revision,
+      generation: this.generation,
+    };
+    let query = this.query.getState();
+    this.query.subscribe(() => {
+      if (query === this.query.getState()) return;
+      query = this.query.getState();
+      void this.settleList();
+    });
+  }
+
+  async settleList(): Promise<void> {
+    await Promise.all([this.makeSure(), this.listing.settle()]);
+  }
+
+  showRow(index: number): void {
+    this.listing.showRow(index);
+  }
+
+  /** Reads the rows that a scroll would come to next. */
+  readAhead(): void {
+    this.listing.readAhead();
+  }
+
+  /** Reads a part after any writes that are under way. */
+  async readPart(id: string): Promise<Part> {
+    const [part] = await this.repository.getParts([id]);
+    if (!part) throw new ProblemError({ code: 'partGone' });
+    this.shelf.put([part]);
+    return part;
+  }
+
+  tap(id: string, step: Step): Promise<void> {
+    return this.write(this.shelf.tap(id, step));
+  }
+
+  adjust(id: string, { mode, amount, note }: Adjustment): Promise<StockChange> {
+    const written =
+      mode === 'count'
+        ? this.repository.countStock(id, amount, note)
+        : this.repository.adjustQuantity(id, deltaOf(mode, amount), mode, note);
+    return this.write(written, ({ part }) => {
+      this.shelf.put([part]);
+      this.habits = { ...this.habits, mode, note: note ?? this.habits.note };
+    });
+  }
+
+  /** Adds a bag that was entered in the form to a part that is already owned. */
+  addToOwned(id: string, amount: number, note: string | null): Promise<StockChange> {
+    const written = this.repository.adjustQuantity(id, amount, 'replenish', note);
+    return this.write(written, ({ part }) => this.receive(part));
+  }
+
+  undo(movement: Movement): Promise<Part> {
+    return this.write(this.repository.undoMovement(movement), (part) => this.shelf.put([part]));
+  }
+
+  savePart(input: PartInput): Promise<StockChange> {
+    return this.write(this.repository.savePart(input), ({ part, options }) => {
+      if (options) this.setCatalog({ options });
+      if (input.id) this.shelf.put([part]);
+      else this.receive(part);
+    });
+  }
+
+  deletePart(id: string): Promise<void> {
+    return this.write(this.repository.deletePart(id), () => {
+      this.listing.expect(undefined);
+      void this.settleList();
+    });
+  }
+
+  async movePart(move: Move): Promise<void> {
+    try {
+      await this.write(this.listing.move(move));
+    } catch (error) {
+      await this.settleList();
+      throw error;
+    }
+  }
+
+  async moveToTop(part: Part): Promise<void> {
+    await this.movePart({ id: part.id, afterId: null });
+    if (this.query.getState().sort === 'custom') this.listing.expect(part);
+  }
+
+  createOption(kind: OptionKind, input: OptionInput): Promise<Option> {
+    return this.writeOption(this.repository.createOption(kind, input));
+  }
+
+  /** Gives the option that has this label already, if there is one. */
+  ensureOption(kind: OptionKind, input: OptionInput): Promise<Option> {
+    return this.writeOption(this.repository.ensureOption(kind, input));
+  }
+
+  updateOption(id: string, input: OptionInput): Promise<Option> {
+    return this.writeOption(this.repository.updateOption(id, input));
+  }
+
+  deleteOption({ id, kind }: Option): Promise<void> {
+    const field = `${kind}Id` as const;
+    return this.write(this.repository.deleteOption(id), () => {
+      this.shelf.updateAll((part) => (part[field] === id ? { ...part, [field]: null } : part));
+      this.catalog.update((old) => ({
+        ...old,
+        options: old.options.filter((one) => one.id !== id),
+      }));
+      this.query.dispatch(choiceRemoved({ id, kind }));
+    });
+  }
+
+  moveOption(move: Move): Promise<void> {
+    const moved = (old: Catalog): Catalog => {
+      const byId = new Map(old.options.map((option) => [option.id, option]));
+      return {
+        ...old,
+        options: applyMove([...byId.keys()], move).flatMap((id) => byId.get(id) ?? []),
+      };
+    };
+    return this.write(this.catalog.attempt(this.repository.reorderOption(move), moved));
+  }
+
+  savePreferences(changes: Partial<Preferences>): Promise<void> {
+    return this.write(this.repository.savePreferences(changes), () => {
+      this.catalog.update((old) => ({ ...old, preferences: { ...old.preferences, ...changes } }));
+      if (changes.defaultSort) this.query.dispatch(sorted(changes.defaultSort));
+    });
+  }
+
+  async recordExport(): Promise<void> {
+    await this.write(this.repository.recordExport(), (lastExportAt) =>
+      this.setCatalog({ lastExportAt }),
+    );
+  }
+
+  importBackup(backup: Backup): Promise<void> {
+    return this.startAfresh(this.repository.importAll(backup));
+  }
+
+  addSheetParts(parts: readonly SheetPart[]): Promise<void> {
+    return this.startAfresh(this.repository.addSheetParts(parts));
+  }
+
+  deleteAll(): Promise<void> {
+    return this.startAfresh(this.repository.deleteAll());
+  }
+
+  /** Every write ends here. `show` runs before the result of any later call is taken in. */
+  private async write<T>(written: Promise<T>, show?: (result: T) => void): Promise<T> {
+    try {
+      const result = await written;
+      show?.(result);
+      return result;
+    } catch (error) {
+      // A write that reports a failure may still have reached the file.
+      this.isUnsure ||= isStorageFailure(error);
+      throw error;
+    } finally {
+      await this.makeSure();
+      this.revision.update((count) => count + 1);
+    }
+  }
+
+  private async makeSure(): Promise<void> {
+    if (!this.isUnsure) return;
+    this.isUnsure = false;
+    try {
+      this.setCatalog(await this.repository.readCatalog());
+      await this.shelf.reread();
+    } catch {
+      this.isUnsure = true;
+    }
+  }
+
+  private async writeOption(written: Promise<WithOptions<{ option: Option }>>): Promise<Option> {
+    return (await this.write(written, ({ options }) => this.setCatalog({ options }))).option;
+  }
+
+  private async startAfresh(written: Promise<Catalog>): Promise<void> {
+    await this.write(written, (catalog) => {
+      this.listing.clear();
+      this.shelf.updateAll(() => undefined);
+      this.habits = FIRST_HABITS;
+      this.setCatalog(catalog);
+      this.query.dispatch(restarted(catalog.preferences.defaultSort));
+      this.generation.update((count) => count + 1);
+    });
+  }
+
+  private receive(part: Part): void {
+    this.shelf.put([part]);
+    this.listing.expect(part);
+    this.habits = { ...this.habits, name: part.name };
+  }
+
+  private setCatalog(changes: Partial<Catalog>): void {
+    this.catalog.update((old) => ({ ...old, ...changes }));
+  }
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { KEEP_FOCUS } from '../keepFocus';
+import { guardedSpot, SPOT_RADIUS } from '../tapGuard';
+
+/** Covers the guarded spot, for what isn't a Touchable: fields, tabs, backdrops. One for a window. */
+export function TapShield(): ReactElement | null {
+  const spot = guardedSpot.useValue();
+  if (!spot) return null;
+  return (
+    <View
+      {...KEEP_FOCUS}
+      testID="tap-shield"
+      aria-hidden
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={[styles.shield, { left: spot.x - SPOT_RADIUS, top: spot.y - SPOT_RADIUS }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shield: { position: 'absolute', width: SPOT_RADIUS * 2, height: SPOT_RADIUS * 2 },
+});

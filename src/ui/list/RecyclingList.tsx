@@ -1,0 +1,90 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { createContext, useContext, useMemo, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { DISMISS_ON_DRAG } from '../keyboard';
+
+/** FlashList guesses the height of every row it is given before it has measured one. */
+const MEASURED_FIRST = 12;
+/** Left alone, it draws the first rows two at a time, with a layout for each pair. */
+const ONE_PASS = { initialDrawBatchSize: MEASURED_FIRST };
+const DRAW_DISTANCE = 160;
+// Left on, FlashList keeps the old rows in place and hides a new top row.
+const FOLLOW_THE_DATA = { disabled: true };
+// A phone's own scroll view would not let go of the finger for a drag.
+const SCROLLER = Platform.OS === 'web' ? undefined : ScrollView;
+const SLIDE = Platform.OS === 'web' ? ({ transition: 'top 120ms' } as ViewStyle) : null;
+
+/** While a row is lifted, those between `from` and `to` make room for it. */
+export const GapContext = createContext<{ from: number; to: number; size: number } | null>(null);
+
+export interface Scrolling {
+  ref: Ref<FlashListRef<string>>;
+  onScroll(offset: number): void;
+  /** All rows are in, and it can be scrolled to any of them. */
+  onReady(): void;
+  typeOf?: (id: string) => string;
+  footerHeight: number;
+}
+
+export const ScrollingContext = createContext<Scrolling | null>(null);
+
+interface CellProps extends ViewProps {
+  index: number;
+  style: ViewStyle & { top: number };
+}
+
+function Cell({ index, style, ...rest }: CellProps): ReactElement {
+  const gap = useContext(GapContext);
+  if (!gap) return <View {...rest} style={style} />;
+  const rows =
+    Number(gap.to <= index && index < gap.from) - Number(gap.from < index && index <= gap.to);
+  // Only those that the row passes: a recycled cell must not slide in from its last place.
+  const isNear = Math.abs(index - gap.to) <= 1;
+  return <View {...rest} style={[style, isNear && SLIDE, { top: style.top + rows * gap.size }]} />;
+}
+
+interface Props {
+  data: string[];
+  renderItem: (info: { item: string; index: number }) => ReactElement;
+  scrollEnabled: boolean;
+}
+
+const keyOf = (id: string): string => id;
+
+/** What draggable-flatlist draws in place of its FlatList, which mounts every row anew. */
+export function RecyclingList({ data, renderItem, scrollEnabled }: Props): ReactElement {
+  const { ref, onScroll, onReady, typeOf, footerHeight } = useContext(
+    ScrollingContext,
+  ) as Scrolling;
+  const [isMeasured, setMeasured] = useState(false);
+  const rows = useMemo(
+    () => (isMeasured ? data : data.slice(0, MEASURED_FIRST)),
+    [data, isMeasured],
+  );
+  return (
+    <FlashList
+      ref={ref}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      CellRendererComponent={Cell}
+      renderScrollComponent={SCROLLER}
+      scrollEnabled={scrollEnabled}
+      overrideProps={ONE_PASS}
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={FOLLOW_THE_DATA}
+      contentContainerStyle={{ paddingBottom: footerHeight }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_ON_DRAG}
+      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
+      onLoad={() => {
+        setMeasured(true);
+        onReady();
+      }}
+    />
+  );
+}
