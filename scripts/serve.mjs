@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import sirv from 'sirv';
 
 const port = Number(process.env.PORT ?? 8090);
-const files = sirv('dist', {
+const files = sirv(process.env.DIST ?? 'dist', {
   dev: true,
   single: true,
   etag: true,
