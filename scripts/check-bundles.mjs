@@ -7,7 +7,7 @@ const PLATFORMS = ['android', 'ios'];
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const UNWANTED =
   /src\/testing\/|better-sqlite3|fixtures\/|\/lodash\/lodash\.js|\/date-fns\/index\.|^\/src\/.*\.web\.ts/;
-const WANTED = ['src/db/expoConnection.ts', 'src/services/backupFiles.ts', 'intl-pluralrules'];
+const WANTED = ['src/db/expoConnection.ts', 'src/services/files.ts', 'intl-pluralrules'];
 
 // Hermes's compiler has no build for Linux on Arm.
 const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64');

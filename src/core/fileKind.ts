@@ -15,6 +15,6 @@ export function fileKindOf(bytes: Uint8Array): FileKind {
   // Past a byte order mark, and the NULs of UTF-16.
   const text = head.replace(/^[\xef\xbb\xbf\xfe\xff\s\0]+/, '');
   if (text === '') return 'empty';
-  if (text.startsWith('{')) return 'json';
+  if (/^\{|"schemaVersion"\s*:/.test(text)) return 'json';
   return /^[^[<][^]*[,;\t]/.test(text) ? 'table' : 'text';
 }

@@ -19,6 +19,8 @@ const SIZE_LIMIT = 10 * 1024 * 1024;
 const ROW_LIMIT = 50_000;
 const SEPARATORS = [',', '\t', ';', '|'];
 const SAMPLE_LENGTH = 65_536;
+/** Comes along when a table is copied from a chat or a web page. */
+const CODE_FENCE = /^```\w*\s*$/;
 
 const WRONG_KINDS: Partial<Record<FileKind, ProblemCode>> = {
   workbook: 'sheetIsWorkbook',
@@ -71,7 +73,8 @@ function rowsOf(text: string): SheetRow[] {
       // An open quote swallows the rows after it, so none of them can be trusted.
       if (errors.length > 0)
         throw new ProblemError({ code: 'sheetQuotes', values: { row: number } });
-      if (!cells.every(isBlank)) rows.push({ number, cells });
+      if (!cells.every((cell) => isBlank(cell) || CODE_FENCE.test(cell)))
+        rows.push({ number, cells });
       if (rows.length > ROW_LIMIT + HEADER_DEPTH) throw new ProblemError({ code: 'sheetTooLarge' });
     },
   });

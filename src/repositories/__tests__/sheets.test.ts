@@ -72,6 +72,7 @@ describe('files as people save them', () => {
     ['a separator at each end', csv(table, ',', ',\n')],
     ['title rows', `My stash, 2026\nParts\n\n${csv(table, ';')}`],
     ["Excel's separator line", `sep=;\n${csv(table, ';')}`],
+    ['a code fence', `\`\`\`csv\n${csv()}\`\`\`\n`],
     ['empty rows', `,,,\n${csv(table, ',', '\n , ,,\n\n')}`],
     ['other header words', headed([' ITEM NAME ', 'Colours', 'Size (mm)', 'Qty.'])],
     ['a Japanese header', headed(['品名', 'ｶﾗｰ', 'サイズ', '在庫数（個）'])],

@@ -7,7 +7,7 @@ import { Platform, useColorScheme, View } from 'react-native';
 import { InventoryProvider } from '@/providers/InventoryProvider';
 import { LanguageProvider } from '@/providers/LanguageProvider';
 import { GlyphButton } from '@/ui/components/Button';
-import { Spinner } from '@/ui/components/EmptyView';
+import { Spinner } from '@/ui/components/Spinner';
 import { ScreenHold } from '@/ui/components/ScreenHold';
 import { TapShield } from '@/ui/components/TapShield';
 import { PALETTES } from '@/ui/palettes';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Part } from '@/core/types';
 import { useGeneration, useInventory } from '@/hooks/useInventory';
 import { useRead } from '@/hooks/useRead';
-import { Spinner } from '@/ui/components/EmptyView';
+import { Spinner } from '@/ui/components/Spinner';
 
 import { ReadFailure } from './ReadFailure';
 

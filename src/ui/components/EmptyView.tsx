@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { space, usePalette } from '../theme';
+import { space } from '../theme';
 import { AppText, Glyph } from './AppText';
 
 interface Props {
@@ -26,10 +26,6 @@ export function EmptyView({ glyph, title, message, children }: Props): ReactElem
       <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
-}
-
-export function Spinner({ label }: { label: string }): ReactElement {
-  return <ActivityIndicator aria-label={label} color={usePalette().action} style={styles.centre} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { LayoutAnimation, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -12,7 +12,6 @@ import { useTouchLock } from './useTouchLock';
 
 /** Without an energy threshold, Reanimated 4 reports a drop half a second late. */
 const SPRING = { damping: 30, mass: 0.4, stiffness: 600, energyThreshold: 1e-6 };
-const MAKE_ROOM = { duration: 120, update: { type: 'easeInEaseOut' } } as const;
 /** No finger travels this far, so the drag gesture never competes with scrolling. */
 const NEVER = 1e5;
 
@@ -127,10 +126,7 @@ export function ReorderableList(props: Props): ReactElement {
               containerStyle={styles.frame}
               onAnimValInit={(values) => (dragValues.current = values)}
               onDragBegin={begin}
-              onPlaceholderIndexChange={(index) => {
-                LayoutAnimation.configureNext(MAKE_ROOM);
-                setDrag((old) => old && { ...old, to: index });
-              }}
+              onPlaceholderIndexChange={(index) => setDrag((old) => old && { ...old, to: index })}
               onDragEnd={(move) => {
                 setDrag(undefined);
                 // The library lets go of a row only when the order changes.
