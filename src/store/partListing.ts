@@ -76,7 +76,9 @@ export class PartListing {
 
   /** Tells the listing which row is at the top, so that it can read the rows around it. */
   showRow(index: number): void {
-    this.topRow = Math.max(0, Math.floor(index));
+    const row = Math.max(0, Math.floor(index));
+    if (row === this.topRow) return;
+    this.topRow = row;
     this.readAhead();
   }
 

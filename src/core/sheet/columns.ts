@@ -47,7 +47,7 @@ const HEADING_KEYS = SHEET_FIELDS.map(
   (field) => [field, HEADINGS[field].split(' ').map(headingKey)] as const,
 );
 
-export function columnsOf(cells: string[]): Columns {
+function columnsOf(cells: string[]): Columns {
   const keys = cells.map(headingKey);
   return Object.fromEntries(
     HEADING_KEYS.flatMap(([field, known]) => {

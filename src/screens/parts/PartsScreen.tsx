@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,15 +18,15 @@ import { usePalette } from '@/ui/theme';
 import { addWarning } from '@/ui/toasts';
 
 import { AdjustSheet } from '../shared/AdjustSheet';
-import { FLOATING_ADD_ROOM, FloatingAdd } from '../shared/FloatingAdd';
+import { FLOATING_ADD_ROOM } from '../shared/FloatingAdd';
 import { ReadFailure } from '../shared/ReadFailure';
 import { TransferDialog } from '../transfer/TransferDialog';
+import { AddOverList, type ScrollFollower } from './AddOverList';
 import { ListStatus } from './ListStatus';
 import { NoParts } from './NoParts';
 import { PartList } from './PartList';
 import { rowLayout } from './rowLayout';
 import { Toolbar } from './Toolbar';
-import { useScrollingDown } from './useScrollingDown';
 
 const addPart = (): void => router.navigate('/add-part');
 
@@ -48,7 +48,8 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   const { listing, problem, arrival } = usePartList();
   const [adjustedId, setAdjustedId] = useState<string>();
   const [clearings, setClearings] = useState(0);
-  const [isScrollingDown, trackScroll] = useScrollingDown();
+  const add = useRef<ScrollFollower>(null);
+  const trackScroll = useCallback((offset: number) => add.current?.(offset), []);
   const palette = usePalette();
   const textScale = useTextScale();
   const { width } = useWindowDimensions();
@@ -96,12 +97,7 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
               </EmptyView>
             </View>
           )}
-          <FloatingAdd
-            testID="add-part"
-            aria-label={t('parts.addLabel')}
-            isAway={isScrollingDown}
-            onPress={addPart}
-          />
+          <AddOverList ref={add} onPress={addPart} />
         </View>
       </>
     );

@@ -10,18 +10,9 @@ import { corner, FLOATING_SHADOW, space } from '@/ui/theme';
 export const FLOATING_ADD_ROOM = 68;
 
 /** The bottom left corner, because every row has its buttons on the right. */
-export function FloatingAdd({
-  isAway,
-  ...props
-}: TouchableProps & { isAway?: boolean }): ReactElement {
+export function FloatingAdd(props: TouchableProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Button
-      {...props}
-      label={`＋ ${t('parts.add')}`}
-      style={[styles.floating, isAway && styles.away]}
-    />
-  );
+  return <Button {...props} label={`＋ ${t('parts.add')}`} style={styles.floating} />;
 }
 
 const styles = StyleSheet.create({
@@ -33,5 +24,4 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
     boxShadow: FLOATING_SHADOW,
   },
-  away: { display: 'none' },
 });
