@@ -36,7 +36,7 @@ interface Props extends Pick<ChoiceProps, 'kind' | 'onToggle'> {
 export function FilterSection({ kind, chosen, search, onToggle }: Props): ReactElement {
   const { t } = useTranslation();
   const all = [{ id: UNSET, label: t('common.unset'), hex: null }, ...useOptions(kind)];
-  const found = search === '' ? all : searchLabels(all, search);
+  const found = searchLabels(all, search);
   // What is already chosen comes first, and nothing moves while the user taps.
   const [chosenAtFirst] = useState(chosen);
   const isFirst = ({ id }: { id: string }): boolean => chosenAtFirst.includes(id);

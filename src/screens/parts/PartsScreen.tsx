@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
 import { useGeneration, useInventory } from '@/hooks/useInventory';
+import { useLatest } from '@/hooks/useLatest';
 import { usePartList } from '@/hooks/usePartList';
 import { useTransfer, type Transfer } from '@/hooks/useTransfer';
 import { filtersCleared } from '@/store/querySlice';
@@ -42,7 +43,7 @@ export function PartsScreen(): ReactElement {
 }
 
 function Parts({ transfer }: { transfer: Transfer }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const inventory = useInventory();
   const { listing, problem, arrival } = usePartList();
@@ -58,11 +59,11 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   // Beside the steppers, so that a toast hides no − or +, and Undo never lands under one.
   const toastRight = hasRows ? layout.stepperColumn : undefined;
 
-  const [translator] = useState(i18n);
+  // A change of language must not repeat the warning.
+  const warnHidden = useLatest((name: string) => addWarning(t('parts.hiddenArrival', { name })));
   useEffect(() => {
-    if (arrival?.index === -1)
-      addWarning(translator.t('parts.hiddenArrival', { name: arrival.name }));
-  }, [arrival, translator]);
+    if (arrival?.index === -1) warnHidden(arrival.name);
+  }, [arrival, warnHidden]);
 
   function clearFilters(): void {
     dispatch(filtersCleared());

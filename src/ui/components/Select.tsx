@@ -61,7 +61,7 @@ export function Select({ label, choices, chosen, testID, narrow, ...props }: Pro
   const [search, setSearch] = useState('');
   // The library writes into its items.
   const items = useMemo(
-    () => (search === '' ? choices : narrow(choices, search)).map((choice) => ({ ...choice })),
+    () => narrow(choices, search).map((choice) => ({ ...choice })),
     [choices, narrow, search],
   );
   const hasSwatches = useMemo(() => choices.some(({ hex }) => hex), [choices]);
