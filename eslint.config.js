@@ -1,17 +1,21 @@
 const expoConfig = require('eslint-config-expo/flat');
 
+/** The repository's types, without its SQL. */
+const CONTRACT = 'repositories/repository.ts';
+
 /** What each folder of src/ may import from the others. */
 const LAYERS = {
   core: [],
   db: ['core'],
   i18n: ['core'],
   repositories: ['core', 'db'],
-  services: ['core', 'db', 'repositories'],
-  store: ['core', 'repositories'],
+  services: ['core', CONTRACT],
+  store: ['core', CONTRACT],
   ui: [],
-  providers: ['core', 'i18n', 'repositories', 'services', 'store'],
-  hooks: ['core', 'i18n', 'providers', 'repositories', 'services', 'store', 'ui'],
-  screens: ['core', 'hooks', 'i18n', 'providers', 'store', 'ui'],
+  startup: ['core', 'db', 'repositories', 'services', 'store'],
+  providers: ['core', 'i18n', 'services', 'startup', 'store'],
+  hooks: ['core', 'i18n', 'providers', 'services', 'store', 'ui', CONTRACT],
+  screens: ['core', 'hooks', 'i18n', 'providers', 'services', 'store', 'ui', CONTRACT],
 };
 
 const HEAVY_IMPORTS = ['lodash', 'date-fns', 'date-fns/locale', 'zod'].map((name) => ({

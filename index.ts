@@ -1,2 +1,2 @@
-import './src/providers/openEarly';
+import './src/startup/openEarly';
 import 'expo-router/entry';

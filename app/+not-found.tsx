@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/screens/shared/NotFound';
+export { NotFound as default } from '@/screens/messages/NotFound';

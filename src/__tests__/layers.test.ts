@@ -6,13 +6,15 @@ function brokenRules(path, source) {
   return JSON.parse(stdout)[0].messages.map(({ line, ruleId }) => `${line} ${ruleId}`);
 }
 
-test('a screen cannot reach the database or the repository, however it spells the path', () => {
+test('a screen cannot reach the database or the SQL, however it spells the path', () => {
   const imports = [
     '@/core/fields',
     '../../db/expoConnection',
     '@/repositories/sqlRepository',
-    './../../services/storage',
+    './../../startup/openInventory',
     'expo-sqlite',
+    '@/repositories/repository',
+    '@/store/querySlice',
   ];
   const source = imports.map((path) => `export * from '${path}';`).join('\n');
   expect(brokenRules('src/screens/parts/Probe.ts', source)).toEqual([

@@ -2,6 +2,6 @@
 export { checkBackup, newestChange } from './backup/check';
 export { BACKUP_SIZE_LIMIT, decodeBackupFile } from './backup/decode';
 export { encodeBackup } from './backup/encode';
-export { planSheet } from './sheet/plan';
-export { readSheet } from './sheet/read';
-export { writeSheet } from './sheet/write';
+export { planCsv } from './csv/plan';
+export { readCsv } from './csv/read';
+export { writeCsv } from './csv/write';

@@ -53,8 +53,7 @@ export type OptionInput = Pick<Option, 'label' | 'hex'>;
 export type LabelledOptions = Partial<Record<OptionKind, OptionInput>>;
 
 /** A part as a spreadsheet gives it: checked, with labels in place of ids. */
-export type SheetPart = Pick<Part, 'name' | 'quantity' | 'note'> &
-  Record<OptionKind, string | null>;
+export type CsvPart = Pick<Part, 'name' | 'quantity' | 'note'> & Record<OptionKind, string | null>;
 
 export interface Movement {
   id: string;

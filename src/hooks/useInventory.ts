@@ -5,7 +5,7 @@ import type { ListQuery } from '@/core/filter';
 import { InventoryContext } from '@/providers/InventoryProvider';
 import type { Catalog } from '@/repositories/repository';
 import type { Inventory } from '@/store/inventory';
-import type { LivePart } from '@/store/partShelf';
+import type { LivePart } from '@/store/partCache';
 import type { Watchable } from '@/store/shown';
 
 export function useInventory(): Inventory {

@@ -6,8 +6,6 @@ import type { Lookups } from '@/repositories/repository';
 import { useInventory } from './useInventory';
 import { useRead, type Reading } from './useRead';
 
-export type { Lookups };
-
 /** Asks again after each write, while the screen is in front. `ask` must be memoized. */
 export function useLookup<T>(ask: (lookups: Lookups) => Promise<T>): Reading<T> {
   const { lookups, watch } = useInventory();

@@ -1,28 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Encoding } from '@/core/csv/columns';
 import { problemOf, type Problem } from '@/core/problem';
-import type { Encoding } from '@/core/sheet/columns';
 import type { PickedFile } from '@/core/types';
 import { describeProblem } from '@/i18n/format';
-import { CAN_SAVE_TO_FOLDER, pickFile, saveToFolder, shareFile } from '@/services/files';
+import { pickFile, saveToFolder, shareFile } from '@/services/files';
 import type { OutgoingFile } from '@/services/outgoingFile';
 import * as transfer from '@/services/transfer';
-import type { BackupPreview, SheetPreview } from '@/services/transfer';
+import type { BackupPreview, CsvPreview } from '@/services/transfer';
 import { holdScreen } from '@/ui/screenHold';
 import { sheetGone } from '@/ui/sheetGone';
 import { dismissToast, showToast, shownFailure } from '@/ui/toasts';
 
 import { useInventory } from './useInventory';
 
-export { CAN_SAVE_TO_FOLDER, type BackupPreview, type SheetPreview };
-
 type Destination = 'share' | 'folder';
 
 /** What the user has to read or decide before a transfer goes on. */
 export type Question =
   | { kind: 'backup'; preview: BackupPreview }
-  | { kind: 'sheet'; preview: SheetPreview }
+  | { kind: 'csv'; preview: CsvPreview }
   | { kind: 'encoding'; choose(encoding: Encoding): void }
   | { kind: 'shortened'; keptPerPart: number; proceed(): void }
   | { kind: 'refused'; problem: Problem };
@@ -31,9 +29,9 @@ export interface Transfer {
   question?: Question;
   dismiss(): void;
   exportBackup(destination: Destination): void;
-  exportSheet(): void;
+  exportCsv(): void;
   importBackup(): void;
-  importSheet(): void;
+  importCsv(): void;
 }
 
 /** Exports and imports. Each holds the screen until it ends or has a question. */
@@ -72,17 +70,16 @@ export function useTransfer(): Transfer {
     await inventory.recordExport().catch(() => undefined);
   }
 
-  async function previewSheet(file: PickedFile, encoding: Encoding): Promise<void> {
+  async function previewCsv(file: PickedFile, encoding: Encoding): Promise<void> {
     const { options } = inventory.watch.catalog.get();
     try {
       ask({
-        kind: 'sheet',
-        preview: await transfer.previewSheet(file, encoding, lookups, options),
+        kind: 'csv',
+        preview: await transfer.previewCsv(file, encoding, lookups, options),
       });
     } catch (error) {
-      if (problemOf(error).code !== 'sheetEncoding') throw error;
-      const choose = (next: Encoding): void =>
-        afterAnswer(checking, () => previewSheet(file, next));
+      if (problemOf(error).code !== 'csvEncoding') throw error;
+      const choose = (next: Encoding): void => afterAnswer(checking, () => previewCsv(file, next));
       ask({ kind: 'encoding', choose });
     }
   }
@@ -97,19 +94,19 @@ export function useTransfer(): Transfer {
         if (keptPerPart === undefined) return deliver();
         ask({ kind: 'shortened', keptPerPart, proceed: () => afterAnswer(exporting, deliver) });
       }),
-    exportSheet: () =>
+    exportCsv: () =>
       exporting(async () =>
-        shareFile(await transfer.sheetFile(lookups, (field) => t(`fields.${field}`))),
+        shareFile(await transfer.csvFile(lookups, (field) => t(`fields.${field}`))),
       ),
     importBackup: () =>
       checking(async () => {
         const file = await pickFile();
         if (file) ask({ kind: 'backup', preview: await transfer.previewBackup(file, lookups) });
       }),
-    importSheet: () =>
+    importCsv: () =>
       checking(async () => {
         const file = await pickFile();
-        if (file) await previewSheet(file, 'utf-8');
+        if (file) await previewCsv(file, 'utf-8');
       }),
   };
 }

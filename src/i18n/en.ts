@@ -30,17 +30,17 @@ const problems = {
   fileNotBackup: 'The file isn’t a backup from this app.',
   fileNewer:
     'The backup is from a newer version (format {{version}}). Update the app to import it.',
-  fileIsSheet:
+  fileIsCsv:
     'This looks like a spreadsheet, not a backup from this app. Use “Import parts from CSV”.',
   exportTooLarge:
     'Even without its history, the backup would be over 100 MB. Export the parts as CSV instead.',
-  sheetTooLarge: 'The file is over 10 MB or 50,000 rows. Split it into smaller files.',
-  sheetEncoding: 'The file isn’t UTF-8 text. Choose the encoding that it was saved in.',
-  sheetIsWorkbook: 'This is a workbook. Open it in your spreadsheet app and save it as CSV.',
-  sheetIsBackup: 'This looks like a backup, not a spreadsheet. Use “Import backup”.',
-  sheetNotText: 'This isn’t a CSV file. Save your spreadsheet as CSV and choose that.',
-  sheetEmpty: 'The file has no rows of parts.',
-  sheetQuotes:
+  csvTooLarge: 'The file is over 10 MB or 50,000 rows. Split it into smaller files.',
+  csvEncoding: 'The file isn’t UTF-8 text. Choose the encoding that it was saved in.',
+  csvIsWorkbook: 'This is a workbook. Open it in your spreadsheet app and save it as CSV.',
+  csvIsBackup: 'This looks like a backup, not a spreadsheet. Use “Import backup”.',
+  csvNotText: 'This isn’t a CSV file. Save your spreadsheet as CSV and choose that.',
+  csvEmpty: 'The file has no rows of parts.',
+  csvQuotes:
     'Row {{row}} has a quotation mark (") that isn’t closed where its cell ends. Fix it, or save the file again from a spreadsheet app.',
   extraCells:
     'It has more cells than the header. A comma in a cell, as in 1,200, needs quotation marks around the cell',
@@ -257,8 +257,8 @@ export const en = {
     saveToFolder: 'Save to a folder',
     importBackup: 'Import backup',
     restore: 'Restore a backup',
-    exportSheet: 'Export parts as CSV',
-    importSheet: 'Import parts from CSV',
+    exportCsv: 'Export parts as CSV',
+    importCsv: 'Import parts from CSV',
     export: 'Export',
     exporting: 'Exporting…',
     exportFailed: 'Couldn’t export. {{cause}}',
@@ -285,7 +285,7 @@ export const en = {
     refusedTitle: 'Couldn’t import this file',
     unchanged: 'Nothing was changed.',
   },
-  sheet: {
+  csv: {
     title: 'Import {{name}}?',
     encodingTitle: 'Which encoding?',
     encodings: {

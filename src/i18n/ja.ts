@@ -42,19 +42,17 @@ export const ja: Translated<Messages> = {
     fileCutShort: 'ファイルが途中で切れています。コピーか書き出しをやり直してください。',
     fileNotBackup: 'このアプリのバックアップではありません。',
     fileNewer: '新しいバージョン（形式{{version}}）のバックアップです。アプリを更新してください。',
-    fileIsSheet:
+    fileIsCsv:
       'このアプリのバックアップではなく、表のファイルのようです。「CSVからパーツを読み込む」を使ってください。',
     exportTooLarge: '履歴をまとめても100 MBを超えます。代わりにパーツをCSVで書き出してください。',
-    sheetTooLarge: 'ファイルが上限（10 MB・50,000行）を超えています。分けて読み込んでください。',
-    sheetEncoding: '文字コードがUTF-8ではありません。保存したときの文字コードを選んでください。',
-    sheetIsWorkbook:
+    csvTooLarge: 'ファイルが上限（10 MB・50,000行）を超えています。分けて読み込んでください。',
+    csvEncoding: '文字コードがUTF-8ではありません。保存したときの文字コードを選んでください。',
+    csvIsWorkbook:
       'ExcelやNumbersのファイルは、そのままでは読み込めません。CSV形式で保存し直してください。',
-    sheetIsBackup:
-      '表ではなく、バックアップのようです。「バックアップを読み込む」を使ってください。',
-    sheetNotText:
-      'CSVファイルではありません。表をCSV形式で保存して、そのファイルを選んでください。',
-    sheetEmpty: 'パーツの行がありません。',
-    sheetQuotes:
+    csvIsBackup: '表ではなく、バックアップのようです。「バックアップを読み込む」を使ってください。',
+    csvNotText: 'CSVファイルではありません。表をCSV形式で保存して、そのファイルを選んでください。',
+    csvEmpty: 'パーツの行がありません。',
+    csvQuotes:
       '{{row}}行目の引用符（"）が正しく閉じられていません。修正するか、表計算アプリで保存し直してください。',
     extraCells: '見出しより列が多い行です。1,200のようにカンマを含む値は、引用符で囲んでください',
     alreadyOwned: 'すでに登録されています',
@@ -259,8 +257,8 @@ export const ja: Translated<Messages> = {
     saveToFolder: 'フォルダに保存',
     importBackup: 'バックアップを読み込む',
     restore: 'バックアップから復元',
-    exportSheet: 'パーツをCSVで書き出す',
-    importSheet: 'CSVからパーツを読み込む',
+    exportCsv: 'パーツをCSVで書き出す',
+    importCsv: 'CSVからパーツを読み込む',
     export: '書き出す',
     exporting: '書き出し中…',
     exportFailed: '書き出せませんでした。{{cause}}',
@@ -285,7 +283,7 @@ export const ja: Translated<Messages> = {
     refusedTitle: 'このファイルは読み込めません',
     unchanged: 'データは変更されていません。',
   },
-  sheet: {
+  csv: {
     title: '{{name}}を読み込みますか？',
     encodingTitle: '文字コードを選ぶ',
     encodings: {

@@ -5,10 +5,9 @@ import { Provider } from 'react-redux';
 
 import { problemOf, type Problem } from '@/core/problem';
 import { removeCachedFiles } from '@/services/files';
+import { followPreferences } from '@/startup/followPreferences';
+import { forgetInventory, openInventory } from '@/startup/openInventory';
 import type { Inventory } from '@/store/inventory';
-
-import { followPreferences } from './followPreferences';
-import { forgetInventory, openInventory } from './openInventory';
 
 export const InventoryContext = createContext<Inventory | null>(null);
 

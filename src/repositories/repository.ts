@@ -12,7 +12,7 @@ import type {
   PartInput,
   Preferences,
   RecordCounts,
-  SheetPart,
+  CsvPart,
   Sort,
   StockChange,
 } from '@/core/types';
@@ -64,7 +64,7 @@ export interface Lookups {
   /** How many parts use each option, by its id. */
   countOptionUse(): Promise<Map<string, number>>;
   countRecords(): Promise<RecordCounts>;
-  listSheetParts(): Promise<SheetPart[]>;
+  listCsvParts(): Promise<CsvPart[]>;
   exportAll(): Promise<Backup>;
 }
 
@@ -113,7 +113,7 @@ export interface Repository extends Lookups {
 
   /** Replaces everything. The backup must have passed `checkBackup`. */
   importAll(backup: Backup): Promise<Catalog>;
-  addSheetParts(parts: readonly SheetPart[]): Promise<Catalog>;
+  addCsvParts(parts: readonly CsvPart[]): Promise<Catalog>;
   /** Keeps the language, and leaves nothing of the data in the database's files. */
   deleteAll(): Promise<Catalog>;
   close(): Promise<void>;

@@ -4,6 +4,7 @@ import type { Connection, Sql } from '@/db/connection';
 import { openConnection } from '@/db/open';
 import { DatabaseQueue } from '@/db/queue';
 
+import { addCsvParts, listCsvParts } from './csvParts';
 import { reorderPart } from './customOrder';
 import * as movements from './movements';
 import * as options from './options';
@@ -12,7 +13,6 @@ import * as parts from './partQueries';
 import type { Catalog, Repository, WithOptions } from './repository';
 import { savePart } from './savePart';
 import { ensureSettings, readCatalog, recordExport, savePreferences } from './settings';
-import { addSheetParts, listSheetParts } from './sheetParts';
 import * as wholeStore from './wholeStore';
 
 /** Connects on first use, and again after a failure. `firstLanguage` is for a new database. */
@@ -109,10 +109,9 @@ export function createRepository(
 
     countRecords: () => queue.run(wholeStore.countRecords),
     exportAll: () => queue.run(wholeStore.exportAll),
-    listSheetParts: () => queue.run(listSheetParts),
+    listCsvParts: () => queue.run(listCsvParts),
     importAll: (backup) => queue.write(andCatalog((sql) => wholeStore.importAll(sql, backup))),
-    addSheetParts: (rows) =>
-      queue.write(andCatalog((sql) => addSheetParts(sql, environment, rows))),
+    addCsvParts: (rows) => queue.write(andCatalog((sql) => addCsvParts(sql, environment, rows))),
     deleteAll: () => queue.run(andCatalog(wholeStore.deleteAll)),
     close: () => queue.close(),
   };

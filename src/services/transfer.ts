@@ -2,10 +2,10 @@
 import { format } from 'date-fns/format';
 
 import type { CheckedBackup } from '@/core/backup/check';
+import type { Encoding, CsvField, CsvLayout } from '@/core/csv/columns';
+import type { CsvPlan } from '@/core/csv/plan';
+import type { Csv } from '@/core/csv/read';
 import { ProblemError } from '@/core/problem';
-import type { Encoding, SheetField, SheetLayout } from '@/core/sheet/columns';
-import type { SheetPlan } from '@/core/sheet/plan';
-import type { Sheet } from '@/core/sheet/read';
 import type { Option, PickedFile, RecordCounts } from '@/core/types';
 import type { Lookups } from '@/repositories/repository';
 
@@ -34,12 +34,12 @@ export async function backupFile(
   return { ...dated('parts-backup', 'json', pieces), keptPerPart };
 }
 
-export async function sheetFile(
+export async function csvFile(
   lookups: Lookups,
-  headingOf: (field: SheetField) => string,
+  headingOf: (field: CsvField) => string,
 ): Promise<OutgoingFile> {
-  const { writeSheet } = await loadFormats();
-  return dated('parts', 'csv', [writeSheet(await lookups.listSheetParts(), headingOf)]);
+  const { writeCsv } = await loadFormats();
+  return dated('parts', 'csv', [writeCsv(await lookups.listCsvParts(), headingOf)]);
 }
 
 export interface BackupPreview extends CheckedBackup {
@@ -62,19 +62,19 @@ export async function previewBackup(file: PickedFile, lookups: Lookups): Promise
   };
 }
 
-export interface SheetPreview extends Sheet {
+export interface CsvPreview extends Csv {
   fileName: string;
-  plan(layout: SheetLayout): SheetPlan;
+  plan(layout: CsvLayout): CsvPlan;
 }
 
-export async function previewSheet(
+export async function previewCsv(
   file: PickedFile,
   encoding: Encoding,
   lookups: Lookups,
   options: Option[],
-): Promise<SheetPreview> {
-  const { planSheet, readSheet } = await loadFormats();
-  const sheet = await readSheet(file, encoding);
-  const owned = { parts: await lookups.listSheetParts(), options };
-  return { ...sheet, fileName: file.name, plan: (layout) => planSheet(sheet.rows, layout, owned) };
+): Promise<CsvPreview> {
+  const { planCsv, readCsv } = await loadFormats();
+  const csv = await readCsv(file, encoding);
+  const owned = { parts: await lookups.listCsvParts(), options };
+  return { ...csv, fileName: file.name, plan: (layout) => planCsv(csv.rows, layout, owned) };
 }

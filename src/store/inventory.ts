@@ -13,24 +13,24 @@ import type {
   Part,
   PartInput,
   Preferences,
-  SheetPart,
+  CsvPart,
   StockChange,
 } from '@/core/types';
 import type { Catalog, Lookups, Repository, WithOptions } from '@/repositories/repository';
 
+import { PartCache, type LivePart } from './partCache';
 import { PartListing, type ListState } from './partListing';
-import { PartShelf, type LivePart } from './partShelf';
 import { choiceRemoved, createQueryStore, restarted, sorted } from './querySlice';
 import { Shown, type Watchable } from './shown';
 
 /** What the user did last, to be offered again. */
-export interface Habits {
+export interface LastUsed {
   mode: AdjustMode;
   note: string | null;
   name: string | null;
 }
 
-const FIRST_HABITS: Habits = { mode: 'consume', note: null, name: null };
+const NOTHING_USED: LastUsed = { mode: 'consume', note: null, name: null };
 
 /** The one place that writes, and then updates what is on screen. Screens only watch it. */
 export class Inventory {
@@ -45,11 +45,11 @@ export class Inventory {
     /** Counts the times that all data was replaced. */
     generation: Watchable<number>;
   };
-  habits: Readonly<Habits> = FIRST_HABITS;
+  lastUsed: Readonly<LastUsed> = NOTHING_USED;
 
   private readonly repository: Repository;
   private readonly catalog: Shown<Catalog>;
-  private readonly shelf: PartShelf;
+  private readonly cache: PartCache;
   private readonly listing: PartListing;
   private readonly revision = new Shown(0);
   private readonly generation = new Shown(0);
@@ -66,12 +66,12 @@ export class Inventory {
     this.repository = this.lookups = repository;
     this.catalog = new Shown(catalog);
     this.query = createQueryStore(catalog.preferences.defaultSort);
-    this.shelf = new PartShelf(repository);
-    this.listing = new PartListing(repository, this.shelf, this.query);
+    this.cache = new PartCache(repository);
+    this.listing = new PartListing(repository, this.cache, this.query);
     this.watch = {
       catalog: this.catalog,
       list: this.listing.state,
-      part: (id) => this.shelf.of(id),
+      part: (id) => this.cache.of(id),
       revision: this.revision,
       generation: this.generation,
     };
@@ -84,7 +84,7 @@ export class Inventory {
   }
 
   async settleList(): Promise<void> {
-    await Promise.all([this.makeSure(), this.listing.settle()]);
+    await Promise.all([this.rereadAfterFailure(), this.listing.settle()]);
   }
 
   showRow(index: number): void {
@@ -100,12 +100,12 @@ export class Inventory {
   async readPart(id: string): Promise<Part> {
     const [part] = await this.repository.getParts([id]);
     if (!part) throw new ProblemError({ code: 'partGone' });
-    this.shelf.put([part]);
+    this.cache.put([part]);
     return part;
   }
 
   tap(id: string, step: Step): Promise<void> {
-    return this.write(this.shelf.tap(id, step));
+    return this.write(this.cache.tap(id, step));
   }
 
   adjust(id: string, { mode, amount, note }: Adjustment): Promise<StockChange> {
@@ -114,8 +114,8 @@ export class Inventory {
         ? this.repository.countStock(id, amount, note)
         : this.repository.adjustQuantity(id, deltaOf(mode, amount), mode, note);
     return this.write(written, ({ part }) => {
-      this.shelf.put([part]);
-      this.habits = { ...this.habits, mode, note: note ?? this.habits.note };
+      this.cache.put([part]);
+      this.lastUsed = { ...this.lastUsed, mode, note: note ?? this.lastUsed.note };
     });
   }
 
@@ -126,13 +126,13 @@ export class Inventory {
   }
 
   undo(movement: Movement): Promise<Part> {
-    return this.write(this.repository.undoMovement(movement), (part) => this.shelf.put([part]));
+    return this.write(this.repository.undoMovement(movement), (part) => this.cache.put([part]));
   }
 
   savePart(input: PartInput): Promise<StockChange> {
     return this.write(this.repository.savePart(input), ({ part, options }) => {
       if (options) this.setCatalog({ options });
-      if (input.id) this.shelf.put([part]);
+      if (input.id) this.cache.put([part]);
       else this.receive(part);
     });
   }
@@ -174,7 +174,7 @@ export class Inventory {
   deleteOption({ id, kind }: Option): Promise<void> {
     const field = `${kind}Id` as const;
     return this.write(this.repository.deleteOption(id), () => {
-      this.shelf.updateAll((part) => (part[field] === id ? { ...part, [field]: null } : part));
+      this.cache.updateAll((part) => (part[field] === id ? { ...part, [field]: null } : part));
       this.catalog.update((old) => ({
         ...old,
         options: old.options.filter((one) => one.id !== id),
@@ -211,8 +211,8 @@ export class Inventory {
     return this.startAfresh(this.repository.importAll(backup));
   }
 
-  addSheetParts(parts: readonly SheetPart[]): Promise<void> {
-    return this.startAfresh(this.repository.addSheetParts(parts));
+  addCsvParts(parts: readonly CsvPart[]): Promise<void> {
+    return this.startAfresh(this.repository.addCsvParts(parts));
   }
 
   deleteAll(): Promise<void> {
@@ -230,17 +230,17 @@ export class Inventory {
       this.isUnsure ||= isStorageFailure(error);
       throw error;
     } finally {
-      await this.makeSure();
+      await this.rereadAfterFailure();
       this.revision.update((count) => count + 1);
     }
   }
 
-  private async makeSure(): Promise<void> {
+  private async rereadAfterFailure(): Promise<void> {
     if (!this.isUnsure) return;
     this.isUnsure = false;
     try {
       this.setCatalog(await this.repository.readCatalog());
-      await this.shelf.reread();
+      await this.cache.reread();
     } catch {
       this.isUnsure = true;
     }
@@ -253,8 +253,8 @@ export class Inventory {
   private async startAfresh(written: Promise<Catalog>): Promise<void> {
     await this.write(written, (catalog) => {
       this.listing.clear();
-      this.shelf.updateAll(() => undefined);
-      this.habits = FIRST_HABITS;
+      this.cache.updateAll(() => undefined);
+      this.lastUsed = NOTHING_USED;
       this.setCatalog(catalog);
       this.query.dispatch(restarted(catalog.preferences.defaultSort));
       this.generation.update((count) => count + 1);
@@ -262,9 +262,9 @@ export class Inventory {
   }
 
   private receive(part: Part): void {
-    this.shelf.put([part]);
+    this.cache.put([part]);
     this.listing.expect(part);
-    this.habits = { ...this.habits, name: part.name };
+    this.lastUsed = { ...this.lastUsed, name: part.name };
   }
 
   private setCatalog(changes: Partial<Catalog>): void {

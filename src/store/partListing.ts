@@ -7,7 +7,7 @@ import { problemOf, type Problem } from '@/core/problem';
 import type { Part } from '@/core/types';
 import type { Matches, Repository } from '@/repositories/repository';
 
-import type { PartShelf } from './partShelf';
+import type { PartCache } from './partCache';
 import { Shown } from './shown';
 
 /** What a list draws before it is scrolled, on a large phone. */
@@ -30,15 +30,15 @@ export interface ListState {
 export class PartListing {
   readonly state = new Shown<ListState>({});
   private readonly repository: Repository;
-  private readonly shelf: PartShelf;
+  private readonly cache: PartCache;
   private readonly query: Store<ListQuery>;
   private arriving: Part | undefined;
   private topRow = 0;
   private requests = 0;
 
-  constructor(repository: Repository, shelf: PartShelf, query: Store<ListQuery>) {
+  constructor(repository: Repository, cache: PartCache, query: Store<ListQuery>) {
     this.repository = repository;
-    this.shelf = shelf;
+    this.cache = cache;
     this.query = query;
   }
 
@@ -58,7 +58,7 @@ export class PartListing {
           return ids.slice(first, first + SCREENFUL);
         },
       );
-      this.shelf.put(parts);
+      this.cache.put(parts);
       if (request !== this.requests) return;
       if (this.arriving === arriving) this.arriving = undefined;
       const arrival = arriving && { name: arriving.name, index: matches.ids.indexOf(arriving.id) };
@@ -87,7 +87,7 @@ export class PartListing {
     const near = this.state
       .get()
       .listing?.ids.slice(Math.max(0, block - 1) * BLOCK, (block + 1) * BLOCK);
-    this.shelf.load(near ?? []).catch((error: unknown) => this.fail(error));
+    this.cache.load(near ?? []).catch((error: unknown) => this.fail(error));
   }
 
   /** The next time that it settles, the list brings this part into view. */

@@ -35,7 +35,7 @@ export async function decodeBackupFile(file: PickedFile): Promise<unknown> {
   if (file.size > BACKUP_SIZE_LIMIT) throw new ProblemError({ code: 'fileTooLarge' });
   const bytes = await file.read();
   const kind = fileKindOf(bytes);
-  if (kind === 'table' || kind === 'workbook') throw new ProblemError({ code: 'fileIsSheet' });
+  if (kind === 'table' || kind === 'workbook') throw new ProblemError({ code: 'fileIsCsv' });
   if (kind !== 'json' && kind !== 'empty') throw new ProblemError({ code: 'fileNotBackup' });
   const text = decodeUtf8(bytes);
   try {

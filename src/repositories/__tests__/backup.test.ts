@@ -67,7 +67,7 @@ describe('a refused file changes nothing', () => {
       ['fileNotUtf8', Buffer.concat([Buffer.from(head), shiftJisKanagu, Buffer.from(tail)])],
       ['fileNotUtf8', Buffer.from(`\ufeff${clean}`, 'utf16le')],
       ['fileNotJson', `// Mine, edited\n${clean}`],
-      ['fileIsSheet', 'name,quantity\nPin,3'],
+      ['fileIsCsv', 'name,quantity\nPin,3'],
       ['fileNotBackup', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x2c])],
       ['fileNotBackup', '%PDF-1.7\n1 0 obj, \xe2'],
       ['fileNotBackup', '{"schemaVersion":2,"layers":[]}'],

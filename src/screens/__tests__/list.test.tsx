@@ -7,11 +7,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { checkBackup } from '@/core/backup/check';
 import { sampleBackup } from '@/testing/sampleData';
 
-import { describeAttributes } from '../shared/attributes';
+import { describeAttributes } from '../stock/attributes';
 
 // Each render of a row calls this once.
-jest.mock('../shared/attributes', () => {
-  const actual = jest.requireActual('../shared/attributes');
+jest.mock('../stock/attributes', () => {
+  const actual = jest.requireActual('../stock/attributes');
   return { ...actual, describeAttributes: jest.fn(actual.describeAttributes) };
 });
 

@@ -18,13 +18,13 @@ import { Swatch } from '@/ui/components/Swatch';
 import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toasts';
 
-import { AdjustSheet } from '../shared/AdjustSheet';
-import { optionOf } from '../shared/attributes';
-import { Bag } from '../shared/Bag';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
-import { Stepper } from '../shared/Stepper';
-import { TapNet } from '../shared/TapNet';
-import { WithPart } from '../shared/WithPart';
+import { ConfirmDialog } from '../messages/ConfirmDialog';
+import { AdjustSheet } from '../stock/AdjustSheet';
+import { optionOf } from '../stock/attributes';
+import { PartLabels } from '../stock/PartLabels';
+import { Stepper } from '../stock/Stepper';
+import { TapNet } from '../stock/TapNet';
+import { WithPart } from '../stock/WithPart';
 import { History } from './History';
 
 export function DetailScreen({ id }: { id: string }): ReactElement {
@@ -113,7 +113,7 @@ function Detail({ id }: { id: string }): ReactElement | null {
       {sheet === 'delete' ? (
         <ConfirmDialog
           title={t('detail.deleteTitle', { name: part.name })}
-          header={<Bag part={part} />}
+          header={<PartLabels part={part} />}
           message={t('detail.deleteMessage', { quantity: part.quantity })}
           confirmLabel={t('common.delete')}
           onConfirm={() => inventory.deletePart(id)}

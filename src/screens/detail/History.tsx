@@ -3,20 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Movement } from '@/core/types';
-import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useLookup } from '@/hooks/useLookup';
 import { useSubmit } from '@/hooks/useSubmit';
 import { formatMoment, signed } from '@/i18n/format';
+import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { space, themedStyles } from '@/ui/theme';
 
-import { ReadFailure } from '../shared/ReadFailure';
-import { useStockNews } from '../shared/useStockNews';
+import { ReadFailure } from '../messages/ReadFailure';
+import { useStockToast } from '../stock/useStockToast';
 
 function UndoButton({ movement }: { movement: Movement }): ReactElement {
   const { t } = useTranslation();
-  const { undo } = useStockNews();
+  const { undo } = useStockToast();
   const { submit, isBusy } = useSubmit();
   return (
     <Button

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useGeneration } from '@/hooks/useInventory';
 
-import { WithPart } from '../shared/WithPart';
+import { WithPart } from '../stock/WithPart';
 import { PartForm } from './PartForm';
 
 export function AddPartScreen({ copyId }: { copyId?: string }): ReactElement {

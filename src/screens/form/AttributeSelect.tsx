@@ -9,7 +9,7 @@ import type { OptionInput, OptionKind } from '@/core/types';
 import { useOptions } from '@/hooks/useOptions';
 import { Select, type Choice } from '@/ui/components/Select';
 
-import { CommonOptions } from '../shared/CommonOptions';
+import { CommonOptions } from '../options/CommonOptions';
 
 /** The value of a label that is typed but not stored. No id can hold a bracket. */
 const TYPED = '(typed)';

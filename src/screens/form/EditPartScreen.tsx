@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { WithPart } from '../shared/WithPart';
+import { WithPart } from '../stock/WithPart';
 import { PartForm } from './PartForm';
 
 export function EditPartScreen({ id }: { id: string }): ReactElement {

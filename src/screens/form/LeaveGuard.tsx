@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { interceptBrowserBack } from '@/ui/browserBack';
 
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { ConfirmDialog } from '../messages/ConfirmDialog';
 
 interface Props {
   isDirty: boolean;

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { isBlank } from '@/core/fields';
 import { useInventory } from '@/hooks/useInventory';
-import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useLookup } from '@/hooks/useLookup';
+import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
 import { ChipStrip, SlimChip } from '@/ui/components/Chip';
 import { Live } from '@/ui/components/Live';
@@ -24,7 +25,7 @@ interface Props {
 /** The line under Name: the duplicate warning, and owned names to pick from. */
 export function NameHelp({ name, isUnchanged, isDuplicate, onPick }: Props): ReactElement {
   const { t } = useTranslation();
-  const lastSaved = useInventory().habits.name;
+  const lastSaved = useInventory().lastUsed.name;
   const isEmpty = isBlank(name);
   const { value: owned = [] } = useLookup(
     useCallback(

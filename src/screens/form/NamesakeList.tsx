@@ -9,7 +9,7 @@ import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { cardStyle, corner, space, themedStyles } from '@/ui/theme';
 
-import { Bag } from '../shared/Bag';
+import { PartLabels } from '../stock/PartLabels';
 import type { Namesakes } from './useNamesakes';
 
 interface Props {
@@ -60,7 +60,7 @@ export function NamesakeList({ namesakes, amount, isBusy, onAdd }: Props): React
             <AppText size="caption" tone={isExact ? 'link' : 'warning'} bold>
               {t(isExact ? 'form.exactMatch' : 'form.owned')}
             </AppText>
-            <Bag part={part} />
+            <PartLabels part={part} />
             {renderOffer(part, isExact)}
           </View>
         );

@@ -11,9 +11,9 @@ import { Button, ButtonRow } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { sheetGone } from '@/ui/sheetGone';
 
-import { CommonOptions } from '../shared/CommonOptions';
-import { OptionFields } from '../shared/OptionFields';
-import { useOptionInputs } from '../shared/useOptionInputs';
+import { CommonOptions } from '../options/CommonOptions';
+import { OptionFields } from '../options/OptionFields';
+import { useOptionInputs } from '../options/useOptionInputs';
 
 /** A new object asks for the focus again: at the first problem, if those are shown. */
 export interface OpenEditor {

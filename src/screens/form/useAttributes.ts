@@ -6,7 +6,7 @@ import { useLatest } from '@/hooks/useLatest';
 import { useSubmit } from '@/hooks/useSubmit';
 import { sheetGone } from '@/ui/sheetGone';
 
-import type { Drafting } from './usePartDraft';
+import type { PartFormState } from './usePartDraft';
 
 export interface AttributeActions {
   isCreating: boolean;
@@ -19,7 +19,7 @@ export interface AttributeActions {
 }
 
 /** Choosing a category, colour and size. A label that is only typed waits for the part. */
-export function useAttributes(form: Drafting): AttributeActions {
+export function useAttributes(form: PartFormState): AttributeActions {
   const inventory = useInventory();
   const { submit, isBusy } = useSubmit();
 

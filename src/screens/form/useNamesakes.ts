@@ -4,8 +4,9 @@ import type { PartDraft } from '@/core/drafts';
 import { checkLabel, checkName } from '@/core/fields';
 import { labelKey, nameKey } from '@/core/folding';
 import type { Attributes, OptionKind, Part } from '@/core/types';
-import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useLookup } from '@/hooks/useLookup';
 import { useOptionsByLabel } from '@/hooks/useOptions';
+import type { Lookups } from '@/repositories/repository';
 
 const FIRST = 3;
 const PAGE = 30;

@@ -12,7 +12,7 @@ import type { OpenEditor } from './NewOptionEditor';
 const TEXT_FIELDS = ['name', 'quantity', 'note'] as const;
 type TypedField = (typeof TEXT_FIELDS)[number];
 
-export interface Drafting {
+export interface PartFormState {
   draft: PartDraft;
   isDirty: boolean;
   editor?: OpenEditor;
@@ -34,7 +34,7 @@ export interface Drafting {
 }
 
 /** What is typed into the part form. `original` is the part that is being edited. */
-export function usePartDraft(first: PartDraft, original?: Part): Drafting {
+export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
   const { t } = useTranslation();
   const [baseline, setBaseline] = useState(first);
   const [draft, setDraft] = useState(first);

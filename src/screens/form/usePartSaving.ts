@@ -7,9 +7,9 @@ import { useInventory } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
 import { showToast } from '@/ui/toasts';
 
-import { useStockNews } from '../shared/useStockNews';
+import { useStockToast } from '../stock/useStockToast';
 import { nameToWarnOf } from './useNamesakes';
-import type { Drafting } from './usePartDraft';
+import type { PartFormState } from './usePartDraft';
 
 type Afterwards = 'leave' | 'next';
 
@@ -28,10 +28,14 @@ export interface Saving {
 const toList = (): void => router.dismissTo('/');
 const goBack = (): void => router.back();
 
-export function usePartSaving(form: Drafting, original: Part | undefined, isCopy: boolean): Saving {
+export function usePartSaving(
+  form: PartFormState,
+  original: Part | undefined,
+  isCopy: boolean,
+): Saving {
   const { t } = useTranslation();
   const inventory = useInventory();
-  const news = useStockNews();
+  const stockToast = useStockToast();
   const { submit, isBusy } = useSubmit();
   const [task, setTask] = useState<Saving['busyWith']>();
   const [isInRun, setInRun] = useState(false);
@@ -88,7 +92,7 @@ export function usePartSaving(form: Drafting, original: Part | undefined, isCopy
       if (!input) return;
       store('addToOwned', isInRun ? 'next' : 'leave', async () => {
         const change = await inventory.addToOwned(id, amount, input.note);
-        news.confirm(change);
+        stockToast.confirm(change);
         return change.part;
       });
     },

@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { moveBetween } from '@/core/ordering';
 import { OPTION_KINDS, type Option, type OptionKind } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
-import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useLookup } from '@/hooks/useLookup';
 import { useOptions, useOptionsById } from '@/hooks/useOptions';
 import { useReport } from '@/hooks/useSubmit';
+import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ChipChoice } from '@/ui/components/Chip';
 import { EmptyView } from '@/ui/components/EmptyView';
+import { FLOATING_ADD_ROOM, FloatingAdd } from '@/ui/components/FloatingAdd';
 import { ToastHost } from '@/ui/components/ToastHost';
 import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
@@ -19,9 +21,8 @@ import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toasts';
 
-import { ConfirmDialog } from '../shared/ConfirmDialog';
-import { FLOATING_ADD_ROOM, FloatingAdd } from '../shared/FloatingAdd';
-import { ReadFailure } from '../shared/ReadFailure';
+import { ConfirmDialog } from '../messages/ConfirmDialog';
+import { ReadFailure } from '../messages/ReadFailure';
 import { OptionRow, optionRowPitch } from './OptionRow';
 import { OptionSheet } from './OptionSheet';
 

@@ -10,9 +10,9 @@ import { Button } from '@/ui/components/Button';
 import { Sheet } from '@/ui/components/Sheet';
 import { space, TARGET } from '@/ui/theme';
 
-import { CommonOptions } from '../shared/CommonOptions';
-import { OptionFields } from '../shared/OptionFields';
-import { useOptionInputs } from '../shared/useOptionInputs';
+import { CommonOptions } from '../options/CommonOptions';
+import { OptionFields } from '../options/OptionFields';
+import { useOptionInputs } from '../options/useOptionInputs';
 
 interface Props {
   kind: OptionKind;

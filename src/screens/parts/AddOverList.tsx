@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FloatingAdd } from '../shared/FloatingAdd';
+import { FloatingAdd } from '@/ui/components/FloatingAdd';
 
 const REST_MS = 600;
 

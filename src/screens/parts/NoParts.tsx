@@ -24,9 +24,9 @@ export function NoParts({
       />
       <Button
         kind="plain"
-        label={t('transfer.importSheet')}
+        label={t('transfer.importCsv')}
         testID="empty-import-csv"
-        onPress={transfer.importSheet}
+        onPress={transfer.importCsv}
       />
       <Button
         kind="plain"

@@ -12,11 +12,11 @@ import { useTap } from '@/hooks/useTap';
 import type { Listing } from '@/store/partListing';
 import { announce } from '@/ui/announce';
 import { AppText } from '@/ui/components/AppText';
+import { FLOATING_ADD_ROOM } from '@/ui/components/FloatingAdd';
 import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
 import { space } from '@/ui/theme';
 
-import { FLOATING_ADD_ROOM } from '../shared/FloatingAdd';
 import { PartRow, type RowKit } from './PartRow';
 import type { RowLayout } from './rowLayout';
 

@@ -14,10 +14,10 @@ import { Touchable } from '@/ui/components/Touchable';
 import type { RowDrag } from '@/ui/list/ReorderableList';
 import { LIFT_DELAY_MS, moveActions, type Nudge } from '@/ui/moveActions';
 
-import { describeAttributes, optionOf } from '../shared/attributes';
-import { Stepper } from '../shared/Stepper';
-import { stockWords } from '../shared/stockWords';
-import { TapNet } from '../shared/TapNet';
+import { describeAttributes, optionOf } from '../stock/attributes';
+import { Stepper } from '../stock/Stepper';
+import { stockWords } from '../stock/stockWords';
+import { TapNet } from '../stock/TapNet';
 import { detailLines, DOT, type Line, type Piece } from './rowDetails';
 import { SWATCH_SIZE, type RowLayout } from './rowLayout';
 

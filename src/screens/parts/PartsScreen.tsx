@@ -12,15 +12,15 @@ import { useTransfer, type Transfer } from '@/hooks/useTransfer';
 import { filtersCleared } from '@/store/querySlice';
 import { Button } from '@/ui/components/Button';
 import { EmptyView } from '@/ui/components/EmptyView';
+import { FLOATING_ADD_ROOM } from '@/ui/components/FloatingAdd';
 import { Spinner } from '@/ui/components/Spinner';
 import { ToastHost } from '@/ui/components/ToastHost';
 import { useTextScale } from '@/ui/textScale';
 import { usePalette } from '@/ui/theme';
 import { addWarning } from '@/ui/toasts';
 
-import { AdjustSheet } from '../shared/AdjustSheet';
-import { FLOATING_ADD_ROOM } from '../shared/FloatingAdd';
-import { ReadFailure } from '../shared/ReadFailure';
+import { ReadFailure } from '../messages/ReadFailure';
+import { AdjustSheet } from '../stock/AdjustSheet';
 import { TransferDialog } from '../transfer/TransferDialog';
 import { AddOverList, type ScrollFollower } from './AddOverList';
 import { ListStatus } from './ListStatus';

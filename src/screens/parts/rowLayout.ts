@@ -3,7 +3,7 @@ import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import type { Palette } from '@/ui/palettes';
 import { corner, ROW_GAP, rowCardStyles, space, TARGET, TYPE } from '@/ui/theme';
 
-import { MAX_DIGIT_SCALE } from '../shared/Stepper';
+import { MAX_DIGIT_SCALE } from '../stock/Stepper';
 
 /** From this text scale, the stepper needs a line of its own. */
 const STACK_FROM = 1.25;

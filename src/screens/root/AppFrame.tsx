@@ -7,13 +7,13 @@ import { Platform, useColorScheme, View } from 'react-native';
 import { InventoryProvider } from '@/providers/InventoryProvider';
 import { LanguageProvider } from '@/providers/LanguageProvider';
 import { GlyphButton } from '@/ui/components/Button';
-import { Spinner } from '@/ui/components/Spinner';
 import { ScreenHold } from '@/ui/components/ScreenHold';
+import { Spinner } from '@/ui/components/Spinner';
 import { TapShield } from '@/ui/components/TapShield';
 import { PALETTES } from '@/ui/palettes';
 import { SchemeContext } from '@/ui/theme';
 
-import { ReadFailure } from '../shared/ReadFailure';
+import { ReadFailure } from '../messages/ReadFailure';
 
 const HEADING_FONT = { fontFamily: 'System', fontWeight: '600' } as const;
 

@@ -7,7 +7,7 @@ import { useDeleteAll } from '@/hooks/useDeleteAll';
 import { Field } from '@/ui/components/Field';
 import { showToast } from '@/ui/toasts';
 
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { ConfirmDialog } from '../messages/ConfirmDialog';
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

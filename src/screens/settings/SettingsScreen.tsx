@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LANGUAGES, SORTS, type Preferences, type RecordCounts } from '@/core/types';
-import { installedVersion } from '@/hooks/installedVersion';
 import { useCatalog, useInventory } from '@/hooks/useInventory';
-import { useLookup, type Lookups } from '@/hooks/useLookup';
+import { useLookup } from '@/hooks/useLookup';
 import { useReport } from '@/hooks/useSubmit';
-import { CAN_SAVE_TO_FOLDER, useTransfer } from '@/hooks/useTransfer';
+import { useTransfer } from '@/hooks/useTransfer';
 import { formatMoment, withCommas } from '@/i18n/format';
+import type { Lookups } from '@/repositories/repository';
+import { installedVersion } from '@/services/device';
+import { CAN_SAVE_TO_FOLDER } from '@/services/files';
 import { ActionRow } from '@/ui/components/ActionRow';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
@@ -86,13 +88,13 @@ export function SettingsScreen(): ReactElement {
         <Card title={t('settings.spreadsheets')}>
           <ActionRow
             testID="import-csv"
-            label={t('transfer.importSheet')}
-            onPress={transfer.importSheet}
+            label={t('transfer.importCsv')}
+            onPress={transfer.importCsv}
           />
           <ActionRow
             testID="export-csv"
-            label={t('transfer.exportSheet')}
-            onPress={transfer.exportSheet}
+            label={t('transfer.exportCsv')}
+            onPress={transfer.exportCsv}
           />
         </Card>
         <Card title={t('settings.data')}>

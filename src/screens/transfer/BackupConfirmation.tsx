@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useInventory } from '@/hooks/useInventory';
-import type { BackupPreview } from '@/hooks/useTransfer';
 import { formatMoment } from '@/i18n/format';
+import type { BackupPreview } from '@/services/transfer';
 import { AppText, Overline } from '@/ui/components/AppText';
 import { showToast } from '@/ui/toasts';
 
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { ConfirmDialog } from '../messages/ConfirmDialog';
 
 function Entry({ title, text }: { title: string; text: string }): ReactElement {
   return (

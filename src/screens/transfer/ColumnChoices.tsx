@@ -2,12 +2,7 @@ import omitBy from 'lodash/omitBy';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  SHEET_FIELDS,
-  type SheetField,
-  type SheetLayout,
-  type SheetRow,
-} from '@/core/sheet/columns';
+import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from '@/core/csv/columns';
 import { ActionRow } from '@/ui/components/ActionRow';
 import { Card } from '@/ui/components/Card';
 import { Chip, ChipGroup } from '@/ui/components/Chip';
@@ -24,36 +19,36 @@ function letterOf(column: number): string {
 }
 
 interface Props {
-  rows: SheetRow[];
-  layout: SheetLayout;
+  rows: CsvRow[];
+  layout: CsvLayout;
   /** The row that is the header, if there is one. */
   headerRow: number;
-  onChange: (layout: SheetLayout) => void;
+  onChange: (layout: CsvLayout) => void;
 }
 
 /** Which column feeds which field. */
 export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<SheetField>();
+  const [open, setOpen] = useState<CsvField>();
   const top = rows.slice(Math.max(0, layout.header)).slice(0, SAMPLE_ROWS);
   const width = Math.max(...top.map(({ cells }) => cells.length));
   const choices = [undefined, ...Array.from({ length: width }, (_, column) => column)];
 
   function labelOf(column: number | undefined): string {
-    if (column === undefined) return t('sheet.noColumn');
+    if (column === undefined) return t('csv.noColumn');
     const sample = top.map(({ cells }) => cells[column]?.trim()).find(Boolean) ?? '';
     return `${letterOf(column)}: ${cutMiddle(sample.slice(0, 100), SAMPLE_EMS)}`;
   }
 
-  function choose(field: SheetField, column: number | undefined): void {
+  function choose(field: CsvField, column: number | undefined): void {
     const others = omitBy(layout.columns, (used) => used === column);
     onChange({ ...layout, columns: { ...others, [field]: column } });
     setOpen(undefined);
   }
 
   return (
-    <Card title={t('sheet.columns')}>
-      {SHEET_FIELDS.map((field) => (
+    <Card title={t('csv.columns')}>
+      {CSV_FIELDS.map((field) => (
         <Fragment key={field}>
           <ActionRow
             testID={`column-${field}`}
@@ -84,7 +79,7 @@ export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): Rea
       <ChipGroup>
         <Chip
           testID="has-header"
-          label={t('sheet.hasHeader', { row: rows[headerRow]?.number })}
+          label={t('csv.hasHeader', { row: rows[headerRow]?.number })}
           checked={layout.header >= 0}
           onPress={() => onChange({ ...layout, header: layout.header < 0 ? headerRow : -1 })}
         />

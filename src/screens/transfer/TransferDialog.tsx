@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ENCODINGS } from '@/core/sheet/columns';
+import { ENCODINGS } from '@/core/csv/columns';
 import type { Transfer } from '@/hooks/useTransfer';
 import { describeProblem } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { ConfirmDialog } from '../messages/ConfirmDialog';
 import { BackupConfirmation } from './BackupConfirmation';
+import { CsvConfirmation } from './CsvConfirmation';
 import { ImportRefusal } from './ImportRefusal';
-import { SheetConfirmation } from './SheetConfirmation';
 
 /** Puts a transfer's question to the user. */
 export function TransferDialog({
@@ -24,8 +24,8 @@ export function TransferDialog({
       return null;
     case 'backup':
       return <BackupConfirmation preview={question.preview} onClose={dismiss} />;
-    case 'sheet':
-      return <SheetConfirmation preview={question.preview} onClose={dismiss} />;
+    case 'csv':
+      return <CsvConfirmation preview={question.preview} onClose={dismiss} />;
     case 'refused':
       return (
         <ImportRefusal
@@ -39,8 +39,8 @@ export function TransferDialog({
     case 'encoding':
       return (
         <ImportRefusal
-          title={t('sheet.encodingTitle')}
-          cause={t('problems.sheetEncoding')}
+          title={t('csv.encodingTitle')}
+          cause={t('problems.csvEncoding')}
           onClose={dismiss}
         >
           {ENCODINGS.map((encoding) => (
@@ -48,7 +48,7 @@ export function TransferDialog({
               key={encoding}
               kind="tinted"
               testID={`encoding-${encoding}`}
-              label={t(`sheet.encodings.${encoding}`)}
+              label={t(`csv.encodings.${encoding}`)}
               onPress={() => question.choose(encoding)}
             />
           ))}

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 
-import { forgetInventory } from '@/providers/openInventory';
+import { forgetInventory } from '@/startup/openInventory';
 import { guardedSpot } from '@/ui/tapGuard';
 import { currentToast } from '@/ui/toasts';
 

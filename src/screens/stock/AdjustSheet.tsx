@@ -8,7 +8,7 @@ import { ADJUST_MODES } from '@/core/ledger';
 import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
 import { describeProblem, fromTo, signed } from '@/i18n/format';
-import type { LivePart } from '@/store/partShelf';
+import type { LivePart } from '@/store/partCache';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ChipChoice, ChipStrip, SlimChip } from '@/ui/components/Chip';
@@ -19,8 +19,8 @@ import { cutMiddle } from '@/ui/fitText';
 import { useTextScale } from '@/ui/textScale';
 import { TYPE } from '@/ui/theme';
 
-import { Bag } from './Bag';
-import { useStockNews } from './useStockNews';
+import { PartLabels } from './PartLabels';
+import { useStockToast } from './useStockToast';
 
 const NOTE_EMS = 18;
 
@@ -44,11 +44,11 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
   const { t } = useTranslation();
   const inventory = useInventory();
   const { submit, isBusy } = useSubmit();
-  const news = useStockNews();
+  const stockToast = useStockToast();
   // About two lines, so that the keyboard leaves room for the amount.
   const titleEms = (useWindowDimensions().width * 1.4) / (TYPE.heading[0] * useTextScale());
   const amountField = useRef<TextInput>(null);
-  const [{ mode: lastMode, note: lastNote }] = useState(inventory.habits);
+  const [{ mode: lastMode, note: lastNote }] = useState(inventory.lastUsed);
   const mode = lastMode === 'consume' && part.quantity === 0 ? 'replenish' : lastMode;
   const [draft, setDraft] = useState<AdjustDraft>({ mode, amount: '', note: '' });
   const change = (fields: Partial<AdjustDraft>): void => setDraft((old) => ({ ...old, ...fields }));
@@ -62,7 +62,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
     if (!input) return;
     submit(async () => {
       setStockAtSave(stock);
-      news.confirm(await inventory.adjust(part.id, input));
+      stockToast.confirm(await inventory.adjust(part.id, input));
       onClose();
     });
   }
@@ -74,7 +74,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
       isBusy={isBusy}
       hasTypedText={draft.amount !== '' || draft.note !== ''}
       onReady={() => amountField.current?.focus()}
-      header={<Bag part={part} />}
+      header={<PartLabels part={part} />}
       actions={
         <Button
           label={t('common.save')}

@@ -12,8 +12,8 @@ import {
 } from '../fields';
 import { labelKey, nameKey } from '../folding';
 import { refused, type Checked, type Problem } from '../problem';
-import { OPTION_KINDS, type Option, type SheetPart } from '../types';
-import { SHEET_FIELDS, type SheetField, type SheetLayout, type SheetRow } from './columns';
+import { OPTION_KINDS, type Option, type CsvPart } from '../types';
+import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
 import { withoutApostrophe } from './formulas';
 
 const TITLE_LENGTH = 30;
@@ -22,12 +22,12 @@ export interface LeftOut {
   row: number;
   /** The start of the row's name. */
   title: string;
-  field?: SheetField;
+  field?: CsvField;
   problem: Problem;
 }
 
-export interface SheetPlan {
-  parts: SheetPart[];
+export interface CsvPlan {
+  parts: CsvPart[];
   newOptions: number;
   /** Rows that break a rule. */
   faulty: LeftOut[];
@@ -36,46 +36,42 @@ export interface SheetPlan {
 }
 
 export interface Owned {
-  parts: SheetPart[];
+  parts: CsvPart[];
   options: Option[];
 }
 
-function checkSheetQuantity(cell: string): Checked<number> {
+function checkCsvQuantity(cell: string): Checked<number> {
   if (isBlank(cell)) return { value: 0 };
   // Not ".000", which is a thousand in much of Europe.
   return checkTypedCount(plainCode(cell).replace(/(?<=\d)(\.00?)? ?(個|pcs?\.?)?$/i, ''), 0);
 }
 
-function checkSheetLabel(cell: string): Checked<string | null> {
+function checkCsvLabel(cell: string): Checked<string | null> {
   return isBlank(cell) || isUnsetWord(cell.trim()) ? { value: null } : checkLabel(cell);
 }
 
-export function planSheet(
-  rows: SheetRow[],
-  { header, columns }: SheetLayout,
-  owned: Owned,
-): SheetPlan {
+export function planCsv(rows: CsvRow[], { header, columns }: CsvLayout, owned: Owned): CsvPlan {
   // A few labels fill thousands of cells.
-  const [label, keyOf] = [memoize(checkSheetLabel), memoize(labelKey)];
-  const rules: { [Field in SheetField]: (cell: string) => Checked<SheetPart[Field]> } = {
+  const [label, keyOf] = [memoize(checkCsvLabel), memoize(labelKey)];
+  const rules: { [Field in CsvField]: (cell: string) => Checked<CsvPart[Field]> } = {
     name: checkName,
     category: label,
     color: label,
     size: label,
-    quantity: checkSheetQuantity,
+    quantity: checkCsvQuantity,
     note: checkNote,
   };
-  const identity = (part: SheetPart): string =>
+  const identity = (part: CsvPart): string =>
     [nameKey(part.name), ...OPTION_KINDS.map((kind) => keyOf(part[kind] ?? ''))].join('\n');
   const ownedParts = new Set(owned.parts.map(identity));
   const width = rows[header]?.cells.length ?? Infinity;
-  const plan: SheetPlan = { parts: [], newOptions: 0, faulty: [], owned: [] };
+  const plan: CsvPlan = { parts: [], newOptions: 0, faulty: [], owned: [] };
 
   for (const { number, cells } of rows.slice(header + 1)) {
-    const cell = (field: SheetField): string =>
+    const cell = (field: CsvField): string =>
       withoutApostrophe(cells[columns[field] ?? -1]?.trim() ?? '');
     const place = { row: number, title: cell('name').slice(0, TITLE_LENGTH) };
-    const checked = SHEET_FIELDS.map((field) => ({ field, ...rules[field](cell(field)) }));
+    const checked = CSV_FIELDS.map((field) => ({ field, ...rules[field](cell(field)) }));
     // An unquoted comma, as in 1,200, has moved every cell after it.
     const fault = cells.slice(width).every(isBlank)
       ? checked.find(({ problem }) => problem)
@@ -84,7 +80,7 @@ export function planSheet(
       plan.faulty.push({ ...place, field: fault.field, problem: fault.problem });
       continue;
     }
-    const part = Object.fromEntries(checked.map(({ field, value }) => [field, value])) as SheetPart;
+    const part = Object.fromEntries(checked.map(({ field, value }) => [field, value])) as CsvPart;
     const isOwned = ownedParts.size > 0 && ownedParts.has(identity(part));
     if (isOwned) plan.owned.push({ ...place, ...refused('alreadyOwned') });
     else plan.parts.push(part);

@@ -11,7 +11,7 @@ import { space } from '@/ui/theme';
 import { describeAttributes, optionOf } from './attributes';
 
 /** Says which bag a name stands for: crafters own twenty parts called 丸カン. */
-export function Bag({ part }: { part: Attributes }): ReactElement {
+export function PartLabels({ part }: { part: Attributes }): ReactElement {
   const { t } = useTranslation();
   const options = useOptionsById();
   return (

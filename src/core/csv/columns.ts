@@ -1,22 +1,22 @@
 // Which column of a spreadsheet feeds which field.
 import { fold } from '../folding';
-import type { SheetPart } from '../types';
+import type { CsvPart } from '../types';
 
-export const SHEET_FIELDS = ['name', 'category', 'color', 'size', 'quantity', 'note'] as const;
-export type SheetField = keyof SheetPart;
+export const CSV_FIELDS = ['name', 'category', 'color', 'size', 'quantity', 'note'] as const;
+export type CsvField = keyof CsvPart;
 
 export const ENCODINGS = ['shift_jis', 'windows-1252', 'utf-16'] as const;
 export type Encoding = (typeof ENCODINGS)[number] | 'utf-8';
 
 /** A row that isn't empty. Its number is the one that a spreadsheet shows. */
-export interface SheetRow {
+export interface CsvRow {
   number: number;
   cells: string[];
 }
 
-export type Columns = Partial<Record<SheetField, number>>;
+export type Columns = Partial<Record<CsvField, number>>;
 
-export interface SheetLayout {
+export interface CsvLayout {
   /** The header's place among the rows, or -1 without one. Rows above it are titles. */
   header: number;
   columns: Columns;
@@ -27,7 +27,7 @@ export const HEADER_DEPTH = 30;
 const LONGEST_HEADING = 40;
 
 /** Best first: a sheet with both "Name" and "Item" means the first. */
-const HEADINGS: Record<SheetField, string> = {
+const HEADINGS: Record<CsvField, string> = {
   name: 'name partname itemname productname パーツ名 品名 商品名 部品名 材料名 名前 名称 item part product bead パーツ 品目 description',
   category: 'category カテゴリ カテゴリー カテゴリ名 分類 種類 種別 type kind group',
   color: 'color colour colorname colourname 色 色名 カラー',
@@ -43,7 +43,7 @@ function headingKey(cell: string): string {
     .replace(/s$/, '');
 }
 
-const HEADING_KEYS = SHEET_FIELDS.map(
+const HEADING_KEYS = CSV_FIELDS.map(
   (field) => [field, HEADINGS[field].split(' ').map(headingKey)] as const,
 );
 
@@ -58,8 +58,8 @@ function columnsOf(cells: string[]): Columns {
 }
 
 /** The first of the top rows that names the most fields. Without one, names are in column A. */
-export function findLayout(rows: SheetRow[]): SheetLayout {
-  let best: SheetLayout = { header: -1, columns: { name: 0 } };
+export function findLayout(rows: CsvRow[]): CsvLayout {
+  let best: CsvLayout = { header: -1, columns: { name: 0 } };
   let mostFields = 0;
   rows.slice(0, HEADER_DEPTH).forEach(({ cells }, header) => {
     const columns = columnsOf(cells);

@@ -12,13 +12,13 @@ import { optionOf } from './attributes';
 
 const NAME_EMS = 20;
 
-interface StockNews {
+interface StockToast {
   /** Says what happened to which part, and offers to take it back. */
   confirm(change: StockChange): void;
   undo(movement: Movement): Promise<void>;
 }
 
-export function useStockNews(): StockNews {
+export function useStockToast(): StockToast {
   const { t } = useTranslation();
   const inventory = useInventory();
   const options = useOptionsById();

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/ui/components/Button';
-import type { TouchableProps } from '@/ui/components/Touchable';
-import { corner, FLOATING_SHADOW, space } from '@/ui/theme';
+import { corner, FLOATING_SHADOW, space } from '../theme';
+import { Button } from './Button';
+import type { TouchableProps } from './Touchable';
 
 /** The room that a list leaves under its last row. */
 export const FLOATING_ADD_ROOM = 68;

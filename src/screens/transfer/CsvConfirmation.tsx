@@ -2,24 +2,24 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LeftOut } from '@/core/sheet/plan';
-import type { SheetPart } from '@/core/types';
+import type { LeftOut } from '@/core/csv/plan';
+import type { CsvPart } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
-import type { SheetPreview } from '@/hooks/useTransfer';
 import { describeProblem } from '@/i18n/format';
+import type { CsvPreview } from '@/services/transfer';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
 import { Live } from '@/ui/components/Live';
 import { ShowMore } from '@/ui/components/ShowMore';
 import { showToast } from '@/ui/toasts';
 
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { ConfirmDialog } from '../messages/ConfirmDialog';
 import { ColumnChoices } from './ColumnChoices';
 
 const FIRST_PARTS = 3;
 const FIRST_LEFT_OUT = 10;
 
-function StoredRow({ part }: { part: SheetPart }): ReactElement {
+function StoredRow({ part }: { part: CsvPart }): ReactElement {
   const { t } = useTranslation();
   const labels = [part.color, part.size, part.category].map((label) => label ?? t('common.unset'));
   return (
@@ -36,7 +36,7 @@ function StoredRow({ part }: { part: SheetPart }): ReactElement {
 
 function LeftOutRow({ row, title, field, problem }: LeftOut): ReactElement {
   const { t } = useTranslation();
-  const place = t('sheet.row', { row });
+  const place = t('csv.row', { row });
   const record = title ? t('places.titled', { place, title }) : place;
   return (
     <AppText testID="left-out" size="detail">
@@ -47,11 +47,11 @@ function LeftOutRow({ row, title, field, problem }: LeftOut): ReactElement {
 }
 
 /** What a spreadsheet would add. Nothing is written until it is confirmed. */
-export function SheetConfirmation({
+export function CsvConfirmation({
   preview,
   onClose,
 }: {
-  preview: SheetPreview;
+  preview: CsvPreview;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -64,25 +64,23 @@ export function SheetConfirmation({
   const hasNames = layout.columns.name !== undefined;
   const leftOut = hasNames ? [...faulty, ...owned] : [];
   const summary = [
-    hasNames
-      ? t('sheet.adds', { parts: parts.length, options: newOptions })
-      : t('sheet.chooseName'),
-    leftOut.length > 0 && t('sheet.leavesOut', { faulty: faulty.length, owned: owned.length }),
+    hasNames ? t('csv.adds', { parts: parts.length, options: newOptions }) : t('csv.chooseName'),
+    leftOut.length > 0 && t('csv.leavesOut', { faulty: faulty.length, owned: owned.length }),
     // Without it every part would come in at 0, which is easy to miss.
-    hasNames && layout.columns.quantity === undefined && t('sheet.noQuantity'),
+    hasNames && layout.columns.quantity === undefined && t('csv.noQuantity'),
   ];
 
   return (
     <ConfirmDialog
       isHarmless
-      title={t('sheet.title', { name: preview.fileName })}
+      title={t('csv.title', { name: preview.fileName })}
       header={
         <Live testID="sheet-summary" size="detail" text={summary.filter(Boolean).join('\n')} />
       }
       confirmLabel={t('transfer.import')}
       canConfirm={parts.length > 0}
-      onConfirm={() => inventory.addSheetParts(parts)}
-      onConfirmed={() => showToast({ message: t('sheet.added', { count: parts.length }) })}
+      onConfirm={() => inventory.addCsvParts(parts)}
+      onConfirmed={() => showToast({ message: t('csv.added', { count: parts.length }) })}
       onClose={onClose}
     >
       <ColumnChoices
@@ -92,14 +90,14 @@ export function SheetConfirmation({
         onChange={setLayout}
       />
       {parts.length > 0 ? (
-        <Card title={t('sheet.firstRows')}>
+        <Card title={t('csv.firstRows')}>
           {parts.slice(0, FIRST_PARTS).map((part, index) => (
             <StoredRow key={index} part={part} />
           ))}
         </Card>
       ) : null}
       {leftOut.length > 0 ? (
-        <Card title={t('sheet.leftOut')}>
+        <Card title={t('csv.leftOut')}>
           <ShowMore items={leftOut} first={FIRST_LEFT_OUT}>
             {(shown) => shown.map((one) => <LeftOutRow key={one.row} {...one} />)}
           </ShowMore>

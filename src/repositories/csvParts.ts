@@ -2,7 +2,7 @@
 import uniq from 'lodash/uniq';
 
 import { OPTION_KINDS } from '@/core/types';
-import type { Environment, Movement, OptionKind, Part, SheetPart } from '@/core/types';
+import type { Environment, Movement, OptionKind, Part, CsvPart } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
 import { topIndex } from './customOrder';
@@ -10,7 +10,7 @@ import { ensureOptions } from './options';
 import { ORDERS } from './partQueries';
 import { MOVEMENTS, PARTS } from './tables';
 
-export function listSheetParts(sql: Sql): Promise<SheetPart[]> {
+export function listCsvParts(sql: Sql): Promise<CsvPart[]> {
   const labels = OPTION_KINDS.map(
     (kind) => `(SELECT label FROM options WHERE id = ${kind}Id) AS ${kind}`,
   );
@@ -18,10 +18,10 @@ export function listSheetParts(sql: Sql): Promise<SheetPart[]> {
 }
 
 /** Adds the parts above all the others, in their own order. */
-export async function addSheetParts(
+export async function addCsvParts(
   sql: Sql,
   environment: Environment,
-  rows: readonly SheetPart[],
+  rows: readonly CsvPart[],
 ): Promise<void> {
   async function idsByLabel(kind: OptionKind): Promise<Map<string | null, string | undefined>> {
     const labels = uniq(rows.flatMap((row) => row[kind] ?? []));

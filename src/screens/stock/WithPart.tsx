@@ -6,7 +6,7 @@ import { useGeneration, useInventory } from '@/hooks/useInventory';
 import { useRead } from '@/hooks/useRead';
 import { Spinner } from '@/ui/components/Spinner';
 
-import { ReadFailure } from './ReadFailure';
+import { ReadFailure } from '../messages/ReadFailure';
 
 interface Props {
   id: string;

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 
 import { checkName } from '@/core/fields';
-import { planSheet, readSheet, writeSheet } from '@/core/fileFormats';
+import { planCsv, readCsv, writeCsv } from '@/core/fileFormats';
 import { createI18n } from '@/i18n/createI18n';
 import expected from '@/testing/fixtures/spreadsheets/expected.json';
 import { ledgerFaults } from '@/testing/ledgerFaults';
@@ -23,18 +23,15 @@ const withoutNulls = (part) =>
 
 async function plan(content, { encoding = 'utf-8', columns } = {}) {
   const bytes = Buffer.from(content);
-  const { rows, layout } = await readSheet(
-    { size: bytes.length, read: async () => bytes },
-    encoding,
-  );
+  const { rows, layout } = await readCsv({ size: bytes.length, read: async () => bytes }, encoding);
   const owned = {
-    parts: await repository.listSheetParts(),
+    parts: await repository.listCsvParts(),
     options: (await repository.readCatalog()).options,
   };
-  return planSheet(rows, { ...layout, columns: columns ?? layout.columns }, owned);
+  return planCsv(rows, { ...layout, columns: columns ?? layout.columns }, owned);
 }
 
-const importFile = async (...args) => repository.addSheetParts((await plan(...args)).parts);
+const importFile = async (...args) => repository.addCsvParts((await plan(...args)).parts);
 
 test.each([
   ['plain.csv', {}],
@@ -44,8 +41,8 @@ test.each([
 ])('%s gives its parts, and a second import adds nothing', async (name, choices) => {
   const { parts, faulty } = await plan(fixture(name), choices);
   expect(faulty.map(({ row }) => row)).toEqual(expected[name].rowsLeftOut);
-  await repository.addSheetParts(parts);
-  expect((await repository.listSheetParts()).map(withoutNulls)).toEqual(expected[name].parts);
+  await repository.addCsvParts(parts);
+  expect((await repository.listCsvParts()).map(withoutNulls)).toEqual(expected[name].parts);
   expect(ledgerFaults(await repository.exportAll())).toEqual([]);
 
   const again = await plan(fixture(name), choices);
@@ -117,23 +114,21 @@ test('a row that breaks a rule is listed with its cause, unchanged, and stops no
 });
 
 test.each([
-  ['sheetEncoding', fixture('ja-excel-shift_jis.csv')],
-  ['sheetEncoding', Buffer.from('Name\nPin', 'utf16le')],
-  ['sheetIsWorkbook', 'PK\x03\x04\x14\0'],
-  ['sheetNotText', '%PDF-1.7'],
-  ['sheetIsBackup', '{"schemaVersion":1}'],
-  ['sheetEmpty', 'Name,Qty\n,\n'],
-  ['sheetQuotes', 'Name,Qty\n"Rose pin,1\nRing,2'],
-  ['sheetTooLarge', `Name\n${'a\n'.repeat(50_001)}`],
+  ['csvEncoding', fixture('ja-excel-shift_jis.csv')],
+  ['csvEncoding', Buffer.from('Name\nPin', 'utf16le')],
+  ['csvIsWorkbook', 'PK\x03\x04\x14\0'],
+  ['csvNotText', '%PDF-1.7'],
+  ['csvIsBackup', '{"schemaVersion":1}'],
+  ['csvEmpty', 'Name,Qty\n,\n'],
+  ['csvQuotes', 'Name,Qty\n"Rose pin,1\nRing,2'],
+  ['csvTooLarge', `Name\n${'a\n'.repeat(50_001)}`],
 ])('%s (case %#)', async (code, content) => {
   await expect(plan(content)).rejects.toThrow(code);
 });
 
 test('a file over 10 MB is not even read', async () => {
   const read = jest.fn();
-  await expect(readSheet({ size: 10 * 2 ** 20 + 1, read }, 'utf-8')).rejects.toThrow(
-    'sheetTooLarge',
-  );
+  await expect(readCsv({ size: 10 * 2 ** 20 + 1, read }, 'utf-8')).rejects.toThrow('csvTooLarge');
   expect(read).not.toHaveBeenCalled();
 });
 
@@ -145,8 +140,8 @@ test('an import uses the options that exist, goes on top, and changes no part', 
     'Name,Color,Qty\n丸かん,GOLD,9\n丸カン,Red,1\nPin,ＲＥＤ,2',
   );
   expect([owned.length, newOptions]).toEqual([1, 1]);
-  await repository.addSheetParts(parts);
-  const stored = await repository.listSheetParts();
+  await repository.addCsvParts(parts);
+  const stored = await repository.listCsvParts();
   expect(stored.map(({ name, color }) => `${name} ${color}`)).toEqual([
     '丸カン Red',
     'Pin Red',
@@ -162,7 +157,7 @@ test('a failure at any statement of the import changes nothing', async () => {
   let failures = 0;
   for (;;) {
     storage.failAfter(failures);
-    if (await repository.addSheetParts(parts).catch(() => null)) break;
+    if (await repository.addCsvParts(parts).catch(() => null)) break;
     failures++;
     storage.heal();
     expect(await repository.exportAll()).toEqual(before);
@@ -179,7 +174,7 @@ test('the export has a byte order mark and CRLF, and no cell runs as a formula',
     quantity: 3,
     note: 'x;=2\n=3',
   };
-  expect(Buffer.from(writeSheet([part], String)).toString()).toBe(
+  expect(Buffer.from(writeCsv([part], String)).toString()).toBe(
     `\ufeffname,category,color,size,quantity,note\r\n"'=1+1","'@a","'-b",,3,"x;=2\n=3"\r\n`,
   );
 });
@@ -223,11 +218,11 @@ test('an export imports into an empty app as the same parts, for any names and n
             .savePart(partInput(name, quantity, { note, labelled }))
             .catch(() => undefined);
         }
-        const parts = await source.listSheetParts();
+        const parts = await source.listCsvParts();
         const { t } = createI18n(language);
         repository = new MemoryStorage().open();
-        await importFile(writeSheet(parts, (field) => t(`fields.${field}`)));
-        expect(await repository.listSheetParts()).toEqual(parts);
+        await importFile(writeCsv(parts, (field) => t(`fields.${field}`)));
+        expect(await repository.listCsvParts()).toEqual(parts);
         compared += parts.length - 1;
       },
     ),

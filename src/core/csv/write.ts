@@ -1,18 +1,15 @@
 import { unparse } from 'papaparse';
 
-import type { SheetPart } from '../types';
-import { SHEET_FIELDS, type SheetField } from './columns';
+import type { CsvPart } from '../types';
+import { CSV_FIELDS, type CsvField } from './columns';
 import { NEEDS_APOSTROPHE } from './formulas';
 
 /** Without it, Excel reads the file in the system's own encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-export function writeSheet(
-  parts: SheetPart[],
-  headingOf: (field: SheetField) => string,
-): Uint8Array {
-  const rows = parts.map((part) => SHEET_FIELDS.map((field) => part[field]));
-  const text = unparse([SHEET_FIELDS.map(headingOf), ...rows], {
+export function writeCsv(parts: CsvPart[], headingOf: (field: CsvField) => string): Uint8Array {
+  const rows = parts.map((part) => CSV_FIELDS.map((field) => part[field]));
+  const text = unparse([CSV_FIELDS.map(headingOf), ...rows], {
     newline: '\r\n',
     escapeFormulae: NEEDS_APOSTROPHE,
     // Where the semicolon is Excel's separator, one in a bare cell could start a formula.

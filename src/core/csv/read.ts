@@ -7,13 +7,7 @@ import { isBlank } from '../fields';
 import { fileKindOf, type FileKind } from '../fileKind';
 import { ProblemError, type ProblemCode } from '../problem';
 import type { PickedFile } from '../types';
-import {
-  findLayout,
-  HEADER_DEPTH,
-  type Encoding,
-  type SheetLayout,
-  type SheetRow,
-} from './columns';
+import { findLayout, HEADER_DEPTH, type Encoding, type CsvLayout, type CsvRow } from './columns';
 
 const SIZE_LIMIT = 10 * 1024 * 1024;
 const ROW_LIMIT = 50_000;
@@ -23,14 +17,14 @@ const SAMPLE_LENGTH = 65_536;
 const CODE_FENCE = /^```\w*\s*$/;
 
 const WRONG_KINDS: Partial<Record<FileKind, ProblemCode>> = {
-  workbook: 'sheetIsWorkbook',
-  binary: 'sheetNotText',
-  json: 'sheetIsBackup',
+  workbook: 'csvIsWorkbook',
+  binary: 'csvNotText',
+  json: 'csvIsBackup',
 };
 
-export interface Sheet {
-  rows: SheetRow[];
-  layout: SheetLayout;
+export interface Csv {
+  rows: CsvRow[];
+  layout: CsvLayout;
 }
 
 function decode(bytes: Uint8Array, encoding: Encoding): string {
@@ -39,7 +33,7 @@ function decode(bytes: Uint8Array, encoding: Encoding): string {
     // UTF-16 can pass for other encodings, with NULs, and the other byte order for it.
     if (!/\0|^\ufffe/.test(text.slice(0, 8))) return text;
   } catch {}
-  throw new ProblemError({ code: 'sheetEncoding' });
+  throw new ProblemError({ code: 'csvEncoding' });
 }
 
 /** The one under which a header appears. Title rows mislead the library's own choice. */
@@ -57,39 +51,38 @@ function dialectOf(text: string): { delimiter: string; newline: '\r' | '\n' } {
   return { delimiter: delimiter ?? guess.delimiter, newline };
 }
 
-function rowsOf(text: string): SheetRow[] {
+function rowsOf(text: string): CsvRow[] {
   const dialect = dialectOf(text);
   // Typed by hand, a quoted cell often has a space before it, and would be split.
   const quotedCell = new RegExp(
     `(^|[\\r\\n${dialect.delimiter}])[ \u3000]*("[^"]*(?:""[^"]*)*")`,
     'g',
   );
-  const rows: SheetRow[] = [];
+  const rows: CsvRow[] = [];
   let number = 0;
   parse<string[]>(text.replace(quotedCell, '$1$2').trimEnd(), {
     ...dialect,
     step({ data: cells, errors }) {
       number++;
       // An open quote swallows the rows after it, so none of them can be trusted.
-      if (errors.length > 0)
-        throw new ProblemError({ code: 'sheetQuotes', values: { row: number } });
+      if (errors.length > 0) throw new ProblemError({ code: 'csvQuotes', values: { row: number } });
       if (!cells.every((cell) => isBlank(cell) || CODE_FENCE.test(cell)))
         rows.push({ number, cells });
-      if (rows.length > ROW_LIMIT + HEADER_DEPTH) throw new ProblemError({ code: 'sheetTooLarge' });
+      if (rows.length > ROW_LIMIT + HEADER_DEPTH) throw new ProblemError({ code: 'csvTooLarge' });
     },
   });
   return rows;
 }
 
-export async function readSheet(file: PickedFile, encoding: Encoding): Promise<Sheet> {
-  if (file.size > SIZE_LIMIT) throw new ProblemError({ code: 'sheetTooLarge' });
+export async function readCsv(file: PickedFile, encoding: Encoding): Promise<Csv> {
+  if (file.size > SIZE_LIMIT) throw new ProblemError({ code: 'csvTooLarge' });
   const bytes = await file.read();
   const wrongKind = WRONG_KINDS[fileKindOf(bytes)];
   if (wrongKind) throw new ProblemError({ code: wrongKind });
   const rows = rowsOf(decode(bytes, encoding));
   const layout = findLayout(rows);
   const count = rows.length - layout.header - 1;
-  if (count === 0) throw new ProblemError({ code: 'sheetEmpty' });
-  if (count > ROW_LIMIT) throw new ProblemError({ code: 'sheetTooLarge' });
+  if (count === 0) throw new ProblemError({ code: 'csvEmpty' });
+  if (count > ROW_LIMIT) throw new ProblemError({ code: 'csvTooLarge' });
   return { rows, layout };
 }

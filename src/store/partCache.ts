@@ -12,7 +12,7 @@ export interface LivePart extends Part {
 }
 
 /** The parts that screens have read. Each is watched by itself, so a tap renders one row. */
-export class PartShelf {
+export class PartCache {
   private readonly repository: Repository;
   private readonly parts = new Map<string, Shown<LivePart | undefined>>();
   private readonly loading = new Set<string>();

@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { quantityAfter, type Step } from '@/core/ledger';
 import type { TapHandler } from '@/hooks/useTap';
 import { withCommas } from '@/i18n/format';
-import type { LivePart } from '@/store/partShelf';
+import type { LivePart } from '@/store/partCache';
 import { AppText, Glyph } from '@/ui/components/AppText';
 import { Touchable } from '@/ui/components/Touchable';
 import { corner, space, TARGET, themedStyles } from '@/ui/theme';

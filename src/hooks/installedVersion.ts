@@ -1,1 +1,0 @@
-export { installedVersion } from '@/services/device';
