@@ -1,0 +1,124 @@
+// What should be true, worked out without any of the app's code.
+import sortBy from 'lodash/sortBy';
+
+import { LABELS, MESSAGES, NAMES } from './words';
+
+export const KINDS = ['category', 'color', 'size'];
+export const SORTS = ['custom', 'name', 'quantityAsc', 'updatedDesc'];
+export const PARTS = { least: 6, most: 20 };
+export const OPTIONS = { least: 5, most: 10 };
+
+export function emptyRecord() {
+  return {
+    /** In custom order. Names are unique, and an Unset label is null. */
+    parts: [],
+    options: { category: [], color: [], size: [] },
+    language: 'en',
+    defaultSort: 'custom',
+    /** Counts changes, in place of their dates. */
+    clock: 0,
+
+    search: '',
+    /** The chosen chips, each a { kind, label }. */
+    filter: [],
+    outOfStockOnly: false,
+    sort: 'custom',
+    /** The parts in the list. They hold still until it settles. */
+    rows: [],
+
+    screen: 'parts',
+    segment: 'category',
+    /** The part on the detail screen. */
+    opened: null,
+    form: null,
+  };
+}
+
+export const messagesOf = (record) => MESSAGES[record.language];
+
+export const freeNames = (record) =>
+  NAMES.filter((name) => !record.parts.some((part) => part.name === name));
+
+export const freeLabels = (record, kind) =>
+  LABELS[kind].filter((label) => !record.options[kind].includes(label));
+
+export const countChips = (record) => record.filter.length + Number(record.outOfStockOnly);
+export const isNarrowed = (record) => record.search !== '' || countChips(record) > 0;
+export const canReorder = (record) => record.sort === 'custom' && !isNarrowed(record);
+
+function matches({ search, filter, outOfStockOnly }, part) {
+  const passes = (kind) => {
+    const chosen = filter.filter((chip) => chip.kind === kind);
+    return chosen.length === 0 || chosen.some(({ label }) => label === part[kind]);
+  };
+  return part.name.includes(search) && KINDS.every(passes) && !(outOfStockOnly && part.quantity);
+}
+
+const byName = (part) => NAMES.indexOf(part.name);
+const ORDERS = {
+  custom: [],
+  name: [byName],
+  quantityAsc: [(part) => part.quantity, byName],
+  updatedDesc: [(part) => -part.updated, byName],
+};
+
+export function settle(record) {
+  const found = record.parts.filter((part) => matches(record, part));
+  record.rows = sortBy(found, ORDERS[record.sort]);
+}
+
+/** The list settles whenever its search, filter or sort changes. */
+export function setQuery(record, changes) {
+  settle(Object.assign(record, changes));
+}
+
+export const NO_CHIPS = { filter: [], outOfStockOnly: false };
+export const NOT_NARROWED = { ...NO_CHIPS, search: '' };
+
+/** It also settles when the user comes back to it. */
+export function arrive(record, screen) {
+  Object.assign(record, { screen, form: null });
+  if (screen === 'parts') settle(record);
+}
+
+export function touch(record, part) {
+  part.updated = ++record.clock;
+}
+
+export function changeStock(record, part, reason, delta, note = null) {
+  part.quantity += delta;
+  if (delta !== 0) part.history.push({ reason, delta, note });
+  touch(record, part);
+}
+
+export function undoNewest(record, part) {
+  part.quantity -= part.history.pop().delta;
+  touch(record, part);
+}
+
+/** They go on top, and share one date. */
+export function addParts(record, drafts) {
+  const updated = ++record.clock;
+  const parts = drafts.map((draft) => ({
+    ...draft,
+    updated,
+    history: draft.quantity ? [{ reason: 'initial', delta: draft.quantity, note: null }] : [],
+  }));
+  record.parts.unshift(...parts);
+}
+
+/** Renames an option, or deletes it when `next` is null. */
+export function replaceOption(record, kind, label, next) {
+  record.options[kind] = record.options[kind].flatMap((one) =>
+    one === label ? (next ?? []) : one,
+  );
+  for (const part of record.parts) if (part[kind] === label) part[kind] = next;
+  record.filter = record.filter.flatMap((chip) => {
+    if (chip.kind !== kind || chip.label !== label) return chip;
+    return next ? { kind, label: next } : [];
+  });
+}
+
+export function move(items, from, to) {
+  items.splice(to, 0, ...items.splice(from, 1));
+}
