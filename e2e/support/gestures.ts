@@ -25,6 +25,8 @@ export async function pointerOf(page, kind) {
         await page.waitForTimeout(16);
       }
     },
+    /** As when a call comes in. */
+    cancel: () => touch('touchCancel'),
     up: () => (isTouch ? touch('touchEnd') : page.mouse.up()),
   };
 }

@@ -17,6 +17,7 @@ export function signal<T>(value: T): Signal<T> {
   return {
     get,
     set(next) {
+      if (next === value) return;
       value = next;
       listeners.forEach((listener) => listener());
     },

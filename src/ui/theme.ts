@@ -52,11 +52,10 @@ export function cardStyle(
 
 export const ROW_GAP = 6;
 
-/** A card in a list, at rest, in the air, and where it was lifted from. */
-export function rowCardStyles(palette: Palette): Record<'card' | 'lifted' | 'vacated', ViewStyle> {
+/** A card in a list, at rest and in the air. */
+export function rowCardStyles(palette: Palette): Record<'card' | 'lifted', ViewStyle> {
   return {
     card: { ...cardStyle(palette), marginHorizontal: space.md, marginBottom: ROW_GAP },
     lifted: { borderColor: palette.action, boxShadow: FLOATING_SHADOW },
-    vacated: { opacity: 0 },
   };
 }

@@ -1,9 +1,9 @@
 // Focus, the keyboard and leaving a form, on the phone's own code.
+import { emitAppState } from '@/testing/jest/appState';
 import { press, renderApp, settle, type } from '@/testing/jest/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import {
   AccessibilityInfo,
-  AppState,
   DeviceEventEmitter,
   Keyboard,
   Modal,
@@ -85,8 +85,7 @@ test('after "+ Add new…", the field takes the focus only when the menu has gon
   fireEvent.press(screen.getByTestId('add-new-option'));
   await settle(100);
   expect(focused()).toEqual([]);
-  if (isAndroid)
-    act(() => AppState.addEventListener.mock.calls.findLast(([event]) => event === 'focus')[1]());
+  if (isAndroid) emitAppState('focus');
   await settle(100);
   expect(focused()).toEqual(['option-label']);
 });

@@ -1,10 +1,11 @@
 import { names, press, renderApp, row, settle, type } from '@/testing/jest/renderApp';
 import { selectionAsync } from 'expo-haptics';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { checkBackup } from '@/core/backup/check';
+import { emitAppState } from '@/testing/jest/appState';
 import { sampleBackup } from '@/testing/sampleData';
 
 import { describeAttributes } from '../stock/attributes';
@@ -89,10 +90,16 @@ test('the list settles when the app returns to the foreground', async () => {
   );
   for (let tap = 0; tap < 2; tap++) await press(row('A').getByTestId('plus'));
   expect(names()).toEqual(['A', 'B']);
-  const [, onChange] = AppState.addEventListener.mock.calls.findLast(
-    ([event]) => event === 'change',
-  );
-  act(() => onChange('active'));
+  emitAppState('change', 'active');
   await settle();
   expect(names()).toEqual(['B', 'A']);
+});
+
+test('a filtered list offers no way to reorder', async () => {
+  await renderApp({ A: 0, B: 0 });
+  await press('open-filter');
+  await press('filter-out-of-stock');
+  await press('filter-apply');
+  expect(screen.queryByTestId('drag-handle')).toBeNull();
+  expect(screen.getByLabelText(/^B,/).props.accessibilityActions).toBeUndefined();
 });

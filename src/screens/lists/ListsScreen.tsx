@@ -88,7 +88,6 @@ export function ListsScreen(): ReactElement {
         </AppText>
         <ReorderableList
           ids={ids}
-          rowHeight={pitch}
           renderRow={renderRow}
           onMove={move}
           topFor={kind}

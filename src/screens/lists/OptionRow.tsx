@@ -37,6 +37,7 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
   const { t } = useTranslation();
   const styles = useStyles();
   const { label } = option;
+  const lift = (): void => props.onLift?.(option.id);
   const hasSwatch = option.kind === 'color';
   const room = useWindowDimensions().width - TRIM - (hasSwatch ? SWATCH + space.sm : 0);
   return (
@@ -45,14 +46,14 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
       style={[
         styles.card,
         styles.row,
-        props.look && styles[props.look],
+        props.isLifted && styles.lifted,
         { height: props.pitch - ROW_GAP },
       ]}
     >
-      <DragHandle onGrab={props.lift} />
+      <DragHandle onGrab={lift} />
       <Touchable
         onPress={props.onRename}
-        onLongPress={props.lift}
+        onLongPress={lift}
         delayLongPress={LIFT_DELAY_MS}
         {...moveActions(t, props.onNudge)}
         style={[styles.row, styles.face]}

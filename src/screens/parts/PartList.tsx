@@ -103,7 +103,6 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
     <ReorderableList
       ids={items}
       typeOf={typeOf}
-      rowHeight={layout.pitch}
       renderRow={renderRow}
       footerHeight={FLOATING_ADD_ROOM}
       topFor={query}

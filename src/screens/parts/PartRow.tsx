@@ -57,11 +57,11 @@ function renderLine({ size, pieces }: Line, key: number): ReactElement {
 }
 
 /** Keeps no state of its own: FlashList hands a row's state on to another part. */
-export const PartRow = memo(function PartRow({ id, kit, lift, look }: Props): ReactElement {
+export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Props): ReactElement {
   const part = useLivePart(id);
   const { t, options, layout } = kit;
   const { styles } = layout;
-  const card = [styles.card, look && styles[look]];
+  const card = [styles.card, isLifted && styles.lifted];
   if (!part) return <View style={card} />;
 
   const words = stockWords(t);
@@ -90,9 +90,9 @@ export const PartRow = memo(function PartRow({ id, kit, lift, look }: Props): Re
       <Touchable
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => kit.onOpen(id)}
-        onLongPress={lift}
+        onLongPress={onLift && (() => onLift(id))}
         delayLongPress={LIFT_DELAY_MS}
-        {...(lift && moveActions(t, (nudge) => kit.onNudge(id, nudge)))}
+        {...(onLift && moveActions(t, (nudge) => kit.onNudge(id, nudge)))}
         style={styles.face}
       >
         <Swatch
@@ -104,7 +104,7 @@ export const PartRow = memo(function PartRow({ id, kit, lift, look }: Props): Re
         <View style={styles.details}>
           {detailLines(details, layout.detailsWidth, layout.isNarrow).map(renderLine)}
         </View>
-        {lift || look ? (
+        {onLift || isLifted ? (
           <Glyph testID="drag-handle" tone="secondary" style={styles.handle}>
             ≡
           </Glyph>

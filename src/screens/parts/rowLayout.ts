@@ -16,10 +16,7 @@ const BORDERS = 2;
 
 export const SWATCH_SIZE = 22;
 
-type Styles = Record<
-  'card' | 'lifted' | 'vacated' | 'face' | 'swatch' | 'details' | 'stepper',
-  ViewStyle
-> &
+type Styles = Record<'card' | 'lifted' | 'face' | 'swatch' | 'details' | 'stepper', ViewStyle> &
   Record<'handle' | 'net', TextStyle>;
 
 export interface RowLayout {

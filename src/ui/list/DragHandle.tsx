@@ -5,7 +5,7 @@ import { Glyph } from '../components/AppText';
 import { TARGET } from '../theme';
 
 /** Lifts its row the moment that it is touched. Screen readers have the row's own move actions. */
-export function DragHandle({ onGrab }: { onGrab?: () => void }): ReactElement {
+export function DragHandle({ onGrab }: { onGrab: () => void }): ReactElement {
   return (
     <View
       testID="option-handle"

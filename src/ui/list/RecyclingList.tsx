@@ -5,6 +5,7 @@ import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { DISMISS_ON_DRAG } from '../keyboard';
+import type { Lift } from './drag';
 
 /** FlashList guesses the height of every row it is given before it has measured one. */
 const MEASURED_FIRST = 12;
@@ -16,13 +17,14 @@ const FOLLOW_THE_DATA = { disabled: true };
 // A phone's own scroll view would not let go of the finger for a drag.
 const SCROLLER = Platform.OS === 'web' ? undefined : ScrollView;
 const SLIDE = Platform.OS === 'web' ? ({ transition: 'top 120ms' } as ViewStyle) : null;
+const VACATED = { opacity: 0 };
 
 /** While a row is lifted, those between `from` and `to` make room for it. */
-export const GapContext = createContext<{ from: number; to: number; size: number } | null>(null);
+export const LiftContext = createContext<Lift | null>(null);
 
 export interface Scrolling {
   ref: Ref<FlashListRef<string>>;
-  onScroll(offset: number): void;
+  onScroll?: (offset: number) => void;
   /** All rows are in, and it can be scrolled to any of them. */
   onReady(): void;
   typeOf?: (id: string) => string;
@@ -37,13 +39,14 @@ interface CellProps extends ViewProps {
 }
 
 function Cell({ index, style, ...rest }: CellProps): ReactElement {
-  const gap = useContext(GapContext);
-  if (!gap) return <View {...rest} style={style} />;
-  const rows =
-    Number(gap.to <= index && index < gap.from) - Number(gap.from < index && index <= gap.to);
+  const lift = useContext(LiftContext);
+  if (!lift) return <View {...rest} style={style} />;
+  const { from, to, frame } = lift;
+  if (index === from) return <View {...rest} style={[style, VACATED]} />;
+  const rows = Number(to <= index && index < from) - Number(from < index && index <= to);
+  const top = style.top + rows * frame.rowHeight;
   // Only those that the row passes: a recycled cell must not slide in from its last place.
-  const isNear = Math.abs(index - gap.to) <= 1;
-  return <View {...rest} style={[style, isNear && SLIDE, { top: style.top + rows * gap.size }]} />;
+  return <View {...rest} style={[style, Math.abs(index - to) <= 1 && SLIDE, { top }]} />;
 }
 
 interface Props {
@@ -80,7 +83,7 @@ export function RecyclingList({ data, renderItem, scrollEnabled }: Props): React
       contentContainerStyle={{ paddingBottom: footerHeight }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}
-      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
+      onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
       onLoad={() => {
         setMeasured(true);
         onReady();

@@ -1,32 +1,30 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { AppState, StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { tick } from '../haptics';
-import { LiftedRow, type DragValues, type Lift } from './LiftedRow';
-import { GapContext, RecyclingList, ScrollingContext, type Scrolling } from './RecyclingList';
+import { Drag, type Rows } from './drag';
+import { LiftedRow } from './LiftedRow';
+import { LiftContext, RecyclingList, ScrollingContext, type Scrolling } from './RecyclingList';
+import { scrollToRow } from './scrollToRow';
 import { useTouchLock } from './useTouchLock';
 
-/** Without an energy threshold, Reanimated 4 reports a drop half a second late. */
-const SPRING = { damping: 30, mass: 0.4, stiffness: 600, energyThreshold: 1e-6 };
-/** No finger travels this far, so the drag gesture never competes with scrolling. */
-const NEVER = 1e5;
+/**
+ * Past a scroll's own slop, so that Android leaves it a slanted swipe. It never changes, as in a
+ * browser the gesture keeps a distance once it has had one.
+ */
+const ACTIVATION_DISTANCE = 16;
 
 export interface RowDrag {
-  lift?: () => void;
-  look?: 'lifted' | 'vacated';
+  onLift?: (id: string) => void;
+  isLifted?: boolean;
 }
 
-interface Props extends Pick<Scrolling, 'typeOf' | 'footerHeight'> {
-  ids: string[];
-  rowHeight: number;
+interface Props extends Rows, Pick<Scrolling, 'typeOf'> {
   renderRow: (id: string, drag: RowDrag) => ReactNode;
-  /** Without it, rows can't be lifted. */
-  onMove?: (id: string, to: number) => void;
-  onScroll?: (offset: number) => void;
+  onScroll?: Scrolling['onScroll'];
   /** The list goes back to its top whenever this changes. */
   topFor?: unknown;
   /** A row to bring into view. A new object scrolls again. */
@@ -35,113 +33,60 @@ interface Props extends Pick<Scrolling, 'typeOf' | 'footerHeight'> {
 
 const keyOf = (id: string): string => id;
 
-/** Rows of one height that can be lifted and dragged into another order. */
+/** Rows that can be lifted and dragged into another order. */
 export function ReorderableList(props: Props): ReactElement {
-  const { ids, rowHeight, renderRow, onMove, onScroll, topFor, target, typeOf, footerHeight } =
-    props;
+  const { ids, renderRow, onMove, onScroll, topFor, target, typeOf, footerHeight } = props;
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<string>>(null);
-  const dragValues = useRef<DragValues>(null);
   const [isReady, setReady] = useState(false);
-  const [drag, setDrag] = useState<{ lift: Lift; to: number }>();
-  // The library abandons a drag when the rows change under it.
-  const lift = drag?.lift.ids === ids ? drag.lift : undefined;
-  const to = drag?.to ?? 0;
-  const canLift = onMove !== undefined;
+  const [drag] = useState(() => new Drag());
+  const lift = drag.lifted.useValue();
+  const onLift = onMove && drag.lift;
 
-  useTouchLock(frame, lift !== undefined);
+  useTouchLock(frame, lift !== null);
+  useLayoutEffect(() => drag.setRows(list.current, { ids, footerHeight, onMove }));
+  useEffect(() => {
+    const leaves = AppState.addEventListener('change', drag.cancel);
+    return () => {
+      leaves.remove();
+      drag.cancel();
+    };
+  }, [drag]);
 
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topFor]);
-
   useEffect(() => {
-    if (!isReady || !target || target.index < 0) return;
-    // With a row above it, to show where it belongs.
-    const offset = (list.current?.getLayout(target.index)?.y ?? 0) - rowHeight;
-    list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
-  }, [isReady, target, rowHeight]);
+    if (isReady && target) scrollToRow(list.current, target.index);
+  }, [isReady, target]);
 
   const scrolling = useMemo<Scrolling>(
-    () => ({
-      ref: list,
-      onScroll: (offset) => onScroll?.(offset),
-      onReady: () => setReady(true),
-      typeOf,
-      footerHeight,
-    }),
+    () => ({ ref: list, onScroll, onReady: () => setReady(true), typeOf, footerHeight }),
     [onScroll, typeOf, footerHeight],
   );
-  const gap = useMemo(
-    () => (lift ? { from: lift.from, to, size: rowHeight } : null),
-    [lift, to, rowHeight],
-  );
   const renderItem = useCallback(
-    ({ item, drag: start, isActive }: RenderItemParams<string>) =>
-      renderRow(item, {
-        lift: canLift ? start : undefined,
-        look: isActive ? 'vacated' : undefined,
-      }),
-    [renderRow, canLift],
+    ({ item }: { item: string }) => renderRow(item, { onLift }),
+    [renderRow, onLift],
   );
-
-  function begin(from: number): void {
-    const [values, rows] = [dragValues.current, list.current];
-    if (!values || !rows) return;
-    // What an earlier drag, or a swipe that lifted nothing, has left behind.
-    for (const value of [values.touchTranslate, values.activeCellOffset, values.placeholderOffset])
-      value.set(0);
-    const start = rows.getAbsoluteLastScrollOffset();
-    const windowHeight = rows.getWindowSize().height;
-    const end = Math.max(
-      0,
-      rows.getChildContainerDimensions().height + footerHeight - windowHeight,
-    );
-    const startTop = (rows.getLayout(from)?.y ?? 0) - start;
-    const scrollBy = (distance: number): number => {
-      const offset = Math.min(end, Math.max(0, start + distance));
-      rows.scrollToOffset({ offset, animated: false });
-      return offset - start;
-    };
-    setDrag({
-      lift: { from, ids, values, scrollBy, frame: { startTop, rowHeight, windowHeight } },
-      to: from,
-    });
-    tick();
-  }
 
   return (
     <View ref={frame} style={styles.frame}>
       <GestureHandlerRootView>
         <ScrollingContext value={scrolling}>
-          <GapContext value={gap}>
+          <LiftContext value={lift}>
             <DraggableFlatList
               ListComponent={RecyclingList}
               data={ids}
               keyExtractor={keyOf}
               renderItem={renderItem}
-              animationConfig={SPRING}
-              activationDistance={canLift ? 0 : NEVER}
-              dragItemOverflow
-              // Its own starts for any row near an edge, and at full speed. LiftedRow does it instead.
-              autoscrollThreshold={-1}
+              scrollEnabled={!lift}
+              activationDistance={ACTIVATION_DISTANCE}
               containerStyle={styles.frame}
-              onAnimValInit={(values) => (dragValues.current = values)}
-              onDragBegin={begin}
-              onPlaceholderIndexChange={(index) => setDrag((old) => old && { ...old, to: index })}
-              onDragEnd={(move) => {
-                setDrag(undefined);
-                // The library lets go of a row only when the order changes.
-                dragValues.current?.activeIndexAnim.set(-1);
-                dragValues.current?.scrollOffset.set(0);
-                const id = lift?.ids[move.from];
-                if (id !== undefined && move.from !== move.to) onMove?.(id, move.to);
-              }}
+              onAnimValInit={drag.setPan}
+              onPanEnd={drag.end}
             />
-          </GapContext>
+          </LiftContext>
         </ScrollingContext>
       </GestureHandlerRootView>
-      {lift ? (
-        <LiftedRow lift={lift}>{renderRow(ids[lift.from] ?? '', { look: 'lifted' })}</LiftedRow>
-      ) : null}
+      {lift ? <LiftedRow lift={lift}>{renderRow(lift.id, { isLifted: true })}</LiftedRow> : null}
     </View>
   );
 }

@@ -12,6 +12,14 @@ export interface DragFrame {
   windowHeight: number;
 }
 
+/** Where the lifted row's top is in the list's window. Part of it always stays in view. */
+export function rowTop({ startTop, rowHeight, windowHeight }: DragFrame, travel: number): number {
+  'worklet';
+  const highest = Math.min(startTop, -rowHeight / 3);
+  const lowest = Math.max(startTop, windowHeight - (rowHeight * 2) / 3);
+  return Math.min(lowest, Math.max(highest, startTop + travel));
+}
+
 /** Gives a function from the finger's travel, and the seconds since the last call, to a scroll. */
 export function autoScroller(frame: DragFrame): (travel: number, seconds: number) => number {
   const { startTop, rowHeight, windowHeight } = frame;
