@@ -7,7 +7,8 @@ import { UNSET } from '@/core/filter';
 import { searchLabels } from '@/core/search';
 import type { OptionInput, OptionKind } from '@/core/types';
 import { useOptions } from '@/hooks/useOptions';
-import { Select, type Choice } from '@/ui/components/Select';
+import type { Choice } from '@/ui/components/ChoiceList';
+import { Select } from '@/ui/components/Select';
 
 import { CommonOptions } from '../options/CommonOptions';
 
@@ -49,7 +50,7 @@ export const AttributeSelect = memo(function AttributeSelect(props: Props): Reac
       narrow={searchLabels}
       onChange={(value) => onChoose(kind, value === UNSET ? null : value)}
       onAddNew={(label) => onAddNew(kind, label)}
-      Footer={({ search, close }) => (
+      renderFooter={(search, close) => (
         <CommonOptions
           kind={kind}
           search={search}

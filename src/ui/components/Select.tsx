@@ -1,52 +1,30 @@
-import {
-  useMemo,
-  useRef,
-  useState,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
-import { cutMiddle } from '../fitText';
-import { DISMISS_ON_DRAG } from '../keyboard';
-import { useTextScale } from '../textScale';
-import { cardStyle, corner, space, TARGET, themedStyles, TYPE } from '../theme';
-import { AppText, Glyph, Overline, typeStyle } from './AppText';
+import { cardStyle, corner, space, themedStyles } from '../theme';
+import { Glyph, Overline, typeStyle } from './AppText';
 import { Button } from './Button';
+import { CHOICE_SWATCH, ChoiceList, type Choice } from './ChoiceList';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Swatch } from './Swatch';
 import { Touchable } from './Touchable';
 
 const SEARCH_FROM = 9;
-const SWATCH = 24;
-/** What a row spends on its padding, swatch and tick. */
-const ROW_TRIM = 104;
-/** Rows that stay in view above the chosen one. */
-const ROWS_ABOVE = 2;
 const MENU_HEIGHT = 0.66;
-
-export interface Choice {
-  value: string;
-  label: string;
-  hex?: string | null;
-  /** Stands for "none". */
-  isQuiet?: boolean;
-}
 
 interface Props {
   label: string;
-  choices: readonly Choice[];
+  choices: Choice[];
   chosen: Choice;
   onChange: (value: string) => void;
   /** Called with what had been typed into the search. */
   onAddNew: (searched: string) => void;
   narrow: (choices: readonly Choice[], search: string) => Choice[];
   /** Stands under the choices. */
-  Footer: ComponentType<{ search: string; close: () => void }>;
+  renderFooter: (search: string, close: () => void) => ReactNode;
   testID: string;
 }
 
@@ -54,21 +32,11 @@ interface Props {
 export function Select({ label, choices, chosen, testID, narrow, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scale = useTextScale();
-  const labelEms = (useWindowDimensions().width - ROW_TRIM) / (TYPE.body[0] * scale);
-  const rowHeight = Math.max(TARGET, Math.ceil(TYPE.body[1] * scale) + space.lg);
   const dropdown = useRef<IDropdownRef>(null);
   const [search, setSearch] = useState('');
-  // The library writes into its items.
-  const items = useMemo(
-    () => narrow(choices, search).map((choice) => ({ ...choice })),
-    [choices, narrow, search],
-  );
-  const hasSwatches = useMemo(() => choices.some(({ hex }) => hex), [choices]);
-  const chosenIndex = choices.findIndex(({ value }) => value === chosen.value);
   const close = (): void => dropdown.current?.close();
 
-  const renderMenu = (list: ReactNode): ReactElement => (
+  const renderMenu = (select: (choice: Choice) => void): ReactElement => (
     <Sheet
       title={label}
       onClose={close}
@@ -98,23 +66,17 @@ export function Select({ label, choices, chosen, testID, narrow, ...props }: Pro
         )
       }
     >
-      {list}
+      <ChoiceList
+        // Each search starts at its first match.
+        key={search}
+        choices={narrow(choices, search)}
+        chosen={chosen.value}
+        showsChosen={search === ''}
+        hasSwatches={choices.some(({ hex }) => hex)}
+        footer={props.renderFooter(search, close)}
+        onSelect={select}
+      />
     </Sheet>
-  );
-
-  const renderItem = (choice: Choice, isChosen?: boolean): ReactElement => (
-    <View style={[styles.item, isChosen && styles.chosenItem, { height: rowHeight }]}>
-      {hasSwatches ? <Swatch hex={choice.hex} size={SWATCH} /> : null}
-      <AppText
-        bold={isChosen}
-        tone={choice.isQuiet ? 'secondary' : 'text'}
-        numberOfLines={1}
-        style={styles.grow}
-      >
-        {cutMiddle(choice.label, labelEms)}
-      </AppText>
-      {isChosen ? <Glyph tone="link">✓</Glyph> : null}
-    </View>
   );
 
   return (
@@ -124,7 +86,7 @@ export function Select({ label, choices, chosen, testID, narrow, ...props }: Pro
         ref={dropdown}
         testID={testID}
         accessibilityLabel={`${label}: ${chosen.label}`}
-        data={items}
+        data={choices}
         labelField="label"
         valueField="value"
         value={chosen.value}
@@ -133,32 +95,12 @@ export function Select({ label, choices, chosen, testID, narrow, ...props }: Pro
         onBlur={() => setSearch('')}
         Touchable={Touchable}
         renderMenu={renderMenu}
-        renderItem={renderItem}
-        autoScroll={false}
-        flatListProps={{
-          accessibilityLabel: undefined,
-          initialNumToRender: 12,
-          initialScrollIndex:
-            chosenIndex > ROWS_ABOVE * 2 && search === '' ? chosenIndex - ROWS_ABOVE : undefined,
-          getItemLayout: (_, index) => ({ length: rowHeight, offset: rowHeight * index, index }),
-          keyboardDismissMode: DISMISS_ON_DRAG,
-          ListEmptyComponent: (
-            <AppText tone="secondary" style={styles.nothing}>
-              {t('common.nothingFound')}
-            </AppText>
-          ),
-          ListFooterComponent: (
-            <View style={styles.footer}>
-              <props.Footer search={search} close={close} />
-            </View>
-          ),
-        }}
         style={styles.box}
         selectedTextStyle={[styles.value, chosen.isQuiet && styles.quiet]}
         placeholderStyle={styles.value}
         renderLeftIcon={() => (
           <View style={[styles.lead, chosen.hex ? styles.beforeLabel : null]}>
-            {chosen.hex ? <Swatch hex={chosen.hex} size={SWATCH} /> : null}
+            {chosen.hex ? <Swatch hex={chosen.hex} size={CHOICE_SWATCH} /> : null}
           </View>
         )}
         renderRightIcon={() => (
@@ -180,9 +122,4 @@ const useStyles = themedStyles((palette) => ({
   quiet: { color: palette.secondary },
   arrow: { paddingHorizontal: space.lg },
   addNew: { flexShrink: 1, maxWidth: '55%' },
-  grow: { flex: 1 },
-  item: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg },
-  chosenItem: { backgroundColor: palette.inset },
-  nothing: { padding: space.lg },
-  footer: { padding: space.lg, paddingTop: space.sm },
 }));
