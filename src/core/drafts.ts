@@ -65,7 +65,7 @@ export function checkDraftQuantity(typed: string, original?: Part): Checked<numb
   return original ? refused('quantityBlank') : { value: 0 };
 }
 
-/** `original` is the part being edited, as the form found it. */
+/** `original` is the part being edited, as it is stored. */
 export function checkPartDraft(
   draft: PartDraft,
   original?: Part,

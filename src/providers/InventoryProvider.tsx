@@ -1,5 +1,12 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { I18nContext } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -19,8 +26,8 @@ interface Props {
 
 /** Shows its children only once the database is open. */
 export function InventoryProvider({ children, opening, renderFailure }: Props): ReactElement {
-  const { i18n } = useTranslation();
-  const [translator] = useState(i18n);
+  // The instance itself: useTranslation gives a copy, whose language never changes.
+  const translator = useContext(I18nContext).i18n;
   const [attempt, setAttempt] = useState(0);
   const [{ inventory, problem }, setOutcome] = useState<{
     inventory?: Inventory;

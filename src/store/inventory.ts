@@ -14,6 +14,7 @@ import type {
   PartInput,
   Preferences,
   CsvPart,
+  Sort,
   StockChange,
 } from '@/core/types';
 import type { Catalog, Lookups, Repository, WithOptions } from '@/repositories/repository';
@@ -212,7 +213,7 @@ export class Inventory {
   }
 
   addCsvParts(parts: readonly CsvPart[]): Promise<void> {
-    return this.startAfresh(this.repository.addCsvParts(parts));
+    return this.startAfresh(this.repository.addCsvParts(parts), this.query.getState().sort);
   }
 
   deleteAll(): Promise<void> {
@@ -250,13 +251,13 @@ export class Inventory {
     return (await this.write(written, ({ options }) => this.setCatalog({ options }))).option;
   }
 
-  private async startAfresh(written: Promise<Catalog>): Promise<void> {
+  private async startAfresh(written: Promise<Catalog>, sort?: Sort): Promise<void> {
     await this.write(written, (catalog) => {
       this.listing.clear();
       this.cache.updateAll(() => undefined);
       this.lastUsed = NOTHING_USED;
       this.setCatalog(catalog);
-      this.query.dispatch(restarted(catalog.preferences.defaultSort));
+      this.query.dispatch(restarted(sort ?? catalog.preferences.defaultSort));
       this.generation.update((count) => count + 1);
     });
   }

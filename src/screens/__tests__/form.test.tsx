@@ -1,3 +1,4 @@
+import { openInventory } from '@/startup/openInventory';
 import { press, renderApp, settle, type } from '@/testing/jest/renderApp';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -122,4 +123,21 @@ test('a stored label "Unset" is told from the real one', async () => {
   expect(
     screen.getAllByTestId('select-choice').map(({ props }) => props.accessibilityLabel),
   ).toEqual(['Unset', '“Unset”']);
+});
+
+test('an open form follows a change of stock, in its field and its preview', async () => {
+  const { repository } = await renderApp({ Pin: 100 });
+  const inventory = await openInventory();
+  const [{ id }] = (await repository.exportAll()).parts;
+  const { movement } = await act(() =>
+    inventory.adjust(id, { mode: 'consume', amount: 20, note: null }),
+  );
+  await press('part-name');
+  await press('edit-part');
+  await act(() => inventory.undo(movement));
+  expect(screen.getByTestId('field-quantity')).toHaveDisplayValue('100');
+  await type('field-quantity', '80');
+  expect(screen.getByText('Correction −20 (100 → 80)')).toBeOnTheScreen();
+  await press('form-save');
+  expect(screen.getByTestId('detail-quantity')).toHaveTextContent('80');
 });

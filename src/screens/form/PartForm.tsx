@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { checkDraftQuantity, draftOf, EMPTY_PART_DRAFT, type PartDraft } from '@/core/drafts';
 import { OPTION_KINDS, type Part } from '@/core/types';
+import { useLatest } from '@/hooks/useLatest';
 import { signed } from '@/i18n/format';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
@@ -35,19 +36,20 @@ function firstDraft({ original, copied }: Props): PartDraft {
 }
 
 /** In the header, which leaves the bar over the keyboard to Save. */
-function CancelButton({ label, disabled }: { label: string; disabled: boolean }): ReactElement {
+function CancelButton(props: { label: string; disabled: boolean; onPress(): void }): ReactElement {
+  const { label, disabled } = props;
+  const onPress = useLatest(props.onPress);
   const options = useMemo(() => {
     const headerRight = (): ReactElement => (
       <Button
         kind="plain"
         testID="form-cancel"
-        {...{ label, disabled }}
-        onPress={() => router.back()}
+        {...{ label, disabled, onPress }}
         style={styles.cancel}
       />
     );
     return { headerRight };
-  }, [label, disabled]);
+  }, [label, disabled, onPress]);
   return <Stack.Screen options={options} />;
 }
 
@@ -76,6 +78,7 @@ export function PartForm(props: Props): ReactElement {
       <CancelButton
         label={t(saving.isBetweenBags ? 'form.done' : 'common.cancel')}
         disabled={isBusy}
+        onPress={() => (saving.isBetweenBags ? saving.save('leave') : router.back())}
       />
       <Page
         actions={

@@ -40,6 +40,12 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
   const [draft, setDraft] = useState(first);
   const [editor, setEditor] = useState<OpenEditor>();
   const [hasTriedSave, setTriedSave] = useState(false);
+  // The stock can change under an open form. A field that wasn't typed in follows it.
+  if (original && first.quantity !== baseline.quantity) {
+    const { quantity } = first;
+    setBaseline({ ...baseline, quantity });
+    if (draft.quantity === baseline.quantity) setDraft({ ...draft, quantity });
+  }
   const refs = {
     name: useRef<TextInput>(null),
     quantity: useRef<TextInput>(null),
