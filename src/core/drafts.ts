@@ -120,7 +120,8 @@ export function checkAdjustDraft(
   const amount = checkTypedCount(typed.amount, mode === 'count' ? 0 : 1);
   const result =
     amount.problem || mode === 'count' ? amount : quantityAfter(stock, deltaOf(mode, amount.value));
-  const note = checkNote(typed.note);
+  // A count that agrees logs nothing, so there is nothing for a note to go with.
+  const note = checkNote(result.value === stock ? null : typed.note);
   const isValid = !amount.problem && !result.problem && !note.problem;
   return {
     problems: { amount: result.problem, note: note.problem },

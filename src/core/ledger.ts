@@ -1,6 +1,6 @@
 import { checkCount, MAX_QUANTITY } from './fields';
 import { refused, type Checked } from './problem';
-import type { Reason } from './types';
+import type { Movement, Reason } from './types';
 
 /** Taps on one part this close together become one movement. */
 export const TAP_WINDOW_MS = 1500;
@@ -34,6 +34,11 @@ export function directionOf(delta: number): Direction {
 
 export function deltaOf(direction: Direction, amount: number): number {
   return direction === 'replenish' ? amount : -amount;
+}
+
+/** Taking back the first stock would leave a part at 0 with no history. */
+export function canUndo({ reason }: Pick<Movement, 'reason'>): boolean {
+  return reason !== 'initial';
 }
 
 export interface Tap {

@@ -13,12 +13,15 @@ export type ProblemCode =
   | 'notEnoughRoom'
   | 'reasonMismatch'
   | 'undoTooLate'
+  | 'undoInitial'
   | 'partGone'
   | 'optionGone'
   | 'storageFailed'
   | 'storageFull'
   | 'storageDamaged'
   | 'storageNewer'
+  | 'writeUnconfirmed'
+  | 'programFault'
   | 'fileFailed'
   | 'fileTooLarge'
   | 'fileNotUtf8'
@@ -74,8 +77,15 @@ export class ProblemError extends Error {
   }
 }
 
+/** For telling the user. An error that no rule or device raised is a fault of the app, and is logged. */
 export function problemOf(error: unknown): Problem {
-  return error instanceof ProblemError ? error.problem : { code: 'storageFailed' };
+  if (error instanceof ProblemError) return error.problem;
+  console.error(error);
+  return { code: 'programFault' };
+}
+
+export function codeOf(error: unknown): ProblemCode | undefined {
+  return error instanceof ProblemError ? error.problem.code : undefined;
 }
 
 export type Checked<T> =
@@ -92,5 +102,5 @@ export function valueOrThrow<T>(checked: Checked<T>): T {
 
 /** Whether the storage itself failed, as against a rule that refused something. */
 export function isStorageFailure(error: unknown): boolean {
-  return problemOf(error).code.startsWith('storage');
+  return codeOf(error)?.startsWith('storage') ?? false;
 }

@@ -1,8 +1,8 @@
 import { ProblemError } from '@/core/problem';
 
 import { firstValue, type Connection, type Sql } from './connection';
-import { inTransaction } from './queue';
 import { SCHEMA_STEPS } from './schema';
+import { namingFailures } from './storageError';
 
 // FULL, because the app promises that a tap is kept; on an iPhone that takes fullfsync too.
 // Large pages quarter an import's file calls. The cache is a ceiling of 32 MB.
@@ -23,10 +23,10 @@ async function upgradeSchema(sql: Sql): Promise<void> {
   if (version > SCHEMA_STEPS.length) throw new ProblemError({ code: 'storageNewer' });
   await sql.script(PRAGMAS);
   if (version === SCHEMA_STEPS.length) return;
-  await inTransaction(sql, async () => {
-    for (const step of SCHEMA_STEPS.slice(version)) await step(sql);
-    await sql.script(`PRAGMA user_version = ${SCHEMA_STEPS.length}`);
-  });
+  // On a failure, closing the connection rolls back.
+  await sql.script('BEGIN IMMEDIATE');
+  for (const step of SCHEMA_STEPS.slice(version)) await step(sql);
+  await sql.script(`PRAGMA user_version = ${SCHEMA_STEPS.length}; COMMIT`);
 }
 
 /** A connection that is up to date and prepared. On a failure the file is left as it is. */
@@ -34,13 +34,13 @@ export async function openConnection(
   connect: () => Promise<Connection>,
   prepare: (sql: Sql) => Promise<void>,
 ): Promise<Connection> {
-  const connection = await connect();
+  const connection = await namingFailures(connect());
   try {
     await upgradeSchema(connection);
     await prepare(connection);
     return connection;
   } catch (error) {
-    await connection.close().catch(() => undefined);
+    await connection.close();
     throw error;
   }
 }

@@ -11,9 +11,9 @@ export function usePartList(): ListState {
   const inventory = useInventory();
   useFocusEffect(
     useCallback(() => {
-      void inventory.settleList();
+      void inventory.resume();
       const returns = AppState.addEventListener('change', (state) => {
-        if (state === 'active') void inventory.settleList();
+        if (state === 'active') void inventory.resume();
       });
       return () => returns.remove();
     }, [inventory]),

@@ -3,45 +3,58 @@ import { useTranslation } from 'react-i18next';
 
 import { isStorageFailure, problemOf } from '@/core/problem';
 import { describeProblem } from '@/i18n/format';
-import { dismissToast, showToast, shownFailure } from '@/ui/toasts';
+import { environment } from '@/services/device';
+import { dismissToast, showToast, shownFailure, withdrawUndo } from '@/ui/toasts';
 
-/** Shows a toast if the write fails. If it succeeds, the toast of an earlier failure goes. */
-export function useReport(): (write: Promise<unknown>) => Promise<void> {
+/** Says whether a write succeeded. A failure shows a toast, and a success takes an earlier one away. */
+export function useReport(): (write: Promise<unknown>) => Promise<boolean> {
   const { t } = useTranslation();
   return useCallback(
     async (write) => {
+      // Its Undo would be taken for an Undo of this write.
+      withdrawUndo();
       // One that appears while this write is under way is about another, and stays.
       const earlier = shownFailure();
       try {
         await write;
         dismissToast(earlier);
+        return true;
       } catch (error) {
         const cause = describeProblem(t, problemOf(error));
         const message = isStorageFailure(error) ? t('common.notSaved', { cause }) : cause;
         showToast({ message, tone: 'danger' });
+        return false;
       }
     },
     [t],
   );
 }
 
+interface Submitter {
+  submit(task: () => Promise<unknown>): void;
+  isBusy: boolean;
+  /** The same for every try of one change, until a try succeeds. */
+  attemptId: string;
+}
+
 /** Runs one write at a time, and reports it. */
-export function useSubmit(): { submit(task: () => Promise<unknown>): void; isBusy: boolean } {
+export function useSubmit(): Submitter {
   const report = useReport();
   // State alone is too late: a key that repeats can arrive before the next render.
   const isLocked = useRef(false);
   const [isBusy, setBusy] = useState(false);
+  const [attemptId, setAttemptId] = useState(environment.makeUuid);
 
   const submit = useCallback(
     async (task: () => Promise<unknown>) => {
       if (isLocked.current) return;
       isLocked.current = true;
       setBusy(true);
-      await report(task());
+      if (await report(task())) setAttemptId(environment.makeUuid());
       isLocked.current = false;
       setBusy(false);
     },
     [report],
   );
-  return { submit, isBusy };
+  return { submit, isBusy, attemptId };
 }

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Encoding } from '@/core/csv/columns';
-import { problemOf, type Problem } from '@/core/problem';
+import { codeOf, problemOf, type Problem } from '@/core/problem';
 import type { PickedFile } from '@/core/types';
 import { describeProblem } from '@/i18n/format';
-import { pickFile, saveToFolder, shareFile } from '@/services/files';
 import type { OutgoingFile } from '@/services/outgoingFile';
 import * as transfer from '@/services/transfer';
 import type { BackupPreview, CsvPreview } from '@/services/transfer';
@@ -44,14 +43,14 @@ export function useTransfer(): Transfer {
   function exporting(task: () => Promise<void>): void {
     dismissToast(shownFailure());
     holdScreen(t('transfer.exporting'), task).catch((error: unknown) => {
-      const cause = describeProblem(t, transfer.asFileProblem(error).problem);
+      const cause = describeProblem(t, problemOf(error));
       showToast({ message: t('transfer.exportFailed', { cause }), tone: 'danger' });
     });
   }
 
   function checking(task: () => Promise<void>): void {
     holdScreen(t('transfer.checking'), task).catch((error: unknown) =>
-      ask({ kind: 'refused', problem: transfer.asFileProblem(error).problem }),
+      ask({ kind: 'refused', problem: problemOf(error) }),
     );
   }
 
@@ -62,8 +61,8 @@ export function useTransfer(): Transfer {
 
   async function deliverBackup(file: OutgoingFile, destination: Destination): Promise<void> {
     // No "saved" after sharing: the share sheet doesn't say whether the user cancelled.
-    if (destination === 'share') await shareFile(file);
-    else if (await saveToFolder(file))
+    if (destination === 'share') await transfer.share(file);
+    else if (await transfer.save(file))
       showToast({ message: t('transfer.savedAs', { name: file.name }) });
     else return;
     // The backup is out, even if a full disk has no room for its date.
@@ -78,7 +77,7 @@ export function useTransfer(): Transfer {
         preview: await transfer.previewCsv(file, encoding, lookups, options),
       });
     } catch (error) {
-      if (problemOf(error).code !== 'csvEncoding') throw error;
+      if (codeOf(error) !== 'csvEncoding') throw error;
       const choose = (next: Encoding): void => afterAnswer(checking, () => previewCsv(file, next));
       ask({ kind: 'encoding', choose });
     }
@@ -96,16 +95,16 @@ export function useTransfer(): Transfer {
       }),
     exportCsv: () =>
       exporting(async () =>
-        shareFile(await transfer.csvFile(lookups, (field) => t(`fields.${field}`))),
+        transfer.share(await transfer.csvFile(lookups, (field) => t(`fields.${field}`))),
       ),
     importBackup: () =>
       checking(async () => {
-        const file = await pickFile();
+        const file = await transfer.pick();
         if (file) ask({ kind: 'backup', preview: await transfer.previewBackup(file, lookups) });
       }),
     importCsv: () =>
       checking(async () => {
-        const file = await pickFile();
+        const file = await transfer.pick();
         if (file) await previewCsv(file, 'utf-8');
       }),
   };

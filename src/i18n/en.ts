@@ -12,9 +12,10 @@ const problems = {
   quantityBlank: 'Enter a quantity (0 if none are left)',
   wholeNumber: 'Enter a whole number from {{min}} to 99,999',
   notEnoughStock: 'Only {{stock}} in stock',
-  notEnoughRoom: 'Only {{room}} more will fit (the limit is 99,999)',
+  notEnoughRoom: 'You can add up to {{room}} more (the limit is 99,999)',
   reasonMismatch: 'Replenish adds stock and Consume takes it away',
   undoTooLate: 'This can’t be undone, as the stock has changed since.',
+  undoInitial: 'The first stock can’t be undone. Use Count to correct it.',
   partGone: 'This part no longer exists',
   optionGone: 'This option no longer exists',
   storageFailed: 'Couldn’t reach your data. Nothing was changed. Try again.',
@@ -22,6 +23,9 @@ const problems = {
   storageDamaged:
     'The data file is damaged. It has been left as it is. If trying again doesn’t help, reinstall the app and import your latest backup.',
   storageNewer: 'Your data comes from a newer version and is untouched. Update the app to open it.',
+  writeUnconfirmed:
+    'It isn’t certain that this was saved. Check the number. A second Save never counts it twice.',
+  programFault: 'The app ran into a fault of its own. What was already saved is safe.',
   fileFailed: 'The file couldn’t be read or written. Check the free space and try again.',
   fileTooLarge: 'The file is over 100 MB, the limit for a backup.',
   fileNotUtf8: 'The file isn’t UTF-8 text. Save it as UTF-8, or use the file as it was exported.',
@@ -84,6 +88,8 @@ export const en = {
     notSaved: 'Couldn’t save. {{cause}}',
     storageUnavailable: 'Storage unavailable',
     readFailed: 'Couldn’t read your data',
+    fault: 'This screen couldn’t be shown',
+    faultHint: 'The app ran into a fault of its own. Your saved data is safe.',
     notFound: 'There is nothing here',
     notFoundHint: 'It may have been deleted.',
     backToParts: 'Back to parts',
@@ -162,7 +168,13 @@ export const en = {
     mode: 'Kind of change',
     modes: { consume: 'Consume', replenish: 'Replenish', count: 'Count' },
     amount: 'Amount',
-    counted: 'In the drawer',
+    counted: 'Counted',
+    save: {
+      consume: 'Save: use {{amount}}',
+      replenish: 'Save: add {{amount}}',
+      count: 'Save: set to {{amount}}',
+    },
+    agrees: 'The count matches, so only the date is updated. No note is kept.',
     useNote: 'Use the last note: {{note}}',
   },
   detail: {
@@ -176,6 +188,10 @@ export const en = {
     historyCut: 'Only the newest {{shown}} entries are shown. A backup holds the older ones too.',
     left: '→ {{quantity}}',
     undo: 'Undo this change',
+    undoShort: 'Undo…',
+    undoTitle: 'Undo “{{entry}}”?',
+    undoMessage:
+      'The entry of {{moment}} will be removed, and the stock will go from {{before}} to {{after}}.',
     movedToTop: 'Moved to the top of the Custom order',
     copy: 'Copy',
     edit: 'Edit',
@@ -251,6 +267,8 @@ export const en = {
     deleteAllMessage: 'All parts, lists and history will be deleted. This can’t be undone.',
     typeDelete: 'Type DELETE to confirm',
     deletedAll: 'All data deleted',
+    wipeLater:
+      'Traces of it are still in the app’s file. They will be wiped once the device has free space.',
   },
   transfer: {
     exportBackup: 'Export backup',

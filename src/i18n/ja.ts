@@ -23,6 +23,7 @@ export const ja: Translated<Messages> = {
     notEnoughRoom: '補充できるのはあと{{room}}までです（上限99,999）',
     reasonMismatch: '補充は在庫を増やし、使用は在庫を減らします',
     undoTooLate: 'そのあとで在庫数が変わったため、取り消せません。',
+    undoInitial: '初期在庫は取り消せません。「数え直し」で修正してください。',
     partGone: 'このパーツは削除されています',
     optionGone: 'この項目は削除されています',
     storageFailed:
@@ -33,6 +34,9 @@ export const ja: Translated<Messages> = {
       'データファイルが破損しています。ファイルは変更していません。再試行しても直らないときは、アプリを入れ直して最新のバックアップを読み込んでください。',
     storageNewer:
       '新しいバージョンで作られたデータです。アプリを更新してください。データは消えていません。',
+    writeUnconfirmed:
+      '保存できたか確認できません。在庫数を確かめてください。もう一度「保存」を押しても二重には記録されません。',
+    programFault: 'アプリの不具合が起きました。保存済みのデータは無事です。',
     fileFailed: 'ファイルを読み書きできませんでした。空き容量を確認して、もう一度お試しください。',
     fileTooLarge: 'ファイルが上限の100 MBを超えています。',
     fileNotUtf8:
@@ -92,6 +96,8 @@ export const ja: Translated<Messages> = {
     notSaved: '保存できませんでした。{{cause}}',
     storageUnavailable: 'データを開けません',
     readFailed: 'データを読み込めませんでした',
+    fault: 'この画面を表示できません',
+    faultHint: 'アプリの不具合が起きました。保存済みのデータは無事です。',
     notFound: 'ページが見つかりません',
     notFoundHint: '一覧から選び直してください。',
     backToParts: 'パーツ一覧へ戻る',
@@ -162,7 +168,13 @@ export const ja: Translated<Messages> = {
     mode: '調整の種類',
     modes: { consume: '使用', replenish: '補充', count: '数え直し' },
     amount: '数量',
-    counted: '実際の在庫数',
+    counted: '数えた数',
+    save: {
+      consume: '保存：{{amount}}を使用',
+      replenish: '保存：{{amount}}を補充',
+      count: '保存：在庫を{{amount}}にする',
+    },
+    agrees: '在庫数が合っているため、更新日だけを記録します。メモは残りません。',
     useNote: '前回のメモを使う：{{note}}',
   },
   detail: {
@@ -177,6 +189,9 @@ export const ja: Translated<Messages> = {
       '新しい{{shown}}件だけを表示しています。それより前の履歴もバックアップには含まれます。',
     left: '→ {{quantity}}',
     undo: 'この変更を元に戻す',
+    undoShort: '元に戻す…',
+    undoTitle: '「{{entry}}」を元に戻しますか？',
+    undoMessage: '{{moment}}の履歴を削除し、在庫数を{{before}}から{{after}}に戻します。',
     movedToTop: '「手動で並べた順」の先頭に移動しました',
     copy: '複製',
     edit: '編集',
@@ -251,6 +266,7 @@ export const ja: Translated<Messages> = {
     deleteAllMessage: 'パーツ・分類・履歴をすべて削除します。元には戻せません。',
     typeDelete: '確認のため、大文字で DELETE と入力してください',
     deletedAll: 'すべてのデータを削除しました',
+    wipeLater: 'アプリのファイルにデータの痕跡が残っています。端末に空きができ次第、消去します。',
   },
   transfer: {
     exportBackup: 'バックアップを書き出す',

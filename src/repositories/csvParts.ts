@@ -7,7 +7,7 @@ import type { Sql } from '@/db/connection';
 
 import { topIndex } from './customOrder';
 import { ensureOptions } from './options';
-import { ORDERS } from './partQueries';
+import { getParts, ORDERS } from './partQueries';
 import { MOVEMENTS, PARTS } from './tables';
 
 export function listCsvParts(sql: Sql): Promise<CsvPart[]> {
@@ -22,7 +22,11 @@ export async function addCsvParts(
   sql: Sql,
   environment: Environment,
   rows: readonly CsvPart[],
+  attemptId: string,
 ): Promise<void> {
+  // The first part takes the attempt's id, by which a second try knows that it has nothing to do.
+  if ((await getParts(sql, [attemptId])).length > 0) return;
+
   async function idsByLabel(kind: OptionKind): Promise<Map<string | null, string | undefined>> {
     const labels = uniq(rows.flatMap((row) => row[kind] ?? []));
     const inputs = labels.map((label) => ({ label, hex: null }));
@@ -37,7 +41,7 @@ export async function addCsvParts(
 
   const parts = rows.map(({ category, color, size, ...row }, index): Part => ({
     ...row,
-    id: environment.makeUuid(),
+    id: index === 0 ? attemptId : environment.makeUuid(),
     categoryId: categories.get(category) ?? null,
     colorId: colors.get(color) ?? null,
     sizeId: sizes.get(size) ?? null,

@@ -1,9 +1,11 @@
 // Every quantity change goes through this file, which writes the part and its movement together.
 import { checkCount, checkNote } from '@/core/fields';
-import { directionOf, extendRun, quantityAfter, type Tap, type TapRun } from '@/core/ledger';
-import { ProblemError, valueOrThrow } from '@/core/problem';
+import { canUndo, directionOf, extendRun, quantityAfter } from '@/core/ledger';
+import type { Tap, TapRun } from '@/core/ledger';
+import { isStorageFailure, ProblemError, valueOrThrow } from '@/core/problem';
 import type { Environment, Movement, Part, StockChange } from '@/core/types';
-import type { Sql } from '@/db/connection';
+import { firstValue, type Sql } from '@/db/connection';
+import type { Commit } from '@/db/queue';
 
 import { requirePart } from './partQueries';
 import type { History } from './repository';
@@ -21,7 +23,7 @@ const STOCK_CHANGES = `
   SELECT NULL, NULL, NULL, NULL, NULL, NULL, NULL;
 
   CREATE TEMP TRIGGER IF NOT EXISTS change_stock INSTEAD OF INSERT ON stock_changes BEGIN
-    SELECT RAISE(ABORT, 'no such part') WHERE NEW.partId NOT IN (SELECT id FROM parts);
+    SELECT RAISE(ABORT, 'constraint failed: no such part') WHERE NEW.partId NOT IN (SELECT id FROM parts);
     UPDATE parts SET quantity = quantity + NEW.shift, updatedAt = NEW.at WHERE id = NEW.partId;
     DELETE FROM movements WHERE id = NEW.id;
     INSERT INTO movements (id, partId, delta, reason, note, at, quantityAfter)
@@ -79,25 +81,58 @@ export async function setQuantity(
   return delta === 0 ? { part, movement: null } : logMovement(sql, part, { ...entry, delta });
 }
 
-export async function countStock(
+async function takeBack(sql: Sql, movement: Movement, at: string): Promise<Part> {
+  await changeStock(sql, -movement.delta, { ...movement, delta: 0, at });
+  return requirePart(sql, movement.partId);
+}
+
+type Attempt = Omit<Entry, 'delta' | 'at'>;
+
+/**
+ * Logs a change once, however often it is tried. What an earlier try has stored gives way to this
+ * one, or stands if the part's history has moved on.
+ */
+async function logOnce(
   sql: Sql,
-  { makeUuid, now }: Environment,
-  { partId, quantity, note }: Pick<Movement, 'partId' | 'note'> & { quantity: number },
+  { id, partId }: Attempt,
+  at: string,
+  log: (part: Part) => Promise<StockChange>,
 ): Promise<StockChange> {
-  const entry = { id: makeUuid(), reason: 'correction', note, at: now() } as const;
-  return setQuantity(sql, await requirePart(sql, partId), quantity, entry);
+  const [movement] = await sql.rows<Movement>(
+    `SELECT ${MOVEMENTS.columns} FROM movements WHERE id = ?`,
+    [id],
+  );
+  if (!movement) return log(await requirePart(sql, partId));
+  const [newest] = await newestMovements(sql, partId, 1);
+  if (newest?.id === id) return log(await takeBack(sql, movement, at));
+  return { part: await requirePart(sql, movement.partId), movement };
+}
+
+export function countStock(
+  sql: Sql,
+  { now }: Environment,
+  attempt: Attempt,
+  quantity: number,
+): Promise<StockChange> {
+  const at = now();
+  return logOnce(sql, attempt, at, async (part) => {
+    // A count that agrees logs nothing, and the date is its only sign.
+    await sql.change('UPDATE parts SET updatedAt = ? WHERE id = ?', [at, part.id]);
+    return setQuantity(sql, { ...part, updatedAt: at }, quantity, { ...attempt, at });
+  });
 }
 
 export async function adjustQuantity(
   sql: Sql,
-  { makeUuid, now }: Environment,
-  { partId, delta, reason, note }: Pick<Movement, 'partId' | 'delta' | 'reason' | 'note'>,
+  { now }: Environment,
+  attempt: Attempt,
+  delta: number,
 ): Promise<StockChange> {
-  const part = await requirePart(sql, partId);
-  if (delta !== 0 && reason !== 'correction' && reason !== directionOf(delta)) {
+  if (delta !== 0 && attempt.reason !== 'correction' && attempt.reason !== directionOf(delta)) {
     throw new ProblemError({ code: 'reasonMismatch' });
   }
-  return logMovement(sql, part, { id: makeUuid(), delta, reason, note, at: now() });
+  const at = now();
+  return logOnce(sql, attempt, at, (part) => logMovement(sql, part, { ...attempt, delta, at }));
 }
 
 export async function undoMovement(
@@ -107,29 +142,34 @@ export async function undoMovement(
 ): Promise<Part> {
   const [newest] = await newestMovements(sql, partId, 1);
   if (newest?.id !== id) throw new ProblemError({ code: 'undoTooLate' });
-  await changeStock(sql, -newest.delta, { ...newest, delta: 0, at: now() });
-  return requirePart(sql, partId);
+  if (!canUndo(newest)) throw new ProblemError({ code: 'undoInitial' });
+  return takeBack(sql, newest, now());
 }
 
 /** `open` is the run that the part's newest movement belongs to, if it came from taps. */
-export async function tapQuantity(
-  sql: Sql,
+export function tapCommit(
   { makeUuid, now }: Environment,
   tap: Tap,
   open: TapRun | undefined,
-): Promise<{ run: TapRun; at: string }> {
+): Commit<{ run: TapRun; at: string }> {
   const run = extendRun(open, tap, makeUuid);
   const { partId, step } = tap;
   const { movementId: id, net: delta } = run;
-  const at = now();
-  try {
-    await changeStock(sql, step, { partId, id, delta, reason: directionOf(delta), note: null, at });
-  } catch (error) {
-    // The schema refuses a change that leaves the range. Say so in the rules' own terms.
-    if (/constraint|no such part/i.test(String(error))) {
-      valueOrThrow(quantityAfter((await requirePart(sql, partId)).quantity, step));
-    }
-    throw error;
-  }
-  return { run, at };
+  const entry = { partId, id, delta, reason: directionOf(delta), note: null, at: now() };
+  return {
+    result: { run, at: entry.at },
+    async send(sql) {
+      try {
+        await changeStock(sql, step, entry);
+      } catch (error) {
+        // The schema refuses a change that leaves the range. Say so in the rules' own terms.
+        if (!isStorageFailure(error)) {
+          valueOrThrow(quantityAfter((await requirePart(sql, partId)).quantity, step));
+        }
+        throw error;
+      }
+    },
+    hasLanded: async (sql) =>
+      delta === ((await firstValue(sql, 'SELECT delta FROM movements WHERE id = ?', [id])) ?? 0),
+  };
 }

@@ -50,6 +50,8 @@ export interface Catalog {
   options: Option[];
   preferences: Preferences;
   lastExportAt: string | null;
+  /** All data was deleted, and its traces are still in the files. */
+  needsWipe: boolean;
 }
 
 /** A write that may add or move options gives them all, as they stood at its commit. */
@@ -70,7 +72,9 @@ export interface Lookups {
 
 /**
  * Everything that the app stores. Calls take effect in the order in which they are made, each
- * write in one transaction. A failure rejects with a ProblemError.
+ * write in one transaction. A failure rejects with a ProblemError, and has changed nothing unless
+ * it is 'writeUnconfirmed'. Calls that share an `attemptId` are tries of one change, which is
+ * applied once.
  */
 export interface Repository extends Lookups {
   listParts(filter: PartFilter, sort: Sort): Promise<Part[]>;
@@ -82,7 +86,7 @@ export interface Repository extends Lookups {
   ): Promise<Matches & { parts: Part[] }>;
   /** Without the ids that don't exist. */
   getParts(ids: readonly string[]): Promise<Part[]>;
-  savePart(input: PartInput): Promise<StockChange & { options?: Option[] }>;
+  savePart(input: PartInput, attemptId?: string): Promise<StockChange & { options?: Option[] }>;
   deletePart(partId: string): Promise<void>;
   reorder(move: Move): Promise<void>;
 
@@ -91,9 +95,15 @@ export interface Repository extends Lookups {
     delta: number,
     reason: Direction | 'correction',
     note: string | null,
+    attemptId?: string,
   ): Promise<StockChange>;
   /** Sets the quantity to what was counted. The same number logs nothing. */
-  countStock(partId: string, quantity: number, note: string | null): Promise<StockChange>;
+  countStock(
+    partId: string,
+    quantity: number,
+    note: string | null,
+    attemptId?: string,
+  ): Promise<StockChange>;
   /** A − or + tap, which merges with the taps just before it. Gives the new `updatedAt`. */
   tapQuantity(partId: string, step: Step): Promise<string>;
   /** Takes a movement back, if it is still its part's newest. */
@@ -113,8 +123,10 @@ export interface Repository extends Lookups {
 
   /** Replaces everything. The backup must have passed `checkBackup`. */
   importAll(backup: Backup): Promise<Catalog>;
-  addCsvParts(parts: readonly CsvPart[]): Promise<Catalog>;
-  /** Keeps the language, and leaves nothing of the data in the database's files. */
+  addCsvParts(parts: readonly CsvPart[], attemptId?: string): Promise<Catalog>;
+  /** Keeps the language. */
   deleteAll(): Promise<Catalog>;
+  /** Leaves nothing of deleted data in the database's files. It needs some free space. */
+  wipe(): Promise<void>;
   close(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import type { Sql } from '@/db/connection';
 import { topIndex } from './customOrder';
 import { setQuantity } from './movements';
 import { ensureOption, requireOption } from './options';
-import { requirePart } from './partQueries';
+import { getParts, requirePart } from './partQueries';
 import { PARTS } from './tables';
 
 type Description = Omit<Part, 'id' | 'quantity' | 'customIndex' | 'createdAt' | 'updatedAt'>;
@@ -46,8 +46,12 @@ async function createEmpty(
   return part;
 }
 
-async function redescribe(sql: Sql, id: string, described: Description, at: string): Promise<Part> {
-  const stored = await requirePart(sql, id);
+async function redescribe(
+  sql: Sql,
+  stored: Part,
+  described: Description,
+  at: string,
+): Promise<Part> {
   const fields = Object.keys(described) as (keyof Description)[];
   if (fields.every((field) => described[field] === stored[field])) return stored;
   const part = { ...stored, ...described, updatedAt: at };
@@ -59,14 +63,16 @@ export async function savePart(
   sql: Sql,
   environment: Environment,
   input: PartInput,
+  attemptId: string,
 ): Promise<StockChange> {
   const described = await checkDescription(sql, environment, input);
   const at = environment.now();
-  const part =
-    input.id === undefined
-      ? await createEmpty(sql, environment.makeUuid(), described, at)
-      : await redescribe(sql, input.id, described, at);
+  // A new part takes the attempt's id, so that a second try edits it and adds no other.
+  const [stored] = input.id ? [await requirePart(sql, input.id)] : await getParts(sql, [attemptId]);
+  const part = stored
+    ? await redescribe(sql, stored, described, at)
+    : await createEmpty(sql, attemptId, described, at);
   const quantity = input.quantity ?? part.quantity;
-  const reason = input.id === undefined ? 'initial' : 'correction';
+  const reason = stored ? 'correction' : 'initial';
   return setQuantity(sql, part, quantity, { id: environment.makeUuid(), reason, note: null, at });
 }

@@ -16,12 +16,12 @@ export function ensureSettings(sql: Sql, language: Language): Promise<void> {
 }
 
 export async function readCatalog(sql: Sql): Promise<Catalog> {
-  const [row] = await sql.rows<Preferences & Pick<Catalog, 'lastExportAt'>>(
-    'SELECT defaultSort, language, lastExportAt FROM settings',
+  const [row] = await sql.rows<Preferences & Pick<Catalog, 'lastExportAt'> & { needsWipe: number }>(
+    'SELECT defaultSort, language, lastExportAt, needsWipe FROM settings',
   );
   if (!row) throw new ProblemError({ code: 'storageDamaged' });
-  const { lastExportAt, ...preferences } = row;
-  return { options: await listOptions(sql), preferences, lastExportAt };
+  const { lastExportAt, needsWipe, ...preferences } = row;
+  return { options: await listOptions(sql), preferences, lastExportAt, needsWipe: needsWipe === 1 };
 }
 
 export function savePreferences(sql: Sql, changes: Partial<Preferences>): Promise<void> {

@@ -21,6 +21,7 @@ export function createRepository(
   environment: Environment,
   firstLanguage: Language,
 ): Repository {
+  const { makeUuid } = environment;
   // By part. Any other movement ends a part's run, and a new connection ends them all.
   const tapRuns = new Map<string, TapRun>();
   const queue = new DatabaseQueue(() => {
@@ -29,7 +30,7 @@ export function createRepository(
       await movements.prepareStockChanges(sql);
       await ensureSettings(sql, firstLanguage);
     });
-  });
+  }, makeUuid);
 
   const changeStock = <T extends StockChange>(job: (sql: Sql) => Promise<T>): Promise<T> =>
     queue.write(async (sql) => {
@@ -63,27 +64,36 @@ export function createRepository(
     getParts: (ids) => queue.run((sql) => parts.getParts(sql, ids)),
     findNamesakes: (query) => queue.run((sql) => findNamesakes(sql, query)),
     suggestNames: (typed) => queue.run((sql) => suggestNames(sql, typed)),
-    savePart: (input) =>
+    savePart: (input, attemptId = makeUuid()) =>
       changeStock(async (sql) => ({
-        ...(await savePart(sql, environment, input)),
+        ...(await savePart(sql, environment, input, attemptId)),
         options: input.labelled && (await options.listOptions(sql)),
       })),
     deletePart: (id) => queue.write((sql) => sql.change('DELETE FROM parts WHERE id = ?', [id])),
     reorder: (move) => queue.write((sql) => reorderPart(sql, move)),
 
-    adjustQuantity: (partId, delta, reason, note) =>
+    adjustQuantity: (partId, delta, reason, note, id = makeUuid()) =>
       changeStock((sql) =>
-        movements.adjustQuantity(sql, environment, { partId, delta, reason, note }),
+        movements.adjustQuantity(sql, environment, { id, partId, reason, note }, delta),
       ),
-    countStock: (partId, quantity, note) =>
-      changeStock((sql) => movements.countStock(sql, environment, { partId, quantity, note })),
+    countStock: (partId, quantity, note, id = makeUuid()) =>
+      changeStock((sql) =>
+        movements.countStock(
+          sql,
+          environment,
+          { id, partId, reason: 'correction', note },
+          quantity,
+        ),
+      ),
     tapQuantity(partId, step) {
       // Timed now, not when its turn comes, so a slow write can't split a run of taps.
       const tap = { partId, step, tappedAt: environment.elapsed() };
-      return queue.run(async (sql) => {
-        const { run, at } = await movements.tapQuantity(sql, environment, tap, tapRuns.get(partId));
-        tapRuns.set(partId, run);
-        return at;
+      return queue.commit(async () => {
+        const commit = movements.tapCommit(environment, tap, tapRuns.get(partId));
+        const { run, at } = commit.result;
+        const send = (sql: Sql): Promise<void> =>
+          commit.send(sql).then(() => void tapRuns.set(partId, run));
+        return { ...commit, send, result: at };
       });
     },
     undoMovement: (movement) =>
@@ -104,15 +114,17 @@ export function createRepository(
     deleteOption: (id) => queue.write((sql) => options.deleteOption(sql, id)),
     reorderOption: (move) => queue.write((sql) => options.reorderOption(sql, move)),
 
-    savePreferences: (changes) => queue.run((sql) => savePreferences(sql, changes)),
-    recordExport: () => queue.run((sql) => recordExport(sql, environment.now())),
+    savePreferences: (changes) => queue.write((sql) => savePreferences(sql, changes)),
+    recordExport: () => queue.write((sql) => recordExport(sql, environment.now())),
 
     countRecords: () => queue.run(wholeStore.countRecords),
     exportAll: () => queue.run(wholeStore.exportAll),
     listCsvParts: () => queue.run(listCsvParts),
     importAll: (backup) => queue.write(andCatalog((sql) => wholeStore.importAll(sql, backup))),
-    addCsvParts: (rows) => queue.write(andCatalog((sql) => addCsvParts(sql, environment, rows))),
-    deleteAll: () => queue.run(andCatalog(wholeStore.deleteAll)),
+    addCsvParts: (rows, attemptId = makeUuid()) =>
+      queue.write(andCatalog((sql) => addCsvParts(sql, environment, rows, attemptId))),
+    deleteAll: () => queue.write(andCatalog(wholeStore.deleteAll)),
+    wipe: () => queue.run(wholeStore.wipe),
     close: () => queue.close(),
   };
 }

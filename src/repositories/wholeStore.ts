@@ -2,7 +2,6 @@
 import { NO_FILTER } from '@/core/filter';
 import { SCHEMA_VERSION, type Backup, type Movement, type RecordCounts } from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
-import { inTransaction } from '@/db/queue';
 
 import { listParts } from './partQueries';
 import { FIRST_SORT, readCatalog, recordExport, savePreferences } from './settings';
@@ -56,13 +55,13 @@ export async function importAll(sql: Sql, backup: Backup): Promise<void> {
   await savePreferences(sql, backup.settings);
 }
 
-/** Runs its own transaction, since a VACUUM can't be in one. */
 export async function deleteAll(sql: Sql): Promise<void> {
-  await inTransaction(sql, async () => {
-    await sql.script(DELETE_RECORDS);
-    await savePreferences(sql, { defaultSort: FIRST_SORT });
-    await recordExport(sql, null);
-  });
-  // Deleted text stays readable in free pages and in the log until both are rewritten.
-  await sql.script('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+  await sql.script(`${DELETE_RECORDS}; UPDATE settings SET needsWipe = 1`);
+  await savePreferences(sql, { defaultSort: FIRST_SORT });
+  await recordExport(sql, null);
+}
+
+/** Deleted text stays readable in free pages and in the log until both are rewritten. */
+export function wipe(sql: Sql): Promise<void> {
+  return sql.script('VACUUM; PRAGMA wal_checkpoint(TRUNCATE); UPDATE settings SET needsWipe = 0');
 }

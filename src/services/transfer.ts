@@ -10,14 +10,24 @@ import type { Option, PickedFile, RecordCounts } from '@/core/types';
 import type { Lookups } from '@/repositories/repository';
 
 import { environment } from './device';
+import { pickFile, saveToFolder, shareFile } from './files';
 import type { OutgoingFile } from './outgoingFile';
 
 const loadFormats = (): Promise<typeof import('@/core/fileFormats')> =>
   import('@/core/fileFormats');
 
-export function asFileProblem(error: unknown): ProblemError {
-  return error instanceof ProblemError ? error : new ProblemError({ code: 'fileFailed' }, error);
+/** Whatever goes wrong in the device's own work on a file. */
+function fileFailure(error: unknown): never {
+  throw new ProblemError({ code: 'fileFailed' }, error);
 }
+
+export async function pick(): Promise<PickedFile | null> {
+  const file = await pickFile().catch(fileFailure);
+  return file && { ...file, read: () => file.read().catch(fileFailure) };
+}
+
+export const share = (file: OutgoingFile): Promise<void> => shareFile(file).catch(fileFailure);
+export const save = (file: OutgoingFile): Promise<boolean> => saveToFolder(file).catch(fileFailure);
 
 function dated(stem: string, type: OutgoingFile['type'], pieces: Uint8Array[]): OutgoingFile {
   return { name: `${stem}-${format(new Date(), 'yyyy-MM-dd-HHmm')}.${type}`, type, pieces };

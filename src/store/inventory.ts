@@ -1,9 +1,10 @@
 import type { Store } from '@reduxjs/toolkit';
 
 import type { ListQuery } from '@/core/filter';
-import { deltaOf, type AdjustMode, type Adjustment, type Step } from '@/core/ledger';
+import { afterAdjustment, NOTHING_USED, type LastUsed } from '@/core/lastUsed';
+import { deltaOf, type Adjustment, type Step } from '@/core/ledger';
 import { applyMove, type Move } from '@/core/ordering';
-import { isStorageFailure, ProblemError } from '@/core/problem';
+import { codeOf, isStorageFailure, ProblemError, problemOf, type Problem } from '@/core/problem';
 import type {
   Backup,
   Movement,
@@ -21,17 +22,8 @@ import type { Catalog, Lookups, Repository, WithOptions } from '@/repositories/r
 
 import { PartCache, type LivePart } from './partCache';
 import { PartListing, type ListState } from './partListing';
-import { choiceRemoved, createQueryStore, restarted, sorted } from './querySlice';
+import { createQueryStore, optionsKnown, restarted, sorted } from './querySlice';
 import { Shown, type Watchable } from './shown';
-
-/** What the user did last, to be offered again. */
-export interface LastUsed {
-  mode: AdjustMode;
-  note: string | null;
-  name: string | null;
-}
-
-const NOTHING_USED: LastUsed = { mode: 'consume', note: null, name: null };
 
 /** The one place that writes, and then updates what is on screen. Screens only watch it. */
 export class Inventory {
@@ -45,6 +37,8 @@ export class Inventory {
     revision: Watchable<number>;
     /** Counts the times that all data was replaced. */
     generation: Watchable<number>;
+    /** Why no quantity can be trusted: a write may have landed, and nothing can be read. */
+    doubt: Watchable<Problem | undefined>;
   };
   lastUsed: Readonly<LastUsed> = NOTHING_USED;
 
@@ -54,7 +48,8 @@ export class Inventory {
   private readonly listing: PartListing;
   private readonly revision = new Shown(0);
   private readonly generation = new Shown(0);
-  /** A write has failed, and what it left in the database is yet to be read. */
+  private readonly doubt = new Shown<Problem | undefined>(undefined);
+  /** A write is unconfirmed, and what it left in the database is yet to be read. */
   private isUnsure = false;
 
   static async open(repository: Repository): Promise<Inventory> {
@@ -75,6 +70,7 @@ export class Inventory {
       part: (id) => this.cache.of(id),
       revision: this.revision,
       generation: this.generation,
+      doubt: this.doubt,
     };
     let query = this.query.getState();
     this.query.subscribe(() => {
@@ -82,10 +78,17 @@ export class Inventory {
       query = this.query.getState();
       void this.settleList();
     });
+    this.catalog.subscribe(() => this.query.dispatch(optionsKnown(this.catalog.get().options)));
   }
 
   async settleList(): Promise<void> {
     await Promise.all([this.rereadAfterFailure(), this.listing.settle()]);
+  }
+
+  /** The user has come back to the list, perhaps after freeing some space. */
+  async resume(): Promise<void> {
+    await this.settleList();
+    await this.finishWipe();
   }
 
   showRow(index: number): void {
@@ -109,20 +112,26 @@ export class Inventory {
     return this.write(this.cache.tap(id, step));
   }
 
-  adjust(id: string, { mode, amount, note }: Adjustment): Promise<StockChange> {
+  adjust(id: string, adjustment: Adjustment, attemptId?: string): Promise<StockChange> {
+    const { mode, amount, note } = adjustment;
     const written =
       mode === 'count'
-        ? this.repository.countStock(id, amount, note)
-        : this.repository.adjustQuantity(id, deltaOf(mode, amount), mode, note);
+        ? this.repository.countStock(id, amount, note, attemptId)
+        : this.repository.adjustQuantity(id, deltaOf(mode, amount), mode, note, attemptId);
     return this.write(written, ({ part }) => {
       this.cache.put([part]);
-      this.lastUsed = { ...this.lastUsed, mode, note: note ?? this.lastUsed.note };
+      this.lastUsed = afterAdjustment(this.lastUsed, adjustment, part.updatedAt);
     });
   }
 
   /** Adds a bag that was entered in the form to a part that is already owned. */
-  addToOwned(id: string, amount: number, note: string | null): Promise<StockChange> {
-    const written = this.repository.adjustQuantity(id, amount, 'replenish', note);
+  addToOwned(
+    id: string,
+    amount: number,
+    note: string | null,
+    attemptId?: string,
+  ): Promise<StockChange> {
+    const written = this.repository.adjustQuantity(id, amount, 'replenish', note, attemptId);
     return this.write(written, ({ part }) => this.receive(part));
   }
 
@@ -130,8 +139,8 @@ export class Inventory {
     return this.write(this.repository.undoMovement(movement), (part) => this.cache.put([part]));
   }
 
-  savePart(input: PartInput): Promise<StockChange> {
-    return this.write(this.repository.savePart(input), ({ part, options }) => {
+  savePart(input: PartInput, attemptId?: string): Promise<StockChange> {
+    return this.write(this.repository.savePart(input, attemptId), ({ part, options }) => {
       if (options) this.setCatalog({ options });
       if (input.id) this.cache.put([part]);
       else this.receive(part);
@@ -140,6 +149,7 @@ export class Inventory {
 
   deletePart(id: string): Promise<void> {
     return this.write(this.repository.deletePart(id), () => {
+      this.cache.forget([id]);
       this.listing.expect(undefined);
       void this.settleList();
     });
@@ -180,7 +190,6 @@ export class Inventory {
         ...old,
         options: old.options.filter((one) => one.id !== id),
       }));
-      this.query.dispatch(choiceRemoved({ id, kind }));
     });
   }
 
@@ -212,12 +221,17 @@ export class Inventory {
     return this.startAfresh(this.repository.importAll(backup));
   }
 
-  addCsvParts(parts: readonly CsvPart[]): Promise<void> {
-    return this.startAfresh(this.repository.addCsvParts(parts), this.query.getState().sort);
+  addCsvParts(parts: readonly CsvPart[], attemptId?: string): Promise<void> {
+    return this.startAfresh(
+      this.repository.addCsvParts(parts, attemptId),
+      this.query.getState().sort,
+    );
   }
 
-  deleteAll(): Promise<void> {
-    return this.startAfresh(this.repository.deleteAll());
+  /** The catalog then says whether the wipe is still to be done. */
+  async deleteAll(): Promise<void> {
+    await this.startAfresh(this.repository.deleteAll());
+    await this.finishWipe();
   }
 
   /** Every write ends here. `show` runs before the result of any later call is taken in. */
@@ -227,8 +241,7 @@ export class Inventory {
       show?.(result);
       return result;
     } catch (error) {
-      // A write that reports a failure may still have reached the file.
-      this.isUnsure ||= isStorageFailure(error);
+      this.isUnsure ||= codeOf(error) === 'writeUnconfirmed';
       throw error;
     } finally {
       await this.rereadAfterFailure();
@@ -242,8 +255,21 @@ export class Inventory {
     try {
       this.setCatalog(await this.repository.readCatalog());
       await this.cache.reread();
-    } catch {
+      this.doubt.update(() => undefined);
+    } catch (error) {
       this.isUnsure = true;
+      this.doubt.update(() => problemOf(error));
+    }
+  }
+
+  private async finishWipe(): Promise<void> {
+    if (!this.catalog.get().needsWipe) return;
+    try {
+      await this.repository.wipe();
+      this.setCatalog({ needsWipe: false });
+    } catch (error) {
+      // Nothing is lost, and the next return to the list tries again.
+      if (!isStorageFailure(error)) throw error;
     }
   }
 
@@ -254,7 +280,7 @@ export class Inventory {
   private async startAfresh(written: Promise<Catalog>, sort?: Sort): Promise<void> {
     await this.write(written, (catalog) => {
       this.listing.clear();
-      this.cache.updateAll(() => undefined);
+      this.cache.forget();
       this.lastUsed = NOTHING_USED;
       this.setCatalog(catalog);
       this.query.dispatch(restarted(sort ?? catalog.preferences.defaultSort));

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 
 import { quantityAfter, TAP_WINDOW_MS, type Step } from '@/core/ledger';
@@ -39,7 +40,7 @@ export class PartCache {
     }
   }
 
-  updateAll(change: (part: LivePart) => LivePart | undefined): void {
+  updateAll(change: (part: LivePart) => LivePart): void {
     for (const part of this.parts.values()) part.update((old) => old && change(old));
   }
 
@@ -55,8 +56,23 @@ export class PartCache {
     }
   }
 
+  forget(ids: readonly string[] = [...this.parts.keys()]): void {
+    for (const id of ids) {
+      this.parts.get(id)?.update(() => undefined);
+      this.parts.delete(id);
+    }
+  }
+
   async reread(): Promise<void> {
-    this.put(await this.repository.getParts([...this.parts.keys()]));
+    const ids = [...this.parts.keys()];
+    const parts = await this.repository.getParts(ids);
+    this.put(parts);
+    this.forget(
+      difference(
+        ids,
+        parts.map(({ id }) => id),
+      ),
+    );
   }
 
   tap(id: string, step: Step): Promise<void> {

@@ -1,7 +1,7 @@
 import { configureStore, createSlice, type PayloadAction, type Store } from '@reduxjs/toolkit';
 
-import { NO_FILTER, type Choices, type ListQuery } from '@/core/filter';
-import type { Option, Sort } from '@/core/types';
+import { NO_FILTER, UNSET, type Choices, type ListQuery } from '@/core/filter';
+import { OPTION_KINDS, type Option, type Sort } from '@/core/types';
 
 const unfiltered = (sort: Sort): ListQuery => ({ filter: NO_FILTER, sort });
 
@@ -19,6 +19,14 @@ const querySlice = createSlice({
       const ids = filter[`${payload.kind}Ids`];
       if (ids.includes(payload.id)) ids.splice(ids.indexOf(payload.id), 1);
     },
+    /** An option that is gone leaves the filter, or it would hide parts with no chip to show it. */
+    optionsKnown({ filter }, { payload }: PayloadAction<Option[]>) {
+      const exists = (id: string): boolean => id === UNSET || payload.some((one) => one.id === id);
+      for (const kind of OPTION_KINDS) {
+        const ids = filter[`${kind}Ids`];
+        if (!ids.every(exists)) filter[`${kind}Ids`] = ids.filter(exists);
+      }
+    },
     filtersCleared: ({ sort }) => unfiltered(sort),
     // A new object even for the same sort: choosing it again settles the list.
     sorted: ({ filter }, { payload }: PayloadAction<Sort>) => ({ filter, sort: payload }),
@@ -26,8 +34,15 @@ const querySlice = createSlice({
   },
 });
 
-export const { searched, choicesApplied, choiceRemoved, filtersCleared, sorted, restarted } =
-  querySlice.actions;
+export const {
+  searched,
+  choicesApplied,
+  choiceRemoved,
+  optionsKnown,
+  filtersCleared,
+  sorted,
+  restarted,
+} = querySlice.actions;
 
 /** Search, filter and sort. */
 export function createQueryStore(sort: Sort): Store<ListQuery> {

@@ -2,6 +2,7 @@
 // Before each write it prints the state that the write will lead to, and "done" after it.
 import { writeSync } from 'node:fs';
 
+import { canUndo } from '@/core/ledger';
 import type { Part } from '@/core/types';
 
 import { openFileRepository } from './fileStorage';
@@ -44,7 +45,7 @@ async function main(path: string, seed: number): Promise<void> {
       await write('count', parts, () => repository.countStock(part.id, part.quantity, null));
     } else if (choice < 17) {
       const [newest] = (await repository.readHistory(part.id)).movements;
-      if (!newest) continue;
+      if (!newest || !canUndo(newest)) continue;
       part.quantity -= newest.delta;
       await write('undo', parts, () => repository.undoMovement(newest));
     } else if (choice < 25) {

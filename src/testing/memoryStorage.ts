@@ -72,6 +72,12 @@ export class MemoryStorage {
     this.fault = () => ++seen > count && seen <= count + times;
   }
 
+  /** From the next statement that matches, `times` in a row fail. */
+  failFrom(pattern: RegExp, times = 1): void {
+    let failed = 0;
+    this.fault = (source) => (failed > 0 || pattern.test(source)) && ++failed <= times;
+  }
+
   heal(): void {
     this.fault = null;
   }

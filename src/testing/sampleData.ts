@@ -1,5 +1,14 @@
 import { directionOf } from '@/core/ledger';
-import type { Backup, Language, Movement, Option, OptionKind, Part, PartInput } from '@/core/types';
+import type {
+  Backup,
+  CsvPart,
+  Language,
+  Movement,
+  Option,
+  OptionKind,
+  Part,
+  PartInput,
+} from '@/core/types';
 
 import vocabulary from './fixtures/vocabulary.json';
 
@@ -7,6 +16,10 @@ const START = Date.parse('2026-01-01T00:00:00Z');
 
 export function partInput(name: string, quantity = 0, rest: Partial<PartInput> = {}): PartInput {
   return { name, quantity, categoryId: null, colorId: null, sizeId: null, note: null, ...rest };
+}
+
+export function csvPart(name: string, quantity = 0): CsvPart {
+  return { name, quantity, category: null, color: null, size: null, note: null };
 }
 
 /** A seeded source of whole numbers below a bound. */

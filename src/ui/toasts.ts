@@ -7,6 +7,8 @@ export interface Toast {
   message: string;
   tone?: 'warning' | 'danger';
   onUndo?: () => void;
+  /** Raised by a screen as it leaves. */
+  isForNextScreen?: boolean;
 }
 
 const VISIBLE_MS = { plain: 3500, toRead: 7000 };
@@ -17,7 +19,7 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 export function showToast(toast: Toast): void {
   clearTimeout(timer);
   const visibleMs = toast.tone || toast.onUndo ? VISIBLE_MS.toRead : VISIBLE_MS.plain;
-  timer = setTimeout(() => dismissToast(toast), visibleMs);
+  timer = setTimeout(() => currentToast.set(null), visibleMs);
   currentToast.set(toast);
   announce([toast.title, toast.message].filter(Boolean).join('\n'));
 }
@@ -25,7 +27,19 @@ export function showToast(toast: Toast): void {
 /** Adds a line to the toast that is showing, or shows it alone. */
 export function addWarning(line: string): void {
   const shown = currentToast.get();
-  showToast({ ...shown, message: shown ? `${shown.message}\n${line}` : line, tone: 'warning' });
+  const message = shown ? `${shown.message}\n${line}` : line;
+  showToast({ ...shown, message, tone: 'warning' });
+}
+
+/** An Undo that doesn't ask may be offered only while it is plain what it would take back. */
+export function withdrawUndo(): void {
+  if (currentToast.get()?.onUndo) currentToast.set(null);
+}
+
+export function leaveScreen(): void {
+  const shown = currentToast.get();
+  if (shown?.isForNextScreen) currentToast.set({ ...shown, isForNextScreen: false });
+  else withdrawUndo();
 }
 
 export function shownFailure(): Toast | null {

@@ -98,6 +98,7 @@ test('deleting all data leaves no name in the files, and frees their space', asy
   const before = files();
   expect(before.includes('secret')).toBe(true);
   await repository.deleteAll();
+  await repository.wipe();
   expect(
     ['secret', 'Jump ring', 'カニカン', 'Silk cord'].filter((text) => files().includes(text)),
   ).toEqual([]);

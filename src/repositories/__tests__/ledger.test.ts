@@ -111,7 +111,30 @@ test('a count logs the difference from the stored quantity, and the same number 
   expect(await history(id)).toEqual(['initial 40', 'consume -1', 'correction -39']);
 });
 
+test('a count that agrees moves the date', async () => {
+  const id = await create(40);
+  storage.wait(1000);
+  await repository.countStock(id, 40, null);
+  expect((await read(id)).updatedAt).toBe(storage.environment.now());
+});
+
+test('a second try of one attempt takes the place of the first, unless the history has moved on', async () => {
+  const id = await create(70);
+  for (const delta of [-30, -30, -20])
+    await repository.adjustQuantity(id, delta, 'consume', null, 'once');
+  expect(await history(id)).toEqual(['initial 70', 'consume -20']);
+  await repository.tapQuantity(id, 1);
+  await repository.adjustQuantity(id, -20, 'consume', null, 'once');
+  expect(await history(id)).toEqual(['initial 70', 'consume -20', 'replenish 1']);
+});
+
 describe('undo', () => {
+  test('the first stock is refused', async () => {
+    const { movement } = await repository.savePart(partInput('Pin', 100));
+    await expect(repository.undoMovement(movement)).rejects.toThrow('undoInitial');
+    expect(await history(movement.partId)).toEqual(['initial 100']);
+  });
+
   test('asked twice, it takes back one movement', async () => {
     const id = await create(10);
     const { movement } = await repository.adjustQuantity(id, -6, 'consume', null);
@@ -189,7 +212,7 @@ test.each([
   "UPDATE parts SET colorId = 'nothing'",
   'UPDATE movements SET delta = 0',
   "UPDATE movements SET partId = 'nothing'",
-  "INSERT INTO settings VALUES (2, 'name', 'en', 1, NULL)",
+  'UPDATE settings SET id = 2',
 ])('the schema refuses %s', async (statement) => {
   await create(3);
   expect(() => storage.database.exec(statement)).toThrow(/constraint|cannot store/);

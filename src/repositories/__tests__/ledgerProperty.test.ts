@@ -40,7 +40,9 @@ const direction = (delta) => (delta > 0 ? 'replenish' : 'consume');
 /** The model: a part's history after an action, or null when the action must be refused. */
 function expectedHistory(entries, action, now) {
   if (action.kind === 'undo')
-    return action.back === 0 && entries.length > 0 ? entries.slice(0, -1) : null;
+    return action.back === 0 && entries.length > 0 && entries.at(-1).reason !== 'initial'
+      ? entries.slice(0, -1)
+      : null;
   const delta = action.delta ?? (action.quantity === null ? 0 : action.quantity - total(entries));
   if (total(entries) + delta < 0 || total(entries) + delta > 99_999) return null;
   const last = entries.at(-1);
@@ -98,14 +100,14 @@ test('any sequence of changes, clock jumps and failures matches the model', asyn
           action.kind === 'delete'
             ? []
             : expectedHistory(model.get(id) ?? [], action, storage.monotonicClock);
-        if (result?.problem?.code === 'storageFailed') {
+        if (/storageFailed|writeUnconfirmed/.test(result?.problem?.code)) {
           expect(failure).not.toBeNull();
           // A failure ends every run of taps.
           model.forEach((entries, partId) => model.set(partId, closed(entries)));
           outcomes.failed++;
         } else if (expected === null) {
           expect(result.problem.code).toMatch(
-            action.kind === 'undo' ? 'undoTooLate' : /^notEnough/,
+            action.kind === 'undo' ? /^undo(TooLate|Initial)$/ : /^notEnough/,
           );
           outcomes.refused++;
         } else {

@@ -1,3 +1,4 @@
+import * as words from '@/i18n/format';
 import { names, press, renderApp, row, settle, texts, type } from '@/testing/jest/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
@@ -139,4 +140,90 @@ test('a failed settings write leaves the setting as it was, with a toast', async
   await press('language-ja');
   expect(screen.getByTestId('language-en')).toBeChecked();
   expect(screen.getByTestId('toast')).toHaveTextContent(/Couldn’t save/);
+});
+
+async function consume(amount) {
+  await press('quantity');
+  await type('adjust-amount', amount);
+}
+
+test('a write that reports a failure but has landed is a success', async () => {
+  const { storage } = await renderApp({ Pin: 70 });
+  await consume('30');
+  storage.failsAfterRunning = true;
+  storage.failOn(/^COMMIT/);
+  await press('adjust-save');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/70 → 40/);
+  expect(screen.getByTestId('quantity')).toHaveTextContent('40');
+});
+
+test.each([
+  ['quantity', 'adjust-amount', 'adjust-save', [40]],
+  ['add-part', 'field-name', 'form-save', [0, 70]],
+])(
+  'when a save from %s is in doubt it says so, and a second Save counts once',
+  async (open, field, save, stored) => {
+    const { storage, repository } = await renderApp({ Pin: 70 });
+    await press(open);
+    await type(field, '30');
+    storage.failsAfterRunning = true;
+    storage.failFrom(/^COMMIT/, 2);
+    await press(save);
+    expect(screen.getByTestId('toast')).toHaveTextContent(/^It isn’t certain/);
+    await press(save);
+    expect(screen).toHavePathname('/');
+    expect((await repository.exportAll()).parts.map((part) => part.quantity)).toEqual(stored);
+  },
+);
+
+test('while a tap is in doubt and nothing can be read, no number is shown', async () => {
+  const { storage } = await renderApp({ Pin: 7 });
+  storage.failsAfterRunning = true;
+  storage.failFrom(WRITES, Infinity);
+  await press('plus');
+  expect(screen.queryByTestId('quantity')).toBeNull();
+  storage.heal();
+  await press('retry');
+  expect(screen.getByTestId('quantity')).toHaveTextContent('8');
+});
+
+test('Delete all data says so when only its wipe fails', async () => {
+  const { storage } = await renderApp({ Pin: 7 });
+  await press('tab-settings');
+  await press('delete-all');
+  await type('delete-all-text', 'DELETE');
+  storage.failOn(/^VACUUM/);
+  await press('dialog-confirm');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/^All data deletedTraces of it/);
+});
+
+describe('a fault in the program', () => {
+  const fault = new TypeError('undefined is not a function');
+  const fail = () => {
+    throw fault;
+  };
+  let log;
+  beforeEach(() => (log = jest.spyOn(console, 'error').mockImplementation(() => {})));
+  afterEach(() => log.mockRestore());
+
+  test('in a write is logged, and is not called a storage failure', async () => {
+    const { storage } = await renderApp({ Pin: 7 });
+    await consume('1');
+    storage.delay = () => ((storage.delay = undefined), fail());
+    await press('adjust-save');
+    expect(screen.getByTestId('toast')).toHaveTextContent(/^The app ran into a fault of its own/);
+    expect(log).toHaveBeenCalledWith(fault);
+  });
+
+  test('in a render shows a screen with a way back', async () => {
+    await renderApp({ Pin: 7 });
+    const format = jest.spyOn(words, 'formatMoment').mockImplementation(fail);
+    await press('part-name');
+    format.mockRestore();
+    expect(screen.getByText(/Your saved data is safe/)).toBeOnTheScreen();
+    expect(log.mock.calls.flat()).toContain(fault);
+    await press('leave-fault');
+    expect(screen).toHavePathname('/');
+    expect(names()).toEqual(['Pin']);
+  });
 });

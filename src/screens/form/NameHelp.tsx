@@ -65,6 +65,7 @@ export function NameHelp({ name, isUnchanged, isDuplicate, onPick }: Props): Rea
               testID="name-suggestion"
               label={cutMiddle(suggestion, SUGGESTION_EMS)}
               aria-label={suggestion}
+              group="name-suggestion"
               onPress={() => onPick(suggestion)}
             />
           ))}

@@ -36,7 +36,7 @@ export function usePartSaving(
   const { t } = useTranslation();
   const inventory = useInventory();
   const stockToast = useStockToast();
-  const { submit, isBusy } = useSubmit();
+  const { submit, isBusy, attemptId } = useSubmit();
   const [task, setTask] = useState<Saving['busyWith']>();
   const [isInRun, setInRun] = useState(false);
   const [isFinished, setFinished] = useState(false);
@@ -73,10 +73,10 @@ export function usePartSaving(
         const { count } = await inventory.lookups.findNamesakes({
           ...input,
           name,
-          exceptId: input.id,
+          exceptId: input.id ?? attemptId,
           limit: 0,
         });
-        const { part } = await inventory.savePart(input);
+        const { part } = await inventory.savePart(input, attemptId);
         const saved = t('form.saved', { name: part.name, quantity: part.quantity });
         showToast(
           count > 0
@@ -91,8 +91,8 @@ export function usePartSaving(
       const input = form.checkOrFocus({ ...form.draft, typed: {} });
       if (!input) return;
       store('addToOwned', isInRun ? 'next' : 'leave', async () => {
-        const change = await inventory.addToOwned(id, amount, input.note);
-        stockToast.confirm(change);
+        const change = await inventory.addToOwned(id, amount, input.note, attemptId);
+        stockToast.confirm(change, { isForNextScreen: !isInRun });
         return change.part;
       });
     },

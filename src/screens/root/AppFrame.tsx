@@ -13,6 +13,7 @@ import { TapShield } from '@/ui/components/TapShield';
 import { PALETTES } from '@/ui/palettes';
 import { SchemeContext } from '@/ui/theme';
 
+import { withFaultBoundary } from '../messages/FaultBoundary';
 import { ReadFailure } from '../messages/ReadFailure';
 
 const HEADING_FONT = { fontFamily: 'System', fontWeight: '600' } as const;
@@ -28,6 +29,7 @@ function Screens(): ReactElement {
     >
       {/* The back button's menu on iOS could skip past "Discard changes?". */}
       <Stack
+        screenLayout={withFaultBoundary}
         screenOptions={{
           headerBackTitle: t('common.back'),
           headerBackButtonMenuEnabled: false,

@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph } from '@/ui/components/AppText';
 import { usePalette } from '@/ui/theme';
 
+import { withFaultBoundary } from '../messages/FaultBoundary';
+
 const TAB_BAR_HEIGHT = 56;
 
 const TABS = [
@@ -20,6 +22,7 @@ export function BottomTabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      screenLayout={withFaultBoundary}
       screenOptions={{
         headerTitleAlign: 'left',
         tabBarInactiveTintColor: usePalette().secondary,

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { plainCode } from '@/core/fields';
-import { useDeleteAll } from '@/hooks/useDeleteAll';
+import { useInventory } from '@/hooks/useInventory';
+import { removeCachedFiles } from '@/services/files';
 import { Field } from '@/ui/components/Field';
 import { showToast } from '@/ui/toasts';
 
@@ -11,9 +12,21 @@ import { ConfirmDialog } from '../messages/ConfirmDialog';
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const deleteAll = useDeleteAll();
+  const inventory = useInventory();
   const [typed, setTyped] = useState('');
   const field = useRef<TextInput>(null);
+
+  async function deleteAll(): Promise<void> {
+    await removeCachedFiles();
+    await inventory.deleteAll();
+    const { needsWipe } = inventory.watch.catalog.get();
+    showToast(
+      needsWipe
+        ? { title: t('settings.deletedAll'), message: t('settings.wipeLater'), tone: 'warning' }
+        : { message: t('settings.deletedAll') },
+    );
+  }
+
   return (
     <ConfirmDialog
       title={t('settings.deleteAllTitle')}
@@ -21,7 +34,6 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactElem
       confirmLabel={t('common.delete')}
       canConfirm={plainCode(typed) === 'DELETE'}
       onConfirm={deleteAll}
-      onConfirmed={() => showToast({ message: t('settings.deletedAll') })}
       onClose={onClose}
       onReady={() => field.current?.focus()}
     >

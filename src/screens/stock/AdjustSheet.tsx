@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 
 import { checkAdjustDraft, type AdjustDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
+import { firstMode } from '@/core/lastUsed';
 import { ADJUST_MODES } from '@/core/ledger';
 import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -11,7 +12,7 @@ import { describeProblem, fromTo, signed } from '@/i18n/format';
 import type { LivePart } from '@/store/partCache';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
-import { ChipChoice, ChipStrip, SlimChip } from '@/ui/components/Chip';
+import { ChipChoice, SlimChip } from '@/ui/components/Chip';
 import { Field } from '@/ui/components/Field';
 import { Live } from '@/ui/components/Live';
 import { Sheet } from '@/ui/components/Sheet';
@@ -22,14 +23,12 @@ import { TYPE } from '@/ui/theme';
 import { PartLabels } from './PartLabels';
 import { useStockToast } from './useStockToast';
 
-const NOTE_EMS = 18;
-
 function Result({ stock, result }: { stock: number; result?: number }): ReactElement {
   const { t } = useTranslation();
   const change =
     result === undefined ? t('stock.inStock', { quantity: stock }) : fromTo(stock, result);
   const delta = (result ?? stock) - stock;
-  const sign = delta === 0 ? '' : ` ${signed(delta)}`;
+  const sign = delta === 0 ? '' : ` (${signed(delta)})`;
   return (
     <Live testID="adjust-result" size="heading" bold text={change + sign} style={styles.result}>
       {change}
@@ -43,28 +42,48 @@ function Result({ stock, result }: { stock: number; result?: number }): ReactEle
 function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const inventory = useInventory();
-  const { submit, isBusy } = useSubmit();
+  const { submit, isBusy, attemptId } = useSubmit();
   const stockToast = useStockToast();
   // About two lines, so that the keyboard leaves room for the amount.
   const titleEms = (useWindowDimensions().width * 1.4) / (TYPE.heading[0] * useTextScale());
   const amountField = useRef<TextInput>(null);
-  const [{ mode: lastMode, note: lastNote }] = useState(inventory.lastUsed);
-  const mode = lastMode === 'consume' && part.quantity === 0 ? 'replenish' : lastMode;
-  const [draft, setDraft] = useState<AdjustDraft>({ mode, amount: '', note: '' });
+  const [lastNote] = useState(inventory.lastUsed.note);
+  const [draft, setDraft] = useState<AdjustDraft>(() => ({
+    mode: firstMode(inventory.lastUsed, part.quantity, new Date()),
+    amount: '',
+    note: '',
+  }));
   const change = (fields: Partial<AdjustDraft>): void => setDraft((old) => ({ ...old, ...fields }));
 
-  // Held while saving, or the amount would be checked against the new stock for a moment.
-  const [stockAtSave, setStockAtSave] = useState(0);
-  const stock = isBusy ? stockAtSave : part.quantity;
+  // Held from the first Save on, since that may land, and a second try takes its place.
+  const [stockAtSave, setStockAtSave] = useState<number>();
+  const stock = stockAtSave ?? part.quantity;
   const { problems, input, result } = checkAdjustDraft(draft, stock);
+  const agrees = result === stock;
 
   function save(): void {
     if (!input) return;
     submit(async () => {
       setStockAtSave(stock);
-      stockToast.confirm(await inventory.adjust(part.id, input));
+      stockToast.confirm(await inventory.adjust(part.id, input, attemptId));
       onClose();
     });
+  }
+
+  function renderUnderNote(): ReactElement | null {
+    if (agrees) {
+      return <Live size="detail" tone="secondary" text={t('adjust.agrees')} />;
+    }
+    return lastNote === null ? null : (
+      <SlimChip
+        testID="last-note"
+        label={lastNote}
+        aria-label={t('adjust.useNote', { note: lastNote })}
+        staysPut
+        onPress={() => change({ note: lastNote })}
+        style={styles.lastNote}
+      />
+    );
   }
 
   return (
@@ -77,7 +96,9 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
       header={<PartLabels part={part} />}
       actions={
         <Button
-          label={t('common.save')}
+          label={
+            input ? t(`adjust.save.${input.mode}`, { amount: input.amount }) : t('common.save')
+          }
           testID="adjust-save"
           isBusy={isBusy}
           disabled={!input}
@@ -108,22 +129,13 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
       <Field
         testID="adjust-note"
         label={t('common.optionalNote')}
-        value={draft.note}
+        wraps
+        readOnly={agrees}
+        value={agrees ? '' : draft.note}
         onChangeText={(note) => change({ note })}
         error={describeProblem(t, problems.note)}
       >
-        {lastNote === null ? null : (
-          <View style={styles.lastNote}>
-            <ChipStrip>
-              <SlimChip
-                testID="last-note"
-                label={cutMiddle(lastNote, NOTE_EMS)}
-                aria-label={t('adjust.useNote', { note: lastNote })}
-                onPress={() => change({ note: lastNote })}
-              />
-            </ChipStrip>
-          </View>
-        )}
+        {renderUnderNote()}
       </Field>
     </Sheet>
   );
@@ -142,5 +154,5 @@ export function AdjustSheet({
 
 const styles = StyleSheet.create({
   result: { width: '56%' },
-  lastNote: { marginVertical: -4 },
+  lastNote: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -4 },
 });

@@ -14,7 +14,7 @@ const NAME_EMS = 20;
 
 interface StockToast {
   /** Says what happened to which part, and offers to take it back. */
-  confirm(change: StockChange): void;
+  confirm(change: StockChange, extra?: Partial<Toast>): void;
   undo(movement: Movement): Promise<void>;
 }
 
@@ -39,11 +39,11 @@ export function useStockToast(): StockToast {
 
   return {
     undo,
-    confirm({ part, movement }) {
+    confirm({ part, movement }, extra) {
       const { quantity } = part;
       if (!movement) return showToast(about(part, t('stock.countMatches', { quantity })));
       const news = `${fromTo(quantity - movement.delta, quantity)} (${signed(movement.delta)})`;
-      showToast({ ...about(part, news), onUndo: () => void report(undo(movement)) });
+      showToast({ ...about(part, news), ...extra, onUndo: () => void report(undo(movement)) });
     },
   };
 }

@@ -67,6 +67,7 @@ export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): Rea
                       testID="column-choice"
                       label={labelOf(column)}
                       checked={column === layout.columns[field]}
+                      staysPut={false}
                       onPress={() => choose(field, column)}
                     />
                   ))

@@ -74,12 +74,10 @@ export function CsvConfirmation({
     <ConfirmDialog
       isHarmless
       title={t('csv.title', { name: preview.fileName })}
-      header={
-        <Live testID="sheet-summary" size="detail" text={summary.filter(Boolean).join('\n')} />
-      }
+      header={<Live testID="csv-summary" size="detail" text={summary.filter(Boolean).join('\n')} />}
       confirmLabel={t('transfer.import')}
       canConfirm={parts.length > 0}
-      onConfirm={() => inventory.addCsvParts(parts)}
+      onConfirm={(attemptId) => inventory.addCsvParts(parts, attemptId)}
       onConfirmed={() => showToast({ message: t('csv.added', { count: parts.length }) })}
       onClose={onClose}
     >

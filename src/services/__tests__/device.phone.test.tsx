@@ -2,18 +2,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 
+import { connect } from '@/db/expoConnection';
+import { createRepository } from '@/repositories/sqlRepository';
 import { opened, serveFrom } from '@/testing/jest/nativeSqlite';
 import { ledgerFaults } from '@/testing/ledgerFaults';
 import { MemoryStorage } from '@/testing/memoryStorage';
 import { partInput } from '@/testing/sampleData';
 
-import { deviceLanguage } from '../device';
+import { deviceLanguage, environment } from '../device';
 import { cachePreferences, readCachedPreferences } from '../preferenceCache';
-import { openRepository } from '../storage';
 
 test('SQLite opens once, on a new connection, and overlapping writes all land', async () => {
   serveFrom(new MemoryStorage());
-  const repository = openRepository();
+  const repository = createRepository(connect, environment, 'en');
   const { id } = (await repository.savePart(partInput('丸カン', 1))).part;
   const results = await Promise.allSettled([
     ...Array.from({ length: 3 }, () => repository.tapQuantity(id, -1)),

@@ -1,18 +1,10 @@
 import { NO_CHOICES, NO_FILTER } from '@/core/filter';
 import { MemoryStorage } from '@/testing/memoryStorage';
-import { partInput, sampleBackup } from '@/testing/sampleData';
+import { csvPart, partInput, sampleBackup } from '@/testing/sampleData';
 
 import { Inventory } from '../inventory';
 import { choicesApplied, searched, sorted } from '../querySlice';
 
-const CSV_PART = {
-  name: 'Chain',
-  category: null,
-  color: null,
-  size: null,
-  quantity: 3,
-  note: null,
-};
 let storage, repository, inventory, red, parts;
 
 /** In Custom order: Ring, Clasp, Pin. The last two are red. */
@@ -66,7 +58,7 @@ test('the default sort applies at once, and at the next start', async () => {
 test.each([
   ['a backup', 'custom', () => inventory.importBackup(sampleBackup({ parts: 2 }))],
   ['Delete all data', 'custom', () => inventory.deleteAll()],
-  ['a CSV', 'name', () => inventory.addCsvParts([CSV_PART])],
+  ['a CSV', 'name', () => inventory.addCsvParts([csvPart('Chain')])],
 ])('%s clears the search and filter, and leaves the sort at %s', async (_, sort, replace) => {
   await narrow(onlyRed(), searched('pin'), sorted('name'));
   await replace();
@@ -83,4 +75,20 @@ test('a move shows at once in Custom order, and never in a filtered list', async
   const moving = inventory.movePart({ ...move, afterId: parts.Clasp.id });
   expect(shown()).toEqual(['Ring', 'Clasp', 'Pin']);
   await moving;
+});
+
+test('a deleted part leaves the cache', async () => {
+  await inventory.deletePart(parts.Pin.id);
+  expect(inventory.watch.part(parts.Pin.id).get()).toBeUndefined();
+});
+
+test('a wipe that finds no room leaves the data deleted, and is finished after a later start', async () => {
+  await narrow(onlyRed());
+  storage.failOn(/^VACUUM/);
+  await inventory.deleteAll();
+  expect(inventory.query.getState().filter).toEqual(NO_FILTER);
+  expect(inventory.watch.catalog.get()).toMatchObject({ options: [], needsWipe: true });
+  storage.heal();
+  await (await Inventory.open(storage.open())).resume();
+  expect((await repository.readCatalog()).needsWipe).toBe(false);
 });

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
 import { NO_FILTER } from '@/core/filter';
+import { codeOf } from '@/core/problem';
 import { ledgerFaults } from '@/testing/ledgerFaults';
 import { MemoryStorage } from '@/testing/memoryStorage';
-import { partInput, seededRandom } from '@/testing/sampleData';
+import { csvPart, partInput, seededRandom } from '@/testing/sampleData';
 
 import { Inventory } from '../inventory';
 
@@ -46,7 +47,10 @@ const step = fc.record({
   ),
   n: fc.nat(35),
   turnsBefore: fc.constantFrom(0, 0, 0, 2, 12),
-  failure: fc.option(fc.record({ after: fc.nat(5), lands: fc.boolean() }), { freq: 2 }),
+  failure: fc.option(
+    fc.record({ after: fc.nat(5), times: fc.constantFrom(1, 1, 2), lands: fc.boolean() }),
+    { freq: 2 },
+  ),
 });
 
 test('under slow and failing writes, the store shows 0 to 99,999, and ends up equal to the database', async () => {
@@ -82,7 +86,7 @@ test('under slow and failing writes, the store shows 0 to 99,999, and ends up eq
         for (const { kind, n, turnsBefore, failure } of steps) {
           for (let waited = 0; waited < turnsBefore; waited++) await turn();
           if (failure) {
-            storage.failAfter(failure.after);
+            storage.failAfter(failure.after, failure.times);
             storage.failsAfterRunning = failure.lands;
           }
           const [at, next] = [n % 3, (n >> 1) % 3];
@@ -99,7 +103,7 @@ test('under slow and failing writes, the store shows 0 to 99,999, and ends up eq
         await Promise.all(running);
         storage.heal();
         // Only a failed read, which the list then shows with a Retry, leaves anything to be read.
-        if (watch.list.get().problem) await inventory.settleList();
+        if (watch.list.get().problem || watch.doubt.get()) await inventory.settleList();
         const backup = await repository.exportAll();
 
         expect(seen.filter((quantity) => quantity < 0 || quantity > 99_999)).toEqual([]);
@@ -118,4 +122,77 @@ test('under slow and failing writes, the store shows 0 to 99,999, and ends up eq
     { seed: 20270106, numRuns: 300 },
   );
   expect(failures).toBeGreaterThan(200);
+});
+
+/** Each gives the numbers of parts and of pieces that it adds. */
+const RETRIED = {
+  consume: [
+    0,
+    -3,
+    (inventory, id, attempt) =>
+      inventory.adjust(id, { mode: 'consume', amount: 3, note: null }, attempt),
+  ],
+  addToOwned: [0, 50, (inventory, id, attempt) => inventory.addToOwned(id, 50, null, attempt)],
+  create: [1, 7, (inventory, _, attempt) => inventory.savePart(partInput('Ring', 7), attempt)],
+  csv: [
+    2,
+    8,
+    (inventory, _, attempt) =>
+      inventory.addCsvParts([csvPart('Chain', 4), csvPart('Cord', 4)], attempt),
+  ],
+  tap: [0, 1, (inventory, id) => inventory.tap(id, 1)],
+};
+
+test('a failed write is tried until it succeeds: none is applied twice, and no message is untrue', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  const failure = fc.record({
+    // The statement that commits is the one that can fail and yet land.
+    atCommit: fc.boolean(),
+    after: fc.nat(8),
+    times: fc.constantFrom(1, 1, 2, 3),
+    lands: fc.boolean(),
+  });
+  const change = fc.record({
+    kind: fc.constantFrom(...Object.keys(RETRIED)),
+    failures: fc.array(failure, { maxLength: 3 }),
+  });
+  const seen = { storageFailed: 0, writeUnconfirmed: 0 };
+  await fc.assert(
+    fc.asyncProperty(fc.array(change, { maxLength: 10, size: 'max' }), async (changes) => {
+      const storage = new MemoryStorage();
+      const repository = storage.open();
+      const { id } = (await repository.savePart(partInput('Pin', 70))).part;
+      const inventory = await Inventory.open(repository);
+      const totals = () => [
+        ...storage.database.prepare('SELECT count(*), sum(quantity) FROM parts').raw().get(),
+      ];
+      const shown = () => inventory.watch.part(id).get().quantity;
+
+      for (const [index, { kind, failures }] of changes.entries()) {
+        const [parts, pieces, write] = RETRIED[kind];
+        await inventory.readPart(id);
+        const [before, shownBefore] = [totals(), shown()];
+        const after = [before[0] + parts, before[1] + pieces];
+        for (const { atCommit, after: count, times, lands } of [...failures, { times: 0 }]) {
+          const earlier = totals();
+          if (atCommit)
+            storage.failFrom(kind === 'tap' ? /stock_changes VALUES/ : /^COMMIT/, times);
+          else storage.failAfter(count, times);
+          storage.failsAfterRunning = lands;
+          const code = await write(inventory, id, `attempt-${index}`).then(() => undefined, codeOf);
+          storage.heal();
+          if (!code) break;
+          seen[code]++;
+          if (code === 'storageFailed') expect(totals()).toEqual(earlier);
+          await inventory.settleList();
+          // A tap has no second try: the user reads the number, and taps only if it is still short.
+          if (kind === 'tap' && shown() > shownBefore) break;
+        }
+        expect(totals()).toEqual(after);
+      }
+      expect(ledgerFaults(await repository.exportAll())).toEqual([]);
+    }),
+    { seed: 20270106, numRuns: 200 },
+  );
+  expect(Math.min(...Object.values(seen))).toBeGreaterThan(50);
 });
