@@ -11,9 +11,9 @@ test('Adjust says which bag, shows the result, and keeps the keyboard and the am
   await app.adjust(null, '２５', '丸カン');
   await expect(app.id('bag')).toHaveText('Gold · 4mm · Findings');
   for (const [mode, result] of [
-    ['consume', '340 → 315 −25'],
-    ['replenish', '340 → 365 +25'],
-    ['count', '340 → 25 −315'],
+    ['consume', '340 → 315 (−25)'],
+    ['replenish', '340 → 365 (+25)'],
+    ['count', '340 → 25 (−315)'],
   ]) {
     await app.id(`adjust-${mode}`).tap();
     await expect(app.id('adjust-result')).toHaveText(result);
@@ -21,7 +21,7 @@ test('Adjust says which bag, shows the result, and keeps the keyboard and the am
   }
   await app.id('adjust-replenish').tap();
   await app.id('adjust-amount').fill('99999');
-  await expect(app.text('Only 99,659 more will fit')).toBeVisible();
+  await expect(app.text('You can add up to 99,659 more')).toBeVisible();
   await app.finishSheet('close-sheet');
   await app.open('丸カン');
   await app.id('delete-part').tap();
@@ -71,7 +71,7 @@ for (const [width, height] of [
   [390, 844],
   [320, 568],
 ]) {
-  test(`at ${width} px the toast covers no control, and its Undo takes the change back`, async ({
+  test(`at ${width} px the toast leaves the last row readable, takes its own taps, and its Undo takes the change back`, async ({
     app,
     page,
   }) => {
@@ -85,14 +85,21 @@ for (const [width, height] of [
     await page.clock.runFor(5000);
     await expect(app.id('toast')).toContainText('Part 05 → 3 (−2)');
     const toast = await app.id('toast').boundingBox();
-    const [minus, sort] = [
-      await app.id('minus').first().boundingBox(),
-      await app.id('open-sort').boundingBox(),
-    ];
-    expect(toast.x + toast.width).toBeLessThanOrEqual(minus.x);
-    expect(toast.y).toBeGreaterThan(sort.y + sort.height);
+    await page.touchscreen.tap(toast.x + toast.width - 30, toast.y + toast.height / 2);
+    await page.touchscreen.tap(toast.x + 120, toast.y + toast.height / 2);
+    const undo = await app.id('undo').boundingBox();
+    expect(undo.x + undo.width).toBeLessThan((await app.id('minus').first().boundingBox()).x);
+
+    await (await app.scroller()).evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect
+      .poll(async () => (await page.clock.runFor(50), app.row('Part 19').count()))
+      .toBe(1);
+    const last = await app.row('Part 19').boundingBox();
+    expect(last.y + last.height).toBeLessThan(toast.y);
     await app.id('undo').tap();
-    await expect(app.row('Part 0').getByTestId('quantity')).toHaveText('5');
+    await expect(app.id('toast')).toContainText('Undone: 3 → 5');
+    await page.clock.runFor(10_000);
+    expect(await app.row('Part 19').boundingBox()).toEqual(last);
     await page.clock.resume();
     expect((await app.exported()).movements).toHaveLength(20);
   });
@@ -107,8 +114,19 @@ test('the newest entry can be undone after a restart, and a cut history says so'
   await app.id('part-name').tap();
   await expect(app.text('Only the newest 50 entries')).toBeAttached();
   await app.id('undo-movement').tap();
+  await app.finishSheet('dialog-confirm');
   await expect(app.id('detail-quantity')).toHaveText(
     backup.movements.at(-2).quantityAfter.toLocaleString('en'),
   );
   await expect(app.text('Only the newest')).toHaveCount(0);
+});
+
+test('a long note can be read whole before saving', async ({ app }) => {
+  await app.load(RINGS);
+  await app.adjust(null, 1);
+  await app.id('adjust-note').fill('Pearl earrings for the spring fair. '.repeat(5));
+  const hidden = await app
+    .id('adjust-note')
+    .evaluate((one) => one.scrollHeight - one.clientHeight + one.scrollWidth - one.clientWidth);
+  expect(hidden).toBeLessThanOrEqual(1);
 });

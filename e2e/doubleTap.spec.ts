@@ -44,7 +44,10 @@ for (const gap of [120, 350]) {
     await page.setViewportSize({ width: 390, height: 700 });
     const point = await open(app, 'quantity', 'close-sheet');
     await putPlusUnder(app, point);
-    await doubleTap(app, point, gap, gone(app, 'close-sheet'));
+    await doubleTap(app, point, gap, gone(app, 'close-sheet'), {
+      x: point.x - 10,
+      y: point.y + 22,
+    });
     expect(await stock(app)).toEqual(Array(7).fill(465));
     // The same spot is a + once the moment has passed.
     await app.id('tab-parts').tap();
@@ -85,13 +88,51 @@ for (const gap of [120, 350]) {
   }
 }
 
-test('on Undo in the history, it takes back one entry', async ({ app }) => {
+test('on confirming an Undo in the history, it takes back one entry', async ({ app }) => {
   await app.adjust('consume', 5);
   await app.finishSheet('adjust-save');
-  await doubleTap(app, await open(app, 'part-name', 'undo-movement'), 200, () =>
+  await app.open('Part 0');
+  await doubleTap(app, await open(app, 'undo-movement', 'dialog-confirm'), 200, () =>
     expect(app.id('movement-row')).toHaveCount(1),
   );
   await expect(app.id('detail-quantity')).toHaveText('465');
+});
+
+test('Count, 450 ms after the sheet opened under the finger, is taken', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 700 });
+  const count = await open(app, 'quantity', 'adjust-count');
+  await app.finishSheet('close-sheet');
+  await putPlusUnder(app, count);
+  await app.calm();
+  const opener = { x: (await centreOf(app.id('quantity').first())).x, y: count.y };
+  await doubleTap(app, opener, 450, () => app.id('adjust-count').waitFor(), opener);
+  await expect(page.getByTestId('adjust-count')).toBeChecked();
+});
+
+test('four quick taps on one spot remove four filters, and a fifth opens no part', async ({
+  app,
+  page,
+}) => {
+  await app.filterBy('Red', 'Blue', 'Green', 'Pink');
+  await app.calm();
+  const { x, y } = await centreOf(app.id('active-filter').first());
+  await app.freeze();
+  for (let left = 3; left >= -1; left--) {
+    await page.touchscreen.tap(x, y);
+    await page.clock.runFor(120);
+    await expect(app.id('active-filter')).toHaveCount(Math.max(0, left));
+  }
+  await page.clock.resume();
+  await expect(app.id('match-count')).toHaveText('7 parts');
+});
+
+test('repeated taps on a choice all count', async ({ app, page }) => {
+  const first = await open(app, 'open-filter', 'filter-out-of-stock');
+  await app.freeze();
+  for (let tap = 0; tap < 3; tap++) await page.touchscreen.tap(first.x, first.y + tap);
+  await expect(app.id('filter-out-of-stock')).toBeChecked();
+  await page.touchscreen.tap(first.x, first.y);
+  await expect(app.id('filter-out-of-stock')).not.toBeChecked();
 });
 
 test('Cancel and then Save in the option sheet saves nothing', async ({ app }) => {

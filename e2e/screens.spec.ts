@@ -59,7 +59,7 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await check('import');
       await app.finishSheet('dialog-confirm');
       await check('settings');
-      await app.pickSheet('src/testing/fixtures/spreadsheets/ja-excel-shift_jis.csv');
+      await app.pickCsv('src/testing/fixtures/spreadsheets/ja-excel-shift_jis.csv');
       await app.id('encoding-shift_jis').waitFor();
       await check('encoding');
       await app.id('encoding-shift_jis').click();

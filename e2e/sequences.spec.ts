@@ -97,7 +97,7 @@ test("a drop-down's search starts at its first match", async ({ app, page }) => 
 test('a CSV import keeps the sort', async ({ app }) => {
   await app.load(backupOf(['A', 1]));
   await app.sortBy('name');
-  await app.pickSheet(Buffer.from('Name,Qty\nB,1\n'));
+  await app.pickCsv(Buffer.from('Name,Qty\nB,1\n'));
   await app.finishSheet('dialog-confirm');
   await app.id('tab-parts').tap();
   await app.expectNames(['A', 'B']);

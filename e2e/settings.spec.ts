@@ -103,7 +103,7 @@ test('a spreadsheet with no header is mapped by hand, previewed, and exported ag
     await app.id(`column-${field}`).tap();
     await app.id('column-choice').filter({ hasText: column }).tap();
   }
-  await expect(app.id('sheet-summary')).toContainText('Parts to add: 2 · New list entries: 2');
+  await expect(app.id('csv-summary')).toContainText('Parts to add: 2 · New list entries: 2');
   await expect(app.id('preview-part')).toContainText([
     'DB02008 in stock · White',
     '=A1+13 in stock · Black',
@@ -113,8 +113,8 @@ test('a spreadsheet with no header is mapped by hand, previewed, and exported ag
   await app.expectNames(['DB0200', '=A1+1']);
 
   const file = await (await app.download('export-csv')).path();
-  await app.pickSheet(file);
-  await expect(app.id('sheet-summary')).toContainText('2 already owned');
+  await app.pickCsv(file);
+  await expect(app.id('csv-summary')).toContainText('2 already owned');
   await expect(app.id('dialog-confirm')).toBeDisabled();
 });
 
@@ -124,7 +124,7 @@ test('the file readers load only when they are needed', async ({ app, page }) =>
       performance.getEntriesByType('resource').some(({ name }) => /fileFormats/.test(name)),
     );
   expect(await loaded()).toBe(false);
-  await app.pickSheet('src/testing/fixtures/spreadsheets/ja-excel-shift_jis.csv');
+  await app.pickCsv('src/testing/fixtures/spreadsheets/ja-excel-shift_jis.csv');
   await app.id('encoding-shift_jis').tap();
   await expect(app.id('preview-part')).toContainText(['丸カン', 'ｶﾆｶﾝ']);
   expect(await loaded()).toBe(true);

@@ -140,7 +140,7 @@ export class App {
     await this.pick('import-backup', file);
   }
 
-  async pickSheet(file) {
+  async pickCsv(file) {
     await this.id('tab-settings').click();
     await this.pick('import-csv', file, 'stash.csv');
   }

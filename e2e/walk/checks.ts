@@ -91,5 +91,6 @@ export async function checkScreen(walk) {
   if (record.screen in tabs) {
     await expect(app.id(`tab-${record.screen}`)).toContainText(tabs[record.screen]);
   }
+  if (record.screen === 'form' && !record.form.isRun) await expect(app.id('undo')).toHaveCount(0);
   await SCREENS[record.screen](walk);
 }

@@ -6,7 +6,7 @@ import { eventually, scrollerOf, scrollTo } from './rows';
 
 /** Both ends of a drag stay clear of the edges, where the list would scroll. */
 const FURTHEST = 3;
-/** Over a row's name, between the Add button and a toast's Undo. */
+/** Over a row's name, clear of the Add button. */
 const X = 130;
 const SWIPE = 150;
 const SLOP = 18;

@@ -1,6 +1,7 @@
 import { backupFile, csvFile, expectExport, someInventory, someParts } from './files';
 import {
   addParts,
+  emptyRecord,
   freeLabels,
   KINDS,
   NOT_NARROWED,
@@ -22,6 +23,14 @@ export async function importBackup(walk) {
   await app.pick('import-backup', backupFile(next));
   await finishSheet(walk, 'dialog-confirm');
   setQuery(record, { ...next, screen: record.screen, segment: record.segment });
+}
+
+async function deleteAll(walk) {
+  walk.say('after deleting all data');
+  await walk.app.id('delete-all').tap();
+  await walk.app.id('delete-all-text').fill('DELETE');
+  await finishSheet(walk, 'dialog-confirm');
+  expectExport(await walk.app.exported(), { ...emptyRecord(), language: walk.record.language });
 }
 
 export const settingsActions = {
@@ -69,6 +78,7 @@ export const settingsActions = {
     async run(walk) {
       // The last chance to see what the steps so far have stored.
       await checkExport(walk);
+      if (walk.dice.oneIn(2)) await deleteAll(walk);
       await importBackup(walk);
     },
   },

@@ -1,6 +1,7 @@
+import { expect } from '../support/app';
 import { checkScreen } from './checks';
 import { someNote, someQuantity } from './files';
-import { arrive, changeStock, PARTS, undoNewest } from './record';
+import { arrive, changeStock, PARTS, touch, undoNewest } from './record';
 import { finishSheet, pickRow } from './routines';
 
 const TAP_WINDOW_MS = 1500;
@@ -49,9 +50,9 @@ async function adjust(walk) {
   const [mode, reason, delta] = dice.pick([
     ['replenish', 'replenish', 1 + dice.below(200)],
     ...(quantity > 0 ? [['consume', 'consume', -1 - dice.below(quantity)]] : []),
-    ...(counted === quantity ? [] : [['count', 'correction', counted - quantity]]),
+    ['count', 'correction', counted - quantity || 1],
   ]);
-  const amount = mode === 'count' ? counted : Math.abs(delta);
+  const amount = mode === 'count' ? quantity + delta : Math.abs(delta);
   const note = someNote(dice);
   say(`${mode} ${amount}`);
   await button('quantity').tap();
@@ -83,9 +84,34 @@ export const stockActions = {
     weight: 6,
     can: ({ screen, opened }) =>
       screen === 'detail' && (opened.history.at(-1)?.reason ?? 'initial') !== 'initial',
-    async run({ app, record }) {
-      await app.id('undo-movement').tap();
-      undoNewest(record, record.opened);
+    async run(walk) {
+      const isMeant = !walk.dice.oneIn(4);
+      await walk.app.id('undo-movement').tap();
+      await finishSheet(walk, isMeant ? 'dialog-confirm' : 'dialog-cancel');
+      if (isMeant) undoNewest(walk.record, walk.record.opened);
+    },
+  },
+  slipAfterAdjust: {
+    on: 'parts',
+    weight: 1,
+    can: hasRows,
+    async run(walk) {
+      await adjust(walk);
+      await tapRun(walk);
+      await expect(walk.app.id('undo')).toHaveCount(0);
+    },
+  },
+  countThatAgrees: {
+    on: 'parts',
+    weight: 1,
+    can: hasRows,
+    async run(walk) {
+      const { part, button } = await pickStepper(walk);
+      await button('quantity').tap();
+      await walk.app.id('adjust-count').tap();
+      await walk.app.id('adjust-amount').fill(String(part.quantity));
+      await finishSheet(walk, 'adjust-save');
+      touch(walk.record, part);
     },
   },
   deletePart: {

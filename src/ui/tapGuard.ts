@@ -1,24 +1,36 @@
-// One gesture does one thing: for a moment after a tap, its spot takes no other.
+// One gesture does one thing: the second half of a double tap can't reach what the first uncovered.
 import type { GestureResponderEvent } from 'react-native';
 
 import { signal } from './signal';
 
-const DOUBLE_TAP_MS = 500;
-export const SPOT_RADIUS = 20;
+const DOUBLE_TAP_MS = 400;
+export const SPOT_RADIUS = 48;
 
-export const guardedSpot = signal<{ x: number; y: number } | null>(null);
+/** What a tap on a control does to the screen under the finger. Without these, it changes it. */
+export interface TapEffect {
+  /** It opens and uncovers nothing, as with − and +. */
+  staysPut?: boolean;
+  /** Controls that take each other's place, and are tapped in a quick run. */
+  group?: string;
+}
+
+export const guardedSpot = signal<{ x: number; y: number; group?: string } | null>(null);
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** Whether a press counts. One that `repeats` leaves its spot open for the next. */
-export function admitPress(event: GestureResponderEvent | undefined, repeats: boolean): boolean {
+/** Whether a press counts. */
+export function admitPress(
+  event: GestureResponderEvent | undefined,
+  { staysPut, group }: TapEffect = {},
+): boolean {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   // From a keyboard or a screen reader.
   if (!x || !y) return true;
   const last = guardedSpot.get();
-  if (last && Math.max(Math.abs(x - last.x), Math.abs(y - last.y)) <= SPOT_RADIUS) return false;
-  if (repeats) return true;
+  const isNear = last && Math.hypot(x - last.x, y - last.y) <= SPOT_RADIUS;
+  if (isNear && !(group && group === last.group)) return false;
+  if (staysPut) return true;
   clearTimeout(timer);
   timer = setTimeout(() => guardedSpot.set(null), DOUBLE_TAP_MS);
-  guardedSpot.set({ x, y });
+  guardedSpot.set({ x, y, group });
   return true;
 }

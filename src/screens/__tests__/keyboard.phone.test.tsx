@@ -121,7 +121,7 @@ test('the second half of a double tap is ignored, but not a tap elsewhere or on 
   await press('quantity');
   tap('close-sheet', 350, 400);
   await settle(300);
-  tap('plus', 345, 408);
+  tap('plus', 340, 440);
   expect(screen.getByTestId('quantity')).toHaveTextContent('10');
   for (let count = 0; count < 2; count++) tap('plus', 350, 150);
   await settle();

@@ -1,34 +1,20 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { canUndo } from '@/core/ledger';
 import type { Movement } from '@/core/types';
 import { useLookup } from '@/hooks/useLookup';
-import { useSubmit } from '@/hooks/useSubmit';
 import { formatMoment, signed } from '@/i18n/format';
 import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
-import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
+import { Touchable } from '@/ui/components/Touchable';
 import { space, themedStyles } from '@/ui/theme';
 
+import { ConfirmDialog } from '../messages/ConfirmDialog';
 import { ReadFailure } from '../messages/ReadFailure';
 import { useStockToast } from '../stock/useStockToast';
-
-function UndoButton({ movement }: { movement: Movement }): ReactElement {
-  const { t } = useTranslation();
-  const { undo } = useStockToast();
-  const { submit, isBusy } = useSubmit();
-  return (
-    <Button
-      kind="secondary"
-      testID="undo-movement"
-      label={t('detail.undo')}
-      isBusy={isBusy}
-      onPress={() => submit(() => undo(movement))}
-    />
-  );
-}
 
 const MovementRow = memo(function MovementRow(movement: Movement): ReactElement {
   const { t } = useTranslation();
@@ -54,42 +40,72 @@ const MovementRow = memo(function MovementRow(movement: Movement): ReactElement 
   );
 });
 
+function UndoDialog({ movement, onClose }: { movement: Movement; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { undo } = useStockToast();
+  const { quantityAfter, delta } = movement;
+  return (
+    <ConfirmDialog
+      title={t('detail.undoTitle', {
+        entry: `${t(`reasons.${movement.reason}`)} ${signed(delta)}`,
+      })}
+      message={t('detail.undoMessage', {
+        moment: formatMoment(t, movement.at),
+        before: quantityAfter,
+        after: quantityAfter - delta,
+      })}
+      confirmLabel={t('common.undo')}
+      onConfirm={() => undo(movement)}
+      onClose={onClose}
+    />
+  );
+}
+
 export const History = memo(function History({ partId }: { partId: string }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { value, problem, retry } = useLookup(
     useCallback((lookups: Lookups) => lookups.readHistory(partId), [partId]),
   );
-  const [newest, ...older] = value?.movements ?? [];
+  const [undoing, setUndoing] = useState<Movement>();
   return (
     <Card title={t('detail.history')}>
       {problem ? <ReadFailure problem={problem} onRetry={retry} /> : null}
-      {value && !newest ? <AppText tone="secondary">{t('detail.noHistory')}</AppText> : null}
-      {newest ? (
-        <>
-          <MovementRow {...newest} />
-          <UndoButton movement={newest} />
-        </>
+      {value?.movements.length === 0 ? (
+        <AppText tone="secondary">{t('detail.noHistory')}</AppText>
       ) : null}
-      {older.map((movement) => (
-        <MovementRow key={movement.id} {...movement} />
+      {value?.movements.map((movement, index) => (
+        <View key={movement.id} style={styles.entry}>
+          <MovementRow {...movement} />
+          {index === 0 && canUndo(movement) ? (
+            <Touchable
+              testID="undo-movement"
+              aria-label={t('detail.undo')}
+              onPress={() => setUndoing(movement)}
+              style={styles.undo}
+            >
+              <AppText size="detail" tone="link" bold>
+                {t('detail.undoShort')}
+              </AppText>
+            </Touchable>
+          ) : null}
+        </View>
       ))}
       {value?.isCut ? (
         <AppText size="detail" tone="secondary">
           {t('detail.historyCut', { shown: value.movements.length })}
         </AppText>
       ) : null}
+      {undoing ? <UndoDialog movement={undoing} onClose={() => setUndoing(undefined)} /> : null}
     </Card>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderColor: palette.border,
-  },
+  entry: { paddingTop: space.md, borderTopWidth: 1, borderColor: palette.border },
+  row: { flexDirection: 'row', gap: space.md },
+  // Its target is taller than its word, and supplies the space that the card's gap would.
+  undo: { alignSelf: 'flex-start', marginTop: -space.xs, marginBottom: -space.md },
   words: { flex: 1 },
   numbers: { alignItems: 'flex-end' },
 }));

@@ -13,8 +13,8 @@ import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ChipChoice } from '@/ui/components/Chip';
 import { EmptyView } from '@/ui/components/EmptyView';
-import { FLOATING_ADD_ROOM, FloatingAdd } from '@/ui/components/FloatingAdd';
-import { ToastHost } from '@/ui/components/ToastHost';
+import { FloatingAdd } from '@/ui/components/FloatingAdd';
+import { FIRST_DOCK_ROOM, ListDock } from '@/ui/components/ListDock';
 import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
 import { useTextScale } from '@/ui/textScale';
@@ -36,6 +36,7 @@ export function ListsScreen(): ReactElement {
   const [editing, setEditing] = useState<{ option?: Option }>();
   const [deleting, setDeleting] = useState<Option>();
   const [added, setAdded] = useState<{ index: number }>();
+  const [dockRoom, setDockRoom] = useState(FIRST_DOCK_ROOM);
   const options = useOptions(kind);
   const optionsById = useOptionsById();
   const ids = useMemo(() => options.map(({ id }) => id), [options]);
@@ -71,9 +72,10 @@ export function ListsScreen(): ReactElement {
     );
   }
 
+  const add = { testID: 'add-option', onPress: () => setEditing({}) };
+
   function renderBody(): ReactElement {
     if (problem) return <ReadFailure problem={problem} onRetry={retry} />;
-    const add = { testID: 'add-option', onPress: () => setEditing({}) };
     if (ids.length === 0) {
       return (
         <EmptyView glyph="🏷️" title={t(`lists.empty.${kind}`)} message={t('lists.emptyHint')}>
@@ -92,9 +94,8 @@ export function ListsScreen(): ReactElement {
           onMove={move}
           topFor={kind}
           target={added}
-          footerHeight={FLOATING_ADD_ROOM}
+          footerHeight={dockRoom}
         />
-        <FloatingAdd {...add} aria-label={t(`lists.add.${kind}`)} />
       </View>
     );
   }
@@ -116,7 +117,11 @@ export function ListsScreen(): ReactElement {
         />
       </View>
       {renderBody()}
-      <ToastHost />
+      <ListDock room={dockRoom} onNeedsRoom={setDockRoom}>
+        {ids.length > 0 && !problem ? (
+          <FloatingAdd {...add} aria-label={t(`lists.add.${kind}`)} />
+        ) : null}
+      </ListDock>
       {editing ? (
         <OptionSheet
           kind={kind}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { problemOf, type Problem } from '@/core/problem';
+import { codeOf, problemOf, type Problem } from '@/core/problem';
 import type { Option, OptionInput, OptionKind } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -39,7 +39,7 @@ export function OptionSheet({ kind, option, onAdded, onClose }: Props): ReactEle
         else onAdded(await inventory.createOption(kind, input));
         onClose();
       } catch (error) {
-        if (problemOf(error).code !== 'labelTaken') throw error;
+        if (codeOf(error) !== 'labelTaken') throw error;
         setTaken(problemOf(error));
         labelRef.current?.focus();
       }

@@ -45,6 +45,7 @@ export function SwatchField({ value, error, onChange, onSubmit, ref }: Props): R
               label={t('option.clearHex')}
               testID="clear-hex"
               disabled={value === ''}
+              staysPut
               onPress={() => onChange('')}
             />
           </>
@@ -59,6 +60,7 @@ export function SwatchField({ value, error, onChange, onSubmit, ref }: Props): R
               role="radio"
               aria-label={t('option.swatch', { label })}
               aria-checked={value === hex}
+              staysPut
               onPress={() => onChange(hex ?? '')}
               style={[styles.preset, value === hex && styles.chosen]}
             >

@@ -23,6 +23,7 @@ export const ActiveFilters = memo(function ActiveFilters(): ReactElement | null 
     <SlimChip
       key={key}
       testID="active-filter"
+      group="active-filter"
       label={`${label} ✕`}
       aria-label={t('filter.remove', { label })}
       onPress={onPress}

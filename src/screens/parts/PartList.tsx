@@ -12,7 +12,6 @@ import { useTap } from '@/hooks/useTap';
 import type { Listing } from '@/store/partListing';
 import { announce } from '@/ui/announce';
 import { AppText } from '@/ui/components/AppText';
-import { FLOATING_ADD_ROOM } from '@/ui/components/FloatingAdd';
 import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
 import { space } from '@/ui/theme';
@@ -30,6 +29,7 @@ const openPart = (id: string): void => router.navigate(`/part/${id}`);
 interface Props {
   listing: Listing;
   layout: RowLayout;
+  footerHeight: number;
   /** A part to bring into view, by its place among the listing's ids. */
   arrival?: { index: number };
   onAdjust: (id: string) => void;
@@ -104,7 +104,7 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
       ids={items}
       typeOf={typeOf}
       renderRow={renderRow}
-      footerHeight={FLOATING_ADD_ROOM}
+      footerHeight={props.footerHeight}
       topFor={query}
       target={arrival}
       onScroll={follow}

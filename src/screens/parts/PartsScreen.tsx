@@ -5,16 +5,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
-import { useGeneration, useInventory } from '@/hooks/useInventory';
+import { useGeneration, useInventory, useWatched } from '@/hooks/useInventory';
 import { useLatest } from '@/hooks/useLatest';
 import { usePartList } from '@/hooks/usePartList';
 import { useTransfer, type Transfer } from '@/hooks/useTransfer';
 import { filtersCleared } from '@/store/querySlice';
 import { Button } from '@/ui/components/Button';
 import { EmptyView } from '@/ui/components/EmptyView';
-import { FLOATING_ADD_ROOM } from '@/ui/components/FloatingAdd';
+import { FIRST_DOCK_ROOM, ListDock } from '@/ui/components/ListDock';
 import { Spinner } from '@/ui/components/Spinner';
-import { ToastHost } from '@/ui/components/ToastHost';
 import { useTextScale } from '@/ui/textScale';
 import { usePalette } from '@/ui/theme';
 import { addWarning } from '@/ui/toasts';
@@ -46,9 +45,11 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const inventory = useInventory();
-  const { listing, problem, arrival } = usePartList();
+  const { listing, arrival, ...list } = usePartList();
+  const problem = useWatched(inventory.watch.doubt) ?? list.problem;
   const [adjustedId, setAdjustedId] = useState<string>();
   const [clearings, setClearings] = useState(0);
+  const [dockRoom, setDockRoom] = useState(FIRST_DOCK_ROOM);
   const add = useRef<ScrollFollower>(null);
   const trackScroll = useCallback((offset: number) => add.current?.(offset), []);
   const palette = usePalette();
@@ -56,8 +57,6 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   const { width } = useWindowDimensions();
   const layout = useMemo(() => rowLayout(palette, textScale, width), [palette, textScale, width]);
   const hasRows = listing !== undefined && listing.ids.length > 0;
-  // Beside the steppers, so that a toast hides no − or +, and Undo never lands under one.
-  const toastRight = hasRows ? layout.stepperColumn : undefined;
 
   // A change of language must not repeat the warning.
   const warnHidden = useLatest((name: string) => addWarning(t('parts.hiddenArrival', { name })));
@@ -83,6 +82,7 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
           <PartList
             listing={listing}
             layout={layout}
+            footerHeight={dockRoom}
             arrival={arrival}
             onAdjust={setAdjustedId}
             onScroll={trackScroll}
@@ -98,7 +98,6 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
               </EmptyView>
             </View>
           )}
-          <AddOverList ref={add} onPress={addPart} />
         </View>
       </>
     );
@@ -108,9 +107,9 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
     <>
       <Toolbar key={clearings} />
       {renderBody()}
-      <ToastHost
-        style={toastRight !== undefined && [styles.floatingToast, { right: toastRight }]}
-      />
+      <ListDock room={dockRoom} onNeedsRoom={setDockRoom}>
+        {listing?.total && !problem ? <AddOverList ref={add} onPress={addPart} /> : null}
+      </ListDock>
       {adjustedId ? (
         <AdjustSheet partId={adjustedId} onClose={() => setAdjustedId(undefined)} />
       ) : null}
@@ -120,5 +119,4 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  floatingToast: { position: 'absolute', left: 0, bottom: FLOATING_ADD_ROOM - 4, marginRight: 4 },
 });

@@ -25,6 +25,7 @@ function SortSheet({ current, onClose }: { current: Sort; onClose: () => void })
             testID={`sort-${sort}`}
             label={t(`sorts.${sort}`)}
             checked={sort === current}
+            staysPut={false}
             onPress={() => {
               dispatch(sorted(sort));
               onClose();

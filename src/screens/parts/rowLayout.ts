@@ -26,8 +26,6 @@ export interface RowLayout {
   nameWidth: number;
   detailsWidth: number;
   isNarrow: boolean;
-  /** The strip on the screen's right that holds the steppers. Unset when they are stacked. */
-  stepperColumn?: number;
   styles: Styles;
 }
 
@@ -96,7 +94,6 @@ export function rowLayout(palette: Palette, textScale: number, screenWidth: numb
     nameWidth: (cardWidth - nameLeft - HANDLE) / scale,
     detailsWidth,
     isNarrow,
-    stepperColumn: isStacked ? undefined : stepperWidth + EDGE + BORDERS + space.md,
     styles,
   };
 }

@@ -48,7 +48,7 @@ export function Stepper({ t, part, onTap, onAdjust, isDetail, style }: Props): R
       testID={prefix + key}
       aria-label={words[key](part)}
       disabled={quantityAfter(quantity, step).problem !== undefined}
-      repeats
+      staysPut
       onPress={() => onTap(id, step)}
       style={[styles.step, isDetail && styles.largeStep]}
     >

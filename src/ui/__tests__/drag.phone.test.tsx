@@ -16,7 +16,7 @@ let order, setOrder;
 
 function List({ onRender }) {
   const [ids, setIds] = useState(FIRST_ORDER);
-  useEffect(() => onRender(ids, setIds));
+  useEffect(() => onRender(ids, setIds), [onRender, ids]);
   const onMove = (id, to) => setIds(applyMove(ids, moveBetween(ids, ids.indexOf(id), to)));
   const renderRow = (id, { onLift, isLifted }) => (
     <Text testID={isLifted ? 'lifted' : `row-${id}`} onLongPress={() => onLift(id)}>

@@ -18,6 +18,7 @@ export function Chip({ label, checked, hex, ...rest }: Props): ReactElement {
   return (
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
+      staysPut={checked !== undefined}
       {...rest}
       aria-checked={checked}
       style={[styles.chip, checked && styles.checked, rest.style]}

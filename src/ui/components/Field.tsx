@@ -83,6 +83,7 @@ export function Field(props: Props): ReactElement {
           style={[
             styles.input,
             props.multiline && styles.multiline,
+            props.readOnly && styles.closed,
             isFocused && styles.focused,
             error !== undefined && styles.invalid,
           ]}
@@ -111,6 +112,7 @@ const useStyles = themedStyles((palette) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: TARGET * 1.5, textAlignVertical: 'top' },
+  closed: { backgroundColor: palette.inset },
   focused: { borderColor: palette.action, outlineColor: palette.action, outlineWidth: 1 },
   invalid: { borderColor: palette.danger, outlineColor: palette.danger },
   room: {

@@ -6,9 +6,6 @@ import { corner, FLOATING_SHADOW, space } from '../theme';
 import { Button } from './Button';
 import type { TouchableProps } from './Touchable';
 
-/** The room that a list leaves under its last row. */
-export const FLOATING_ADD_ROOM = 68;
-
 /** The bottom left corner, because every row has its buttons on the right. */
 export function FloatingAdd(props: TouchableProps): ReactElement {
   const { t } = useTranslation();
@@ -17,9 +14,9 @@ export function FloatingAdd(props: TouchableProps): ReactElement {
 
 const styles = StyleSheet.create({
   floating: {
-    position: 'absolute',
-    left: space.md,
-    bottom: space.md,
+    alignSelf: 'flex-start',
+    marginHorizontal: space.md,
+    marginVertical: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: corner.pill,
     boxShadow: FLOATING_SHADOW,

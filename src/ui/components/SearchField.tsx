@@ -43,6 +43,7 @@ export function SearchField({ label, value, onChangeText, testID }: Props): Reac
           glyph="✕"
           label={t('common.clearSearch')}
           testID={`clear-${testID}`}
+          staysPut
           onPress={() => {
             onChangeText('');
             input.current?.focus();

@@ -63,7 +63,7 @@ export function Sheet({ onReady, ...props }: Props): ReactElement {
           accessible={false}
           tabIndex={-1}
           onPress={(event) =>
-            admitPress(event, false) && (props.hasTypedText ? Keyboard.dismiss() : dismiss())
+            admitPress(event) && (props.hasTypedText ? Keyboard.dismiss() : dismiss())
           }
           style={styles.backdrop}
         />
@@ -106,7 +106,7 @@ export function Sheet({ onReady, ...props }: Props): ReactElement {
           ) : (
             <FieldScroller isCompact>{props.children}</FieldScroller>
           )}
-          <ToastHost failuresOnly />
+          <ToastHost isInSheet />
           {props.actions ? (
             <View style={styles.actions}>
               <ButtonRow>{props.actions}</ButtonRow>

@@ -7,7 +7,8 @@ import { guardedSpot, SPOT_RADIUS } from '../tapGuard';
 /** Covers the guarded spot, for what isn't a Touchable: fields, tabs, backdrops. One for a window. */
 export function TapShield(): ReactElement | null {
   const spot = guardedSpot.useValue();
-  if (!spot) return null;
+  // A group's own taps must get through.
+  if (!spot || spot.group) return null;
   return (
     <View
       {...KEEP_FOCUS}
@@ -21,5 +22,10 @@ export function TapShield(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  shield: { position: 'absolute', width: SPOT_RADIUS * 2, height: SPOT_RADIUS * 2 },
+  shield: {
+    position: 'absolute',
+    width: SPOT_RADIUS * 2,
+    height: SPOT_RADIUS * 2,
+    borderRadius: SPOT_RADIUS,
+  },
 });

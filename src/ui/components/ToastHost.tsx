@@ -1,25 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { signal } from '../signal';
-import { cardStyle, corner, FLOATING_SHADOW, space, themedStyles } from '../theme';
-import { currentToast, dismissToast } from '../toasts';
+import { cardStyle, corner, FLOATING_SHADOW, space, TARGET, themedStyles } from '../theme';
+import { currentToast, dismissToast, leaveScreen } from '../toasts';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** The screen in front has a host, and so has a sheet over it. The newest shows the toast. */
 const hosts = signal<string[]>([]);
 
-interface Props {
-  style?: StyleProp<ViewStyle>;
-  /** For a sheet, where news of the last part would be taken for news of this one. */
-  failuresOnly?: boolean;
-}
-
-/** Takes its place in the layout, so that it covers nothing unless its owner floats it. */
-export function ToastHost({ style, failuresOnly }: Props): ReactElement | null {
+/** A sheet shows failures only: news of the last part would be taken for news of this one. */
+export function ToastHost({ isInSheet }: { isInSheet?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const id = useId();
@@ -30,21 +24,17 @@ export function ToastHost({ style, failuresOnly }: Props): ReactElement | null {
   useEffect(() => {
     if (!isFocused) return;
     hosts.set([...hosts.get(), id]);
-    return () => hosts.set(hosts.get().filter((other) => other !== id));
-  }, [id, isFocused]);
+    return () => {
+      hosts.set(hosts.get().filter((other) => other !== id));
+      if (!isInSheet) leaveScreen();
+    };
+  }, [id, isFocused, isInSheet]);
 
-  if (!toast || !isNewest || (failuresOnly && toast.tone !== 'danger')) return null;
+  if (!toast || !isNewest || (isInSheet && toast.tone !== 'danger')) return null;
   const tone = toast.tone ? 'text' : 'onInverse';
   return (
-    <View testID="toast" style={[styles.toast, styles[toast.tone ?? 'plain'], style]}>
-      {toast.title ? (
-        <AppText size="caption" tone={tone} style={[styles.title, toast.onUndo && styles.overUndo]}>
-          {toast.title}
-        </AppText>
-      ) : null}
-      <AppText size="detail" tone={tone} bold style={styles.message}>
-        {toast.message}
-      </AppText>
+    <View testID="toast" style={[styles.toast, styles[toast.tone ?? 'plain']]}>
+      {/* On the left, so that a tap which comes too late can't land on a + beneath. */}
       {toast.onUndo ? (
         <Touchable
           testID="undo"
@@ -59,6 +49,16 @@ export function ToastHost({ style, failuresOnly }: Props): ReactElement | null {
           </AppText>
         </Touchable>
       ) : null}
+      <View style={styles.words}>
+        {toast.title ? (
+          <AppText size="caption" tone={tone}>
+            {toast.title}
+          </AppText>
+        ) : null}
+        <AppText size="detail" tone={tone} bold>
+          {toast.message}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -67,32 +67,25 @@ const useStyles = themedStyles((palette) => ({
   toast: {
     ...cardStyle(palette, corner.md),
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    minHeight: TARGET,
     marginHorizontal: space.md,
     marginVertical: space.xs,
     boxShadow: FLOATING_SHADOW,
-    // Only Undo takes a tap.
-    pointerEvents: 'box-none',
+    // It takes the taps on it, so that none reaches a row that it hides.
+    pointerEvents: 'auto',
   },
-  title: {
-    width: '100%',
+  words: {
+    flex: 1,
+    justifyContent: 'center',
     paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    pointerEvents: 'none',
-  },
-  // Into the empty top of Undo's target.
-  overUndo: { marginBottom: -space.sm },
-  message: {
-    flexGrow: 1,
-    flexBasis: 120,
-    paddingLeft: space.md,
-    paddingRight: space.xs,
     paddingVertical: space.sm,
-    pointerEvents: 'none',
   },
-  undo: { paddingLeft: space.xs, paddingRight: space.md },
+  undo: {
+    maxWidth: '40%',
+    paddingHorizontal: space.md,
+    borderRightWidth: 1,
+    borderColor: palette.secondary,
+  },
   plain: { borderColor: palette.inverse, backgroundColor: palette.inverse },
   warning: { borderColor: palette.warning, backgroundColor: palette.warningTint },
   danger: { borderColor: palette.danger, backgroundColor: palette.dangerTint },

@@ -3,19 +3,18 @@ import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 
 import { KEEP_FOCUS } from '../keepFocus';
-import { admitPress } from '../tapGuard';
+import { admitPress, type TapEffect } from '../tapGuard';
 import { TARGET } from '../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style'>, TapEffect {
   style?: StyleProp<ViewStyle>;
-  /** Each quick tap counts, as on − and +. */
-  repeats?: boolean;
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({
   style,
-  repeats = false,
+  staysPut,
+  group,
   onPress,
   ...rest
 }: TouchableProps): ReactElement {
@@ -24,7 +23,7 @@ export function Touchable({
       role="button"
       {...KEEP_FOCUS}
       {...rest}
-      onPress={(event) => admitPress(event, repeats) && onPress?.(event)}
+      onPress={(event) => admitPress(event, { staysPut, group }) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,
