@@ -17,7 +17,7 @@ async function parts({ app, record }) {
   await expect(app.id('search')).toHaveValue(record.search);
   await expect(app.id('open-sort')).toContainText(messagesOf(record).sorts[record.sort]);
   await expect(app.id('active-filter')).toHaveCount(countChips(record));
-  const counts = [...(isNarrowed(record) ? [rows.length] : []), record.parts.length];
+  const counts = [...(isNarrowed(record) ? [record.matchCount] : []), record.parts.length];
   const read = ({ spoken = '', quantity, hasHandle }) => {
     const [title, ...words] = spoken.split(/, | · /);
     const labels = words.filter((word) => ALL_LABELS.includes(word)).sort();

@@ -40,8 +40,10 @@ export const listActions = {
     on: 'parts',
     weight: 4,
     async run({ app, record, dice, say }) {
-      const words = record.parts.flatMap(({ name }) => name.split(' '));
-      const search = dice.pickOther([...words, NONSENSE, NONSENSE], record.search);
+      const { name, color, note } = dice.pick(record.parts);
+      const word = dice.pick(name.split(' '));
+      const searches = [word, word, color ?? word, NONSENSE, `${word} ${NONSENSE}`];
+      const search = dice.pickOther([...searches, ...(note ? [note] : [])], record.search);
       say(search);
       await app.id('search').tap();
       await app.id('search').fill(search);

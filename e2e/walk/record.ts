@@ -1,7 +1,7 @@
 // What should be true, worked out without any of the app's code.
 import sortBy from 'lodash/sortBy';
 
-import { LABELS, MESSAGES, NAMES } from './words';
+import { LABELS, MESSAGES, NAMES, NONSENSE } from './words';
 
 export const KINDS = ['category', 'color', 'size'];
 export const SORTS = ['custom', 'name', 'quantityAsc', 'updatedDesc'];
@@ -25,6 +25,8 @@ export function emptyRecord() {
     sort: 'custom',
     /** The parts in the list. They hold still until it settles. */
     rows: [],
+    /** The closest parts are rows, but no matches. */
+    matchCount: 0,
 
     screen: 'parts',
     segment: 'category',
@@ -51,7 +53,9 @@ function matches({ search, filter, outOfStockOnly }, part) {
     const chosen = filter.filter((chip) => chip.kind === kind);
     return chosen.length === 0 || chosen.some(({ label }) => label === part[kind]);
   };
-  return part.name.includes(search) && KINDS.every(passes) && !(outOfStockOnly && part.quantity);
+  const words = [...part.name.split(' '), part.color, part.size, part.category, part.note];
+  const isFound = search.split(' ').every((word) => word === '' || words.includes(word));
+  return isFound && KINDS.every(passes) && !(outOfStockOnly && part.quantity);
 }
 
 const byName = (part) => NAMES.indexOf(part.name);
@@ -64,7 +68,11 @@ const ORDERS = {
 
 export function settle(record) {
   const found = record.parts.filter((part) => matches(record, part));
-  record.rows = sortBy(found, ORDERS[record.sort]);
+  record.matchCount = found.length;
+  const [word, tooMany] = record.search.split(' ');
+  const isClosest = tooMany === NONSENSE;
+  const closest = () => record.parts.filter((part) => matches({ ...record, search: word }, part));
+  record.rows = sortBy(isClosest ? closest() : found, ORDERS[record.sort]);
 }
 
 /** The list settles whenever its search, filter or sort changes. */

@@ -1,4 +1,4 @@
-// No word here is inside another, so a search for one finds only the names that hold it whole.
+// No word here is inside another, so a search for one finds only the parts that hold it whole.
 import { en } from '../../src/i18n/en';
 import { ja } from '../../src/i18n/ja';
 
@@ -17,7 +17,7 @@ export const LABELS = {
   size: split('Tiny Small Medium Large Jumbo Short Long Wide 特小 丸大 極細 太め'),
 };
 
-export const NOTES = ['for the fair', 'birthday gift', '予備', '取り寄せ'];
+export const NOTES = ['fair', 'birthday', '予備', '取り寄せ'];
 export const NONSENSE = 'zzyzx';
 
 export const MESSAGES = { en, ja };

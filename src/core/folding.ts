@@ -22,7 +22,7 @@ export function labelKey(text: string): string {
   return foldCase(foldWidth(text)).normalize('NFC').trim();
 }
 
-/** Takes out every difference of spelling that a search ignores. */
+/** Takes out the differences between characters that search and sort ignore. */
 export function fold(text: string): string {
   const decomposed = text
     // Decomposing would turn these into a space and a mark, or two marks.
@@ -40,18 +40,4 @@ export function fold(text: string): string {
     .replace(/[\u2010-\u2015−ー]/g, '-')
     .replace(/[\s\0]+/g, ' ')
     .trim();
-}
-
-// A dash after kana is a long vowel, and a point between digits is a decimal point.
-const JOINERS = /[ #・·\u200b-\u200d]|(?<![ぁ-をゔ])-|-(?=[a-z\0])|(?<!\d)\.|\.(?!\d)/g;
-const NUMBER = /0*(\d+(?:\.\d+)?)/g;
-
-/** Folded text without its joiners. A space starts each number, which loses its leading zeros. */
-export function joined(folded: string): string {
-  return folded.replace(NUMBER, '\0$1').replace(JOINERS, '').replace(/\0/g, ' ');
-}
-
-/** Equal for two names that a search can't tell apart. */
-export function nameKey(name: string): string {
-  return joined(fold(name));
 }

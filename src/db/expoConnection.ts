@@ -8,6 +8,8 @@ import { Platform } from 'react-native';
 import type { Connection, Bindable } from './connection';
 
 const DATABASE_FILE = 'parts.db';
+const KEPT_FOR_GOOD = 10;
+const MOST_KEPT = 120;
 
 export async function connect(): Promise<Connection> {
   // A cached connection would hand Retry the one that has just failed.
@@ -16,11 +18,19 @@ export async function connect(): Promise<Connection> {
   if (Platform.OS === 'web') await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
 
   // Every call crosses to native code, and keeping statements saves two crossings of three.
-  // Users' text is never part of one, so there are few. Closing the database finalizes them.
+  // Closing the database finalizes them.
   const statements = new Map<string, SQLiteStatement>();
   async function prepared(source: string): Promise<SQLiteStatement> {
-    const statement = statements.get(source) ?? (await database.prepareAsync(source));
+    const kept = statements.get(source);
+    if (kept) return kept;
+    const statement = await database.prepareAsync(source);
     statements.set(source, statement);
+    // Each shape of search is a statement. The first ones stay for good, a tap's among them.
+    const [oldSource, old] = [...statements][KEPT_FOR_GOOD] ?? [];
+    if (oldSource && statements.size > MOST_KEPT) {
+      statements.delete(oldSource);
+      await old?.finalizeAsync();
+    }
     return statement;
   }
   const execute = async <Row>(

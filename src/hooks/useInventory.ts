@@ -1,11 +1,11 @@
 import { useContext, useSyncExternalStore } from 'react';
 import { useSelector } from 'react-redux';
 
-import type { ListQuery } from '@/core/filter';
 import { InventoryContext } from '@/providers/InventoryProvider';
 import type { Catalog } from '@/repositories/repository';
 import type { Inventory } from '@/store/inventory';
 import type { LivePart } from '@/store/partCache';
+import type { QueryState } from '@/store/querySlice';
 import type { Watchable } from '@/store/shown';
 
 export function useInventory(): Inventory {
@@ -33,4 +33,4 @@ export function useGeneration(): number {
   return useWatched(useInventory().watch.generation);
 }
 
-export const useQuery = useSelector.withTypes<ListQuery>();
+export const useQuery = useSelector.withTypes<QueryState>();

@@ -1,6 +1,6 @@
-// The search rule and the filter, as SQL.
+// The search rule's tests and the filter, as SQL.
 import { UNSET, type Choices } from '@/core/filter';
-import type { Word } from '@/core/search';
+import type { Test } from '@/core/search/rule';
 import { OPTION_KINDS } from '@/core/types';
 import type { Bindable } from '@/db/connection';
 
@@ -10,42 +10,40 @@ export interface Condition {
 }
 
 function combined(operator: 'AND' | 'OR', conditions: Condition[]): Condition {
+  const sources = conditions.map(({ source }) => source);
   return {
-    source: `(${conditions.map(({ source }) => source).join(` ${operator} `) || 1})`,
+    source: `(${sources.join(` ${operator} `) || Number(operator === 'AND')})`,
     params: conditions.flatMap(({ params }) => params),
   };
 }
 
-// instr, unlike LIKE, has no special characters.
-const keyHolds = (word: Word): Condition =>
-  combined(
-    'OR',
-    word.map((spelling) => ({ source: 'instr(searchKey, ?) > 0', params: [spelling] })),
-  );
+const isAmong = (value: string, ids: string[]): Condition => ({
+  source: `${value} IN (SELECT value FROM json_each(?))`,
+  params: [JSON.stringify(ids)],
+});
 
-export function nameHolds(words: Word[]): Condition {
-  return combined('AND', words.map(keyHolds));
+export function conditionOf(test: Test): Condition {
+  if ('all' in test) return combined('AND', test.all.map(conditionOf));
+  if ('any' in test) return combined('OR', test.any.map(conditionOf));
+  // The + keeps SQLite from trying an index for each branch of an OR.
+  if ('ids' in test) return isAmong(`+${test.kind}Id`, test.ids);
+  // instr, unlike LIKE, has no special characters.
+  return { source: `instr(${test.key}, ?)`, params: [test.holds] };
 }
 
-/** Each word is in the name, or in the label of the colour, size or category. */
-export function rowHolds(words: Word[]): Condition {
-  const holds = (word: Word): Condition => {
-    const { source, params } = keyHolds(word);
-    const inLabels = OPTION_KINDS.map((kind) => ({
-      source: `+${kind}Id IN (SELECT id FROM options WHERE kind = '${kind}' AND ${source})`,
-      params,
-    }));
-    return combined('OR', [{ source, params }, ...inLabels]);
+/** The place of the first test that a part passes, or their number if it passes none. */
+export function rankOf(tests: Test[]): Condition {
+  const conditions = tests.map(conditionOf);
+  const branches = conditions.map(({ source }, rank) => `WHEN ${source} THEN ${rank}`);
+  return {
+    source: tests.length > 0 ? `CASE ${branches.join(' ')} ELSE ${tests.length} END` : '0',
+    params: conditions.flatMap(({ params }) => params),
   };
-  return combined('AND', words.map(holds));
 }
 
 export function passesChoices(choices: Choices): Condition {
-  const conditions = OPTION_KINDS.filter((kind) => choices[`${kind}Ids`].length > 0).map(
-    (kind): Condition => ({
-      source: `ifnull(${kind}Id, '${UNSET}') IN (SELECT value FROM json_each(?))`,
-      params: [JSON.stringify(choices[`${kind}Ids`])],
-    }),
+  const conditions = OPTION_KINDS.filter((kind) => choices[`${kind}Ids`].length > 0).map((kind) =>
+    isAmong(`ifnull(${kind}Id, '${UNSET}')`, choices[`${kind}Ids`]),
   );
   if (choices.outOfStockOnly) conditions.push({ source: 'quantity = 0', params: [] });
   return combined('AND', conditions);

@@ -1,12 +1,13 @@
-import { NO_FILTER } from '@/core/filter';
 import { applyMove, indexBetween, type Move } from '@/core/ordering';
 import { firstValue, type Sql } from '@/db/connection';
 
-import { findMatches, requirePart } from './partQueries';
+import { ORDERS, requirePart } from './partQueries';
 import { renumber } from './tables';
 
 async function customIds(sql: Sql): Promise<string[]> {
-  return (await findMatches(sql, NO_FILTER, 'custom')).ids;
+  const inOrder = `SELECT id FROM parts ORDER BY ${ORDERS.custom}`;
+  const ids = await firstValue<string>(sql, `SELECT group_concat(id) FROM (${inOrder})`);
+  return ids?.split(',') ?? [];
 }
 
 /** The index for a new part, above all the others. */

@@ -2,10 +2,11 @@ import { checkHex, checkLabel } from '@/core/fields';
 import { labelKey } from '@/core/folding';
 import { applyMove, type Move } from '@/core/ordering';
 import { ProblemError, valueOrThrow } from '@/core/problem';
+import type { KeyedLabel } from '@/core/search/rule';
 import { withNewSizes } from '@/core/sizeOrder';
 import { OPTION_KINDS } from '@/core/types';
 import type { Environment, Option, OptionInput, OptionKind } from '@/core/types';
-import type { Sql } from '@/db/connection';
+import { firstValue, type Sql } from '@/db/connection';
 
 import { OPTIONS, renumber } from './tables';
 
@@ -14,6 +15,13 @@ const IN_ORDER = 'ORDER BY sortIndex, rowid';
 
 export function listOptions(sql: Sql): Promise<Option[]> {
   return sql.rows<Option>(`${SELECT} ${IN_ORDER}`);
+}
+
+export async function listKeyedLabels(sql: Sql): Promise<KeyedLabel[]> {
+  const label = "json_object('id', id, 'kind', kind, 'searchKey', searchKey)";
+  return JSON.parse(
+    (await firstValue<string>(sql, `SELECT json_group_array(${label}) FROM options`)) ?? '',
+  );
 }
 
 function optionsOfKind(sql: Sql, kind: OptionKind): Promise<Option[]> {

@@ -1,11 +1,11 @@
 // What the form asks about a name while it is typed.
 import { checkName } from '@/core/fields';
-import { nameKey } from '@/core/folding';
-import { readingsOf } from '@/core/search';
+import { searchFor } from '@/core/search/rule';
+import { nameKey } from '@/core/search/spelling';
 import type { Part } from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
 
-import { nameHolds } from './conditions';
+import { conditionOf } from './conditions';
 import type { NamesakeQuery, Namesakes } from './repository';
 import { PARTS } from './tables';
 
@@ -29,13 +29,12 @@ export async function findNamesakes(sql: Sql, query: NamesakeQuery): Promise<Nam
 }
 
 export async function suggestNames(sql: Sql, typed: string): Promise<string[]> {
-  for (const words of readingsOf(typed)) {
-    const { source, params } = nameHolds(words);
-    const rows = await sql.rows<Pick<Part, 'name'>>(
-      `SELECT DISTINCT name FROM parts WHERE ${source} ORDER BY rowid DESC LIMIT ${SUGGESTIONS}`,
-      params,
-    );
-    if (rows.length > 0) return rows.map(({ name }) => name).sort((a, b) => a.length - b.length);
-  }
-  return [];
+  const search = searchFor(typed, []);
+  if (!search) return [];
+  const { source, params } = conditionOf(search.matches);
+  const rows = await sql.rows<Pick<Part, 'name'>>(
+    `SELECT DISTINCT name FROM parts WHERE ${source} ORDER BY rowid DESC LIMIT ${SUGGESTIONS}`,
+    params,
+  );
+  return rows.map(({ name }) => name).sort((a, b) => a.length - b.length);
 }

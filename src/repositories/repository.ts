@@ -18,9 +18,13 @@ import type {
 } from '@/core/types';
 
 export interface Matches {
-  /** Those that match by name come first, then those that need a label too. */
-  ids: string[];
-  byName: number;
+  /** Without a search, all that pass the filter. */
+  exact: string[];
+  partial: string[];
+  /** Only when nothing matches: the parts that would, but for one word. */
+  closest: { leftOut: string; ids: string[] }[];
+  /** The first few of all those, whole, if they were asked for. */
+  parts: Part[];
   /** Matches of the search that the filter keeps out. */
   hidden: number;
   /** All parts, matching or not. */
@@ -59,7 +63,7 @@ export type WithOptions<T> = T & { options: Option[] };
 
 /** Reads that no screen keeps a copy of: it asks again after a write. */
 export interface Lookups {
-  findMatches(filter: PartFilter, sort: Sort): Promise<Matches>;
+  findMatches(filter: PartFilter, sort: Sort, firstParts?: number): Promise<Matches>;
   findNamesakes(query: NamesakeQuery): Promise<Namesakes>;
   suggestNames(typed: string): Promise<string[]>;
   readHistory(partId: string): Promise<History>;
@@ -78,12 +82,6 @@ export interface Lookups {
  */
 export interface Repository extends Lookups {
   listParts(filter: PartFilter, sort: Sort): Promise<Part[]>;
-  /** The matches, with the parts that `choose` picks from them, and no write in between. */
-  readList(
-    filter: PartFilter,
-    sort: Sort,
-    choose: (ids: string[]) => string[],
-  ): Promise<Matches & { parts: Part[] }>;
   /** Without the ids that don't exist. */
   getParts(ids: readonly string[]): Promise<Part[]>;
   savePart(input: PartInput, attemptId?: string): Promise<StockChange & { options?: Option[] }>;

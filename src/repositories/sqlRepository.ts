@@ -1,16 +1,20 @@
+import { isBlank } from '@/core/fields';
+import type { PartFilter } from '@/core/filter';
 import type { TapRun } from '@/core/ledger';
-import type { Environment, Language, Option, StockChange } from '@/core/types';
+import { searchFor, type KeyedLabel } from '@/core/search/rule';
+import type { Environment, Language, Option, Sort, StockChange } from '@/core/types';
 import type { Connection, Sql } from '@/db/connection';
 import { openConnection } from '@/db/open';
 import { DatabaseQueue } from '@/db/queue';
 
 import { addCsvParts, listCsvParts } from './csvParts';
 import { reorderPart } from './customOrder';
+import { findMatches } from './matches';
 import * as movements from './movements';
 import * as options from './options';
 import { findNamesakes, suggestNames } from './ownedNames';
 import * as parts from './partQueries';
-import type { Catalog, Repository, WithOptions } from './repository';
+import type { Catalog, Matches, Repository, WithOptions } from './repository';
 import { savePart } from './savePart';
 import { ensureSettings, readCatalog, recordExport, savePreferences } from './settings';
 import * as wholeStore from './wholeStore';
@@ -32,8 +36,28 @@ export function createRepository(
     });
   }, makeUuid);
 
+  // Read for the first search after a write, so that the next ones take one statement.
+  let labels: KeyedLabel[] | undefined;
+  const write = <T>(job: (sql: Sql) => Promise<T>): Promise<T> =>
+    queue.write((sql) => {
+      labels = undefined;
+      return job(sql);
+    });
+
+  async function match(
+    sql: Sql,
+    filter: PartFilter,
+    sort: Sort,
+    firstParts: number,
+  ): Promise<Matches> {
+    const search = isBlank(filter.search)
+      ? undefined
+      : searchFor(filter.search, (labels ??= await options.listKeyedLabels(sql)));
+    return findMatches(sql, search, { filter, sort, firstParts });
+  }
+
   const changeStock = <T extends StockChange>(job: (sql: Sql) => Promise<T>): Promise<T> =>
-    queue.write(async (sql) => {
+    write(async (sql) => {
       const change = await job(sql);
       if (change.movement) tapRuns.delete(change.part.id);
       return change;
@@ -41,7 +65,7 @@ export function createRepository(
   const changeOption = (
     job: (sql: Sql) => Promise<Option>,
   ): Promise<WithOptions<{ option: Option }>> =>
-    queue.write(async (sql) => ({
+    write(async (sql) => ({
       option: await job(sql),
       options: await options.listOptions(sql),
     }));
@@ -54,12 +78,12 @@ export function createRepository(
     };
 
   return {
-    listParts: (filter, sort) => queue.run((sql) => parts.listParts(sql, filter, sort)),
-    findMatches: (filter, sort) => queue.run((sql) => parts.findMatches(sql, filter, sort)),
-    readList: (filter, sort, choose) =>
+    findMatches: (filter, sort, firstParts = 0) =>
+      queue.run((sql) => match(sql, filter, sort, firstParts)),
+    listParts: (filter, sort) =>
       queue.run(async (sql) => {
-        const matches = await parts.findMatches(sql, filter, sort);
-        return { ...matches, parts: await parts.getParts(sql, choose(matches.ids)) };
+        const { exact, partial } = await match(sql, filter, sort, 0);
+        return parts.getParts(sql, [...exact, ...partial]);
       }),
     getParts: (ids) => queue.run((sql) => parts.getParts(sql, ids)),
     findNamesakes: (query) => queue.run((sql) => findNamesakes(sql, query)),
@@ -69,8 +93,8 @@ export function createRepository(
         ...(await savePart(sql, environment, input, attemptId)),
         options: input.labelled && (await options.listOptions(sql)),
       })),
-    deletePart: (id) => queue.write((sql) => sql.change('DELETE FROM parts WHERE id = ?', [id])),
-    reorder: (move) => queue.write((sql) => reorderPart(sql, move)),
+    deletePart: (id) => write((sql) => sql.change('DELETE FROM parts WHERE id = ?', [id])),
+    reorder: (move) => write((sql) => reorderPart(sql, move)),
 
     adjustQuantity: (partId, delta, reason, note, id = makeUuid()) =>
       changeStock((sql) =>
@@ -97,7 +121,7 @@ export function createRepository(
       });
     },
     undoMovement: (movement) =>
-      queue.write(async (sql) => {
+      write(async (sql) => {
         const part = await movements.undoMovement(sql, environment, movement);
         tapRuns.delete(part.id);
         return part;
@@ -111,19 +135,19 @@ export function createRepository(
     ensureOption: (kind, input) =>
       changeOption((sql) => options.ensureOption(sql, environment, kind, input)),
     updateOption: (id, input) => changeOption((sql) => options.updateOption(sql, id, input)),
-    deleteOption: (id) => queue.write((sql) => options.deleteOption(sql, id)),
-    reorderOption: (move) => queue.write((sql) => options.reorderOption(sql, move)),
+    deleteOption: (id) => write((sql) => options.deleteOption(sql, id)),
+    reorderOption: (move) => write((sql) => options.reorderOption(sql, move)),
 
-    savePreferences: (changes) => queue.write((sql) => savePreferences(sql, changes)),
-    recordExport: () => queue.write((sql) => recordExport(sql, environment.now())),
+    savePreferences: (changes) => write((sql) => savePreferences(sql, changes)),
+    recordExport: () => write((sql) => recordExport(sql, environment.now())),
 
     countRecords: () => queue.run(wholeStore.countRecords),
     exportAll: () => queue.run(wholeStore.exportAll),
     listCsvParts: () => queue.run(listCsvParts),
-    importAll: (backup) => queue.write(andCatalog((sql) => wholeStore.importAll(sql, backup))),
+    importAll: (backup) => write(andCatalog((sql) => wholeStore.importAll(sql, backup))),
     addCsvParts: (rows, attemptId = makeUuid()) =>
-      queue.write(andCatalog((sql) => addCsvParts(sql, environment, rows, attemptId))),
-    deleteAll: () => queue.write(andCatalog(wholeStore.deleteAll)),
+      write(andCatalog((sql) => addCsvParts(sql, environment, rows, attemptId))),
+    deleteAll: () => write(andCatalog(wholeStore.deleteAll)),
     wipe: () => queue.run(wholeStore.wipe),
     close: () => queue.close(),
   };

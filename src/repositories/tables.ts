@@ -1,14 +1,15 @@
 // The columns of each table, listed once, and how records get into them.
-import { labelKey, nameKey } from '@/core/folding';
-import { searchKey } from '@/core/search';
+import { labelKey } from '@/core/folding';
+import { PART_KEYS, searchKey } from '@/core/search/keys';
 import { sortKey } from '@/core/sortKey';
 import type { Movement, Option, Part } from '@/core/types';
 import { changeInBatches, type Bindable, type Sql } from '@/db/connection';
 
 interface Table<T> {
-  fields: string[];
   /** The record's fields, for a SELECT. */
   columns: string;
+  /** The record as one JSON value, for rows that cross from SQLite together. */
+  json: string;
   insert(sql: Sql, records: readonly T[]): Promise<void>;
   /** Writes every column of the record with this id. */
   update(sql: Sql, record: T): Promise<void>;
@@ -30,8 +31,8 @@ function table<T extends { id: string }>(
   const insert = `INSERT INTO ${name} (${all}) SELECT ${values} FROM json_each(?)`;
   const update = `UPDATE ${name} SET (${all}) = (${all.map(() => '?')}) WHERE id = ?`;
   return {
-    fields,
     columns: fields.join(', '),
+    json: `json_object(${fields.map((field) => `'${field}', ${field}`)})`,
     insert: (sql, records) => changeInBatches(sql, insert, records, rowOf),
     update: (sql, record) => sql.change(update, [...rowOf(record), record.id]),
   };
@@ -51,11 +52,7 @@ export const PARTS = table<Part>(
     createdAt: true,
     updatedAt: true,
   },
-  {
-    nameKey: ({ name }) => nameKey(name),
-    searchKey: ({ name }) => searchKey(name),
-    sortKey: ({ name }) => sortKey(name),
-  },
+  { ...PART_KEYS, sortKey: ({ name }) => sortKey(name) },
 );
 
 export const OPTIONS = table<Option>(

@@ -1,9 +1,14 @@
 // Work on all of the data at once: counting, export, import and deletion.
-import { NO_FILTER } from '@/core/filter';
-import { SCHEMA_VERSION, type Backup, type Movement, type RecordCounts } from '@/core/types';
+import {
+  SCHEMA_VERSION,
+  type Backup,
+  type Movement,
+  type Part,
+  type RecordCounts,
+} from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
 
-import { listParts } from './partQueries';
+import { ORDERS } from './partQueries';
 import { FIRST_SORT, readCatalog, recordExport, savePreferences } from './settings';
 import { MOVEMENTS, OPTIONS, PARTS } from './tables';
 
@@ -22,11 +27,10 @@ export async function countRecords(sql: Sql): Promise<RecordCounts> {
 
 /** A page at a time: on Android, each result passes through a small Java heap. */
 async function allMovements(sql: Sql): Promise<Movement[]> {
-  const pairs = MOVEMENTS.fields.map((field) => `'${field}', ${field}`);
   const pages: Movement[][] = [];
   for (let after: number | null = 0; after !== null;) {
     const [page]: { records: string; last: number | null }[] = await sql.rows(
-      `SELECT json_group_array(json_object(${pairs})) AS records, max(seq) AS last
+      `SELECT json_group_array(${MOVEMENTS.json}) AS records, max(seq) AS last
        FROM (SELECT * FROM movements WHERE seq > ? ORDER BY seq LIMIT ${MOVEMENTS_PER_READ})`,
       [after],
     );
@@ -40,7 +44,7 @@ export async function exportAll(sql: Sql): Promise<Backup> {
   const { options, preferences } = await readCatalog(sql);
   return {
     schemaVersion: SCHEMA_VERSION,
-    parts: await listParts(sql, NO_FILTER, 'custom'),
+    parts: await sql.rows<Part>(`SELECT ${PARTS.columns} FROM parts ORDER BY ${ORDERS.custom}`),
     options,
     movements: await allMovements(sql),
     settings: { ...preferences, schemaVersion: SCHEMA_VERSION },

@@ -1,6 +1,5 @@
 import type { Store } from '@reduxjs/toolkit';
 
-import type { ListQuery } from '@/core/filter';
 import { afterAdjustment, NOTHING_USED, type LastUsed } from '@/core/lastUsed';
 import { deltaOf, type Adjustment, type Step } from '@/core/ledger';
 import { applyMove, type Move } from '@/core/ordering';
@@ -22,12 +21,12 @@ import type { Catalog, Lookups, Repository, WithOptions } from '@/repositories/r
 
 import { PartCache, type LivePart } from './partCache';
 import { PartListing, type ListState } from './partListing';
-import { createQueryStore, optionsKnown, restarted, sorted } from './querySlice';
+import { createQueryStore, optionsKnown, restarted, sorted, type QueryState } from './querySlice';
 import { Shown, type Watchable } from './shown';
 
 /** The one place that writes, and then updates what is on screen. Screens only watch it. */
 export class Inventory {
-  readonly query: Store<ListQuery>;
+  readonly query: Store<QueryState>;
   readonly lookups: Lookups;
   readonly watch: {
     catalog: Watchable<Catalog>;
@@ -72,10 +71,10 @@ export class Inventory {
       generation: this.generation,
       doubt: this.doubt,
     };
-    let query = this.query.getState();
+    let query = this.query.getState().list;
     this.query.subscribe(() => {
-      if (query === this.query.getState()) return;
-      query = this.query.getState();
+      if (query === this.query.getState().list) return;
+      query = this.query.getState().list;
       void this.settleList();
     });
     this.catalog.subscribe(() => this.query.dispatch(optionsKnown(this.catalog.get().options)));
@@ -166,7 +165,7 @@ export class Inventory {
 
   async moveToTop(part: Part): Promise<void> {
     await this.movePart({ id: part.id, afterId: null });
-    if (this.query.getState().sort === 'custom') this.listing.expect(part);
+    if (this.query.getState().list.sort === 'custom') this.listing.expect(part);
   }
 
   createOption(kind: OptionKind, input: OptionInput): Promise<Option> {
@@ -224,7 +223,7 @@ export class Inventory {
   addCsvParts(parts: readonly CsvPart[], attemptId?: string): Promise<void> {
     return this.startAfresh(
       this.repository.addCsvParts(parts, attemptId),
-      this.query.getState().sort,
+      this.query.getState().list.sort,
     );
   }
 

@@ -7,7 +7,9 @@ import { problemOf, type Problem } from '@/core/problem';
 import type { Part } from '@/core/types';
 import type { Matches, Repository } from '@/repositories/repository';
 
+import { countMatches, isPartRow, rowsOf } from './listRows';
 import type { PartCache } from './partCache';
+import type { QueryState } from './querySlice';
 import { Shown } from './shown';
 
 /** What a list draws before it is scrolled, on a large phone. */
@@ -16,8 +18,11 @@ const SCREENFUL = 14;
 const BLOCK = 40;
 
 /** The order of the rows. It changes only when the list settles, so rows hold still under taps. */
-export interface Listing extends Matches {
+export interface Listing extends Pick<Matches, 'hidden' | 'total'> {
   query: ListQuery;
+  /** Of parts and of headings. */
+  ids: string[];
+  matchCount: number;
 }
 
 export interface ListState {
@@ -31,12 +36,12 @@ export class PartListing {
   readonly state = new Shown<ListState>({});
   private readonly repository: Repository;
   private readonly cache: PartCache;
-  private readonly query: Store<ListQuery>;
+  private readonly query: Store<QueryState>;
   private arriving: Part | undefined;
   private topRow = 0;
   private requests = 0;
 
-  constructor(repository: Repository, cache: PartCache, query: Store<ListQuery>) {
+  constructor(repository: Repository, cache: PartCache, query: Store<QueryState>) {
     this.repository = repository;
     this.cache = cache;
     this.query = query;
@@ -45,27 +50,24 @@ export class PartListing {
   /** Reads the order again. A failure is shown in place of the list. */
   async settle(): Promise<void> {
     const request = ++this.requests;
-    const query = this.query.getState();
+    const query = this.query.getState().list;
     const { arriving } = this;
     if (this.state.get().listing?.query !== query) this.topRow = 0;
     try {
-      const { parts, ...matches } = await this.repository.readList(
-        query.filter,
-        query.sort,
-        (ids) => {
-          const index = arriving ? ids.indexOf(arriving.id) : -1;
-          const first = Math.max(0, (index < 0 ? this.topRow : index) - 1);
-          return ids.slice(first, first + SCREENFUL);
-        },
-      );
-      this.cache.put(parts);
+      const matches = await this.repository.findMatches(query.filter, query.sort, SCREENFUL);
+      this.cache.put(matches.parts);
+      const rows = rowsOf(matches);
+      const arrival = arriving && { name: arriving.name, index: rows.indexOf(arriving.id) };
+      const top = arrival && arrival.index >= 0 ? arrival.index : this.topRow;
+      const first = Math.max(0, top - 1);
+      await this.cache.load(rows.slice(first, first + SCREENFUL).filter(isPartRow));
       if (request !== this.requests) return;
       if (this.arriving === arriving) this.arriving = undefined;
-      const arrival = arriving && { name: arriving.name, index: matches.ids.indexOf(arriving.id) };
+      const { hidden, total } = matches;
       this.state.update((old) => {
         // The same array for the same order: a new one would end a drag.
-        const ids = isEqual(old.listing?.ids, matches.ids) ? old.listing?.ids : undefined;
-        const listing = { ...matches, ids: ids ?? matches.ids, query };
+        const ids = old.listing && isEqual(old.listing.ids, rows) ? old.listing.ids : rows;
+        const listing = { query, ids, hidden, total, matchCount: countMatches(matches) };
         const isSame = old.listing?.query === query && isEqual(old.listing, listing);
         return isSame && !arrival ? old : { listing, arrival };
       });
@@ -76,9 +78,8 @@ export class PartListing {
 
   /** Tells the listing which row is at the top, so that it can read the rows around it. */
   showRow(index: number): void {
-    const row = Math.max(0, Math.floor(index));
-    if (row === this.topRow) return;
-    this.topRow = row;
+    if (index < 0 || index === this.topRow) return;
+    this.topRow = index;
     this.readAhead();
   }
 
@@ -87,7 +88,7 @@ export class PartListing {
     const near = this.state
       .get()
       .listing?.ids.slice(Math.max(0, block - 1) * BLOCK, (block + 1) * BLOCK);
-    this.cache.load(near ?? []).catch((error: unknown) => this.fail(error));
+    this.cache.load(near?.filter(isPartRow) ?? []).catch((error: unknown) => this.fail(error));
   }
 
   /** The next time that it settles, the list brings this part into view. */

@@ -3,39 +3,52 @@ import { configureStore, createSlice, type PayloadAction, type Store } from '@re
 import { NO_FILTER, UNSET, type Choices, type ListQuery } from '@/core/filter';
 import { OPTION_KINDS, type Option, type Sort } from '@/core/types';
 
-const unfiltered = (sort: Sort): ListQuery => ({ filter: NO_FILTER, sort });
+export interface QueryState {
+  /** The text in the search field. It becomes the filter's search once typing pauses. */
+  typed: string;
+  list: ListQuery;
+}
+
+const unfiltered = (sort: Sort): QueryState => ({ typed: '', list: { filter: NO_FILTER, sort } });
 
 const querySlice = createSlice({
   name: 'query',
   initialState: unfiltered('custom'),
   reducers: {
-    searched({ filter }, { payload }: PayloadAction<string>) {
-      filter.search = payload;
+    searchTyped(state, { payload }: PayloadAction<string>) {
+      state.typed = payload;
     },
-    choicesApplied(query, { payload }: PayloadAction<Choices>) {
+    typingPaused({ typed, list }) {
+      list.filter.search = typed;
+    },
+    choicesApplied({ list: query }, { payload }: PayloadAction<Choices>) {
       query.filter = { ...payload, search: query.filter.search };
     },
-    choiceRemoved({ filter }, { payload }: PayloadAction<Pick<Option, 'id' | 'kind'>>) {
+    choiceRemoved({ list: { filter } }, { payload }: PayloadAction<Pick<Option, 'id' | 'kind'>>) {
       const ids = filter[`${payload.kind}Ids`];
       if (ids.includes(payload.id)) ids.splice(ids.indexOf(payload.id), 1);
     },
     /** An option that is gone leaves the filter, or it would hide parts with no chip to show it. */
-    optionsKnown({ filter }, { payload }: PayloadAction<Option[]>) {
+    optionsKnown({ list: { filter } }, { payload }: PayloadAction<Option[]>) {
       const exists = (id: string): boolean => id === UNSET || payload.some((one) => one.id === id);
       for (const kind of OPTION_KINDS) {
         const ids = filter[`${kind}Ids`];
         if (!ids.every(exists)) filter[`${kind}Ids`] = ids.filter(exists);
       }
     },
-    filtersCleared: ({ sort }) => unfiltered(sort),
+    filtersCleared: ({ list }) => unfiltered(list.sort),
     // A new object even for the same sort: choosing it again settles the list.
-    sorted: ({ filter }, { payload }: PayloadAction<Sort>) => ({ filter, sort: payload }),
+    sorted: ({ typed, list }, { payload }: PayloadAction<Sort>) => ({
+      typed,
+      list: { ...list, sort: payload },
+    }),
     restarted: (_, { payload }: PayloadAction<Sort>) => unfiltered(payload),
   },
 });
 
 export const {
-  searched,
+  searchTyped,
+  typingPaused,
   choicesApplied,
   choiceRemoved,
   optionsKnown,
@@ -45,6 +58,6 @@ export const {
 } = querySlice.actions;
 
 /** Search, filter and sort. */
-export function createQueryStore(sort: Sort): Store<ListQuery> {
+export function createQueryStore(sort: Sort): Store<QueryState> {
   return configureStore({ reducer: querySlice.reducer, preloadedState: unfiltered(sort) });
 }

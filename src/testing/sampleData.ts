@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues';
+
 import { directionOf } from '@/core/ledger';
 import type {
   Backup,
@@ -16,6 +18,10 @@ const START = Date.parse('2026-01-01T00:00:00Z');
 
 export function partInput(name: string, quantity = 0, rest: Partial<PartInput> = {}): PartInput {
   return { name, quantity, categoryId: null, colorId: null, sizeId: null, note: null, ...rest };
+}
+
+export function labelled(labels: Partial<Record<OptionKind, string>>): Partial<PartInput> {
+  return { labelled: mapValues(labels, (label = '') => ({ label, hex: null })) };
 }
 
 export function csvPart(name: string, quantity = 0): CsvPart {

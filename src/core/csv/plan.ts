@@ -10,8 +10,9 @@ import {
   isUnsetWord,
   plainCode,
 } from '../fields';
-import { labelKey, nameKey } from '../folding';
+import { labelKey } from '../folding';
 import { refused, type Checked, type Problem } from '../problem';
+import { nameKey } from '../search/spelling';
 import { OPTION_KINDS, type Option, type CsvPart } from '../types';
 import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
 import { withoutApostrophe } from './formulas';

@@ -34,7 +34,7 @@ async function open(onConnect = () => {}) {
   return repository;
 }
 
-test.each([1, 2])(
+test.each([1, 2, 3])(
   'a version %d database opens whole, and its stored keys work',
   async (version) => {
     copyFileSync(`src/testing/fixtures/database-v${version}.db`, path);
@@ -46,6 +46,8 @@ test.each([1, 2])(
       'name',
     );
     expect(found).toEqual([sample.parts[1]]);
+    const byNote = await repository.findMatches({ ...NO_FILTER, search: 'ニッケル' }, 'name');
+    expect(byNote.partial).toEqual([sample.parts[1].id]);
     expect((await repository.findNamesakes({ ...partInput('SILK-CORD'), limit: 1 })).count).toBe(1);
     await expect(repository.createOption('color', { label: 'ＲＥＤ', hex: null })).rejects.toThrow(
       'labelTaken',

@@ -238,7 +238,7 @@ test('export, import and export give the same data for any reachable state', asy
     remove: (r, _, part) => r.deletePart(part.id),
     async move(r, { n }, part) {
       for (let drop = 0; drop < n; drop++) {
-        const ids = (await r.findMatches(NO_FILTER, 'custom')).ids;
+        const ids = (await r.findMatches(NO_FILTER, 'custom')).exact;
         await r.reorder({ id: ids.at(-1), afterId: drop % 7 === 6 ? part.id : ids[0] });
       }
     },

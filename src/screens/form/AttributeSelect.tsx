@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { OptionDraft } from '@/core/drafts';
 import { checkHex, isBlank } from '@/core/fields';
 import { UNSET } from '@/core/filter';
-import { searchLabels } from '@/core/search';
+import { searchLabels } from '@/core/search/labels';
 import type { OptionInput, OptionKind } from '@/core/types';
 import { useOptions } from '@/hooks/useOptions';
 import type { Choice } from '@/ui/components/ChoiceList';

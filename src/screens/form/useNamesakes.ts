@@ -2,7 +2,8 @@ import { useCallback, useState } from 'react';
 
 import type { PartDraft } from '@/core/drafts';
 import { checkLabel, checkName } from '@/core/fields';
-import { labelKey, nameKey } from '@/core/folding';
+import { labelKey } from '@/core/folding';
+import { nameKey } from '@/core/search/spelling';
 import type { Attributes, OptionKind, Part } from '@/core/types';
 import { useLookup } from '@/hooks/useLookup';
 import { useOptionsByLabel } from '@/hooks/useOptions';

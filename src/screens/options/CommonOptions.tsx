@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { labelKey } from '@/core/folding';
-import { searchLabels } from '@/core/search';
+import { searchLabels } from '@/core/search/labels';
 import type { OptionInput, OptionKind } from '@/core/types';
 import { useCatalog } from '@/hooks/useInventory';
 import { useOptionsByLabel } from '@/hooks/useOptions';

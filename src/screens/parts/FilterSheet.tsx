@@ -10,6 +10,7 @@ import { useQuery } from '@/hooks/useInventory';
 import { useLookup } from '@/hooks/useLookup';
 import { useOptionsById } from '@/hooks/useOptions';
 import type { Lookups } from '@/repositories/repository';
+import { countMatches } from '@/store/listRows';
 import { choicesApplied } from '@/store/querySlice';
 import { Button } from '@/ui/components/Button';
 import { Chip, ChipGroup } from '@/ui/components/Chip';
@@ -25,7 +26,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const hasSearch = useOptionsById().size >= SEARCH_FROM;
-  const [draft, setDraft] = useState(useQuery((query) => query.filter));
+  const [draft, setDraft] = useState(useQuery(({ list }) => list.filter));
   const [search, setSearch] = useState('');
   const { value: matches } = useLookup(
     useCallback((lookups: Lookups) => lookups.findMatches(draft, 'name'), [draft]),
@@ -55,7 +56,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
           style={styles.count}
           text={
             matches
-              ? t('parts.matching', { matches: matches.ids.length, count: matches.total })
+              ? t('parts.matching', { matches: countMatches(matches), count: matches.total })
               : ''
           }
         />
@@ -92,7 +93,8 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
       </ChipGroup>
       {OPTION_KINDS.map((kind) => (
         <FilterSection
-          key={kind}
+          // A new search brings what has been chosen meanwhile to the front.
+          key={kind + search}
           kind={kind}
           chosen={draft[`${kind}Ids`]}
           search={search}

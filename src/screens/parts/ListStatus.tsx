@@ -17,10 +17,10 @@ import { SortButton } from './SortButton';
 export function ListStatus({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { query, ids, total, hidden } = listing;
+  const { query, matchCount, total, hidden } = listing;
   const narrowed = isNarrowed(query.filter);
   const count = narrowed
-    ? t('parts.matching', { matches: ids.length, count: total })
+    ? t('parts.matching', { matches: matchCount, count: total })
     : t('parts.total', { count: total });
   return (
     <>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { canReorder } from '@/core/filter';
 import { moveBetween } from '@/core/ordering';
@@ -9,19 +8,17 @@ import { useInventory } from '@/hooks/useInventory';
 import { useOptionsById } from '@/hooks/useOptions';
 import { useReport } from '@/hooks/useSubmit';
 import { useTap } from '@/hooks/useTap';
+import { isPartRow } from '@/store/listRows';
 import type { Listing } from '@/store/partListing';
 import { announce } from '@/ui/announce';
-import { AppText } from '@/ui/components/AppText';
 import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
-import { space } from '@/ui/theme';
 
+import { ListHeading } from './ListHeading';
 import { PartRow, type RowKit } from './PartRow';
 import type { RowLayout } from './rowLayout';
 
-/** Stands among the ids, over the parts that match only with their labels. No id has a bracket. */
-const HEADING = '(heading)';
-const typeOf = (id: string): string => (id === HEADING ? id : 'part');
+const typeOf = (id: string): string => (isPartRow(id) ? 'part' : 'heading');
 
 // navigate, not push: it opens one screen, however often it is asked.
 const openPart = (id: string): void => router.navigate(`/part/${id}`);
@@ -38,17 +35,12 @@ interface Props {
 
 export const PartList = memo(function PartList(props: Props): ReactElement {
   const { listing, layout, arrival, onAdjust, onScroll } = props;
-  const { ids, byName, query } = listing;
+  const { ids, query } = listing;
   const { t } = useTranslation();
   const inventory = useInventory();
   const options = useOptionsById();
   const report = useReport();
   const onTap = useTap();
-
-  const items = useMemo(
-    () => (byName < ids.length ? [...ids.slice(0, byName), HEADING, ...ids.slice(byName)] : ids),
-    [ids, byName],
-  );
 
   // One function for good: rows hold it, and must not render again when the order changes.
   const move = useCallback(
@@ -72,36 +64,23 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
 
   const renderRow = useCallback(
     (id: string, drag: RowDrag) =>
-      id === HEADING ? (
-        <AppText
-          testID="option-matches"
-          role="heading"
-          size="caption"
-          tone="secondary"
-          bold
-          style={styles.heading}
-        >
-          {kit.t('parts.optionMatches')}
-        </AppText>
-      ) : (
-        <PartRow id={id} kit={kit} {...drag} />
-      ),
+      isPartRow(id) ? <PartRow id={id} kit={kit} {...drag} /> : <ListHeading row={id} />,
     [kit],
   );
 
   const follow = useCallback(
-    (offset: number) => {
-      inventory.showRow(offset / layout.pitch);
+    (offset: number, topRow: number) => {
+      inventory.showRow(topRow);
       onScroll(offset);
     },
-    [inventory, layout, onScroll],
+    [inventory, onScroll],
   );
 
   useEffect(() => inventory.readAhead(), [inventory, ids]);
 
   return (
     <ReorderableList
-      ids={items}
+      ids={ids}
       typeOf={typeOf}
       renderRow={renderRow}
       footerHeight={props.footerHeight}
@@ -111,8 +90,4 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
       onMove={canReorder(query) ? (id, to) => move(id, () => to) : undefined}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.sm },
 });

@@ -3,14 +3,11 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch } from 'react-redux';
 
 import { useGeneration, useInventory, useWatched } from '@/hooks/useInventory';
 import { useLatest } from '@/hooks/useLatest';
 import { usePartList } from '@/hooks/usePartList';
 import { useTransfer, type Transfer } from '@/hooks/useTransfer';
-import { filtersCleared } from '@/store/querySlice';
-import { Button } from '@/ui/components/Button';
 import { EmptyView } from '@/ui/components/EmptyView';
 import { FIRST_DOCK_ROOM, ListDock } from '@/ui/components/ListDock';
 import { Spinner } from '@/ui/components/Spinner';
@@ -22,6 +19,7 @@ import { ReadFailure } from '../messages/ReadFailure';
 import { AdjustSheet } from '../stock/AdjustSheet';
 import { TransferDialog } from '../transfer/TransferDialog';
 import { AddOverList, type ScrollFollower } from './AddOverList';
+import { ClearFiltersButton } from './ClearFiltersButton';
 import { ListStatus } from './ListStatus';
 import { NoParts } from './NoParts';
 import { PartList } from './PartList';
@@ -34,7 +32,7 @@ export function PartsScreen(): ReactElement {
   const transfer = useTransfer();
   return (
     <View style={[styles.grow, { paddingTop: useSafeAreaInsets().top }]}>
-      {/* Starts afresh, search text and scroll included, when all data is replaced. */}
+      {/* Starts afresh, scroll included, when all data is replaced. */}
       <Parts key={useGeneration()} transfer={transfer} />
       <TransferDialog transfer={transfer} />
     </View>
@@ -43,12 +41,10 @@ export function PartsScreen(): ReactElement {
 
 function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const inventory = useInventory();
   const { listing, arrival, ...list } = usePartList();
   const problem = useWatched(inventory.watch.doubt) ?? list.problem;
   const [adjustedId, setAdjustedId] = useState<string>();
-  const [clearings, setClearings] = useState(0);
   const [dockRoom, setDockRoom] = useState(FIRST_DOCK_ROOM);
   const add = useRef<ScrollFollower>(null);
   const trackScroll = useCallback((offset: number) => add.current?.(offset), []);
@@ -63,11 +59,6 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   useEffect(() => {
     if (arrival?.index === -1) warnHidden(arrival.name);
   }, [arrival, warnHidden]);
-
-  function clearFilters(): void {
-    dispatch(filtersCleared());
-    setClearings(clearings + 1);
-  }
 
   function renderBody(): ReactElement {
     if (problem)
@@ -90,11 +81,7 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
           {hasRows ? null : (
             <View style={StyleSheet.absoluteFill}>
               <EmptyView glyph="🔍" title={t('parts.noMatches')} message={t('parts.noMatchesHint')}>
-                <Button
-                  label={t('parts.clearFilters')}
-                  testID="clear-filters"
-                  onPress={clearFilters}
-                />
+                <ClearFiltersButton />
               </EmptyView>
             </View>
           )}
@@ -105,7 +92,7 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
 
   return (
     <>
-      <Toolbar key={clearings} />
+      <Toolbar />
       {renderBody()}
       <ListDock room={dockRoom} onNeedsRoom={setDockRoom}>
         {listing?.total && !problem ? <AddOverList ref={add} onPress={addPart} /> : null}

@@ -39,7 +39,7 @@ function SortSheet({ current, onClose }: { current: Sort; onClose: () => void })
 
 export const SortButton = memo(function SortButton(): ReactElement {
   const { t } = useTranslation();
-  const sort = useQuery((query) => query.sort);
+  const sort = useQuery(({ list }) => list.sort);
   const [isChoosing, setChoosing] = useState(false);
   return (
     <>

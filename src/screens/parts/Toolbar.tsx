@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { countChoices } from '@/core/filter';
-import { useInventory, useQuery } from '@/hooks/useInventory';
-import { searched } from '@/store/querySlice';
+import { useQuery } from '@/hooks/useInventory';
+import { searchTyped, typingPaused } from '@/store/querySlice';
 import { AppText } from '@/ui/components/AppText';
 import { SearchField } from '@/ui/components/SearchField';
 import { Touchable } from '@/ui/components/Touchable';
@@ -16,13 +16,13 @@ import { FilterSheet } from './FilterSheet';
 
 const TYPING_PAUSE_MS = 200;
 
-/** Holds the text itself, so that a keystroke renders nothing else and no IME is disturbed. */
+/** A component of its own, so that a keystroke renders nothing else. */
 function Search(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [text, setText] = useState(useInventory().query.getState().filter.search);
+  const text = useQuery(({ typed }) => typed);
   const search = useMemo(
-    () => debounce((value: string) => dispatch(searched(value)), TYPING_PAUSE_MS),
+    () => debounce(() => dispatch(typingPaused()), TYPING_PAUSE_MS),
     [dispatch],
   );
   useEffect(() => search.cancel, [search]);
@@ -32,8 +32,8 @@ function Search(): ReactElement {
       label={t('parts.search')}
       value={text}
       onChangeText={(value) => {
-        setText(value);
-        search(value);
+        dispatch(searchTyped(value));
+        search();
         if (value === '') search.flush();
       }}
     />
@@ -43,7 +43,7 @@ function Search(): ReactElement {
 export const Toolbar = memo(function Toolbar(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const active = useQuery((query) => countChoices(query.filter));
+  const active = useQuery(({ list }) => countChoices(list.filter));
   const [isFiltering, setFiltering] = useState(false);
   return (
     <View style={styles.toolbar}>

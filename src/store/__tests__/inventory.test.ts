@@ -3,7 +3,7 @@ import { MemoryStorage } from '@/testing/memoryStorage';
 import { csvPart, partInput, sampleBackup } from '@/testing/sampleData';
 
 import { Inventory } from '../inventory';
-import { choicesApplied, searched, sorted } from '../querySlice';
+import { choicesApplied, searchTyped, sorted, typingPaused } from '../querySlice';
 
 let storage, repository, inventory, red, parts;
 
@@ -42,7 +42,7 @@ test('a deleted option leaves the filter and its parts', async () => {
   expect(shown()).toEqual(['Clasp', 'Pin']);
   await inventory.deleteOption(red);
   await idle();
-  expect(inventory.query.getState().filter).toEqual(NO_FILTER);
+  expect(inventory.query.getState().list.filter).toEqual(NO_FILTER);
   expect(shown()).toEqual(['Ring', 'Clasp', 'Pin']);
   expect(inventory.watch.part(parts.Pin.id).get().colorId).toBeNull();
 });
@@ -60,9 +60,9 @@ test.each([
   ['Delete all data', 'custom', () => inventory.deleteAll()],
   ['a CSV', 'name', () => inventory.addCsvParts([csvPart('Chain')])],
 ])('%s clears the search and filter, and leaves the sort at %s', async (_, sort, replace) => {
-  await narrow(onlyRed(), searched('pin'), sorted('name'));
+  await narrow(onlyRed(), searchTyped('pin'), typingPaused(), sorted('name'));
   await replace();
-  expect(inventory.query.getState()).toEqual({ filter: NO_FILTER, sort });
+  expect(inventory.query.getState()).toEqual({ typed: '', list: { filter: NO_FILTER, sort } });
 });
 
 test('a move shows at once in Custom order, and never in a filtered list', async () => {
@@ -86,7 +86,7 @@ test('a wipe that finds no room leaves the data deleted, and is finished after a
   await narrow(onlyRed());
   storage.failOn(/^VACUUM/);
   await inventory.deleteAll();
-  expect(inventory.query.getState().filter).toEqual(NO_FILTER);
+  expect(inventory.query.getState().list.filter).toEqual(NO_FILTER);
   expect(inventory.watch.catalog.get()).toMatchObject({ options: [], needsWipe: true });
   storage.heal();
   await (await Inventory.open(storage.open())).resume();

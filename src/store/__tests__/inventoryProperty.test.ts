@@ -115,7 +115,7 @@ test('under slow and failing writes, the store shows 0 to 99,999, and ends up eq
         const idsOf = (records) => records.map(({ id }) => id);
         expect(idsOf(watch.catalog.get().options)).toEqual(idsOf(backup.options));
         expect(watch.list.get().listing.ids).toEqual(
-          (await repository.findMatches(NO_FILTER, 'custom')).ids,
+          (await repository.findMatches(NO_FILTER, 'custom')).exact,
         );
       },
     ),

@@ -22,6 +22,10 @@ class NativeStatement {
     return this.rows.slice(1).map(Object.values);
   }
 
+  async finalizeAsync() {
+    this.source = undefined;
+  }
+
   async getColumnNamesAsync() {
     return Object.keys(this.rows[0]);
   }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { createContext, useContext, useMemo, useState } from 'react';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -23,8 +23,8 @@ const VACATED = { opacity: 0 };
 export const LiftContext = createContext<Lift | null>(null);
 
 export interface Scrolling {
-  ref: Ref<FlashListRef<string>>;
-  onScroll?: (offset: number) => void;
+  ref: RefObject<FlashListRef<string> | null>;
+  onScroll?: (offset: number, topRow: number) => void;
   /** All rows are in, and it can be scrolled to any of them. */
   onReady(): void;
   typeOf?: (id: string) => string;
@@ -83,7 +83,9 @@ export function RecyclingList({ data, renderItem, scrollEnabled }: Props): React
       contentContainerStyle={{ paddingBottom: footerHeight }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}
-      onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
+      onScroll={(event) =>
+        onScroll?.(event.nativeEvent.contentOffset.y, ref.current?.getFirstVisibleIndex() ?? 0)
+      }
       onLoad={() => {
         setMeasured(true);
         onReady();

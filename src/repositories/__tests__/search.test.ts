@@ -1,0 +1,232 @@
+import * as fc from 'fast-check';
+
+import { NO_FILTER } from '@/core/filter';
+import { searchLabels } from '@/core/search/labels';
+import { SORTS } from '@/core/types';
+import answers from '@/testing/fixtures/search.json';
+import cases from '@/testing/fixtures/text.json';
+import vocabulary from '@/testing/fixtures/vocabulary.json';
+import { MemoryStorage } from '@/testing/memoryStorage';
+import { csvPart, labelled, partInput, sampleBackup } from '@/testing/sampleData';
+
+let repository;
+
+beforeEach(() => {
+  repository = new MemoryStorage().open();
+});
+
+const find = (filter, sort = 'custom') => repository.findMatches({ ...NO_FILTER, ...filter }, sort);
+
+/** Owns the parts, in this order, and gives a search that answers with their places. */
+async function own(parts) {
+  await repository.addCsvParts(parts.map((part) => ({ ...csvPart(part.name), ...part })));
+  const all = (await find({})).exact;
+  const places = (ids) => ids.map((id) => all.indexOf(id));
+  return async (search) => {
+    const { exact, partial, closest } = await find({ search });
+    return {
+      exact: places(exact),
+      partial: places(partial),
+      closest: closest.flatMap(({ ids }) => places(ids)),
+      leftOut: closest.map(({ leftOut }) => leftOut),
+    };
+  };
+}
+
+const MORE_ANSWERS = {
+  '丸カン ピンクゴールド': { exact: [0] },
+  丸カンピンクゴールド: { exact: [0] },
+  まるかん: {},
+  '丸かん ごーるど ５ミリ': { exact: [1] },
+  'gold antique 14 mm': { exact: [2] },
+  '丸カン 0.7 x 4mm': { exact: [0] },
+  '丸カン 4mm': { partial: [0] },
+  'jumpring gold': { exact: [3], partial: [2] },
+  'delica db 2': { exact: [9] },
+  'DB-22': { exact: [7] },
+  'drawer a-1': { partial: [4] },
+  星チャームS: { exact: [15] },
+  星チャームL: { closest: [14, 15], leftOut: ['L'] },
+  丸カンk: { partial: [0, 1] },
+  丸カン銀: { closest: [0, 1], leftOut: ['銀'] },
+  'bicone white': { closest: [6, 4], leftOut: ['white', 'bicone'] },
+  'glass pearl white 2mm': { closest: [4], leftOut: ['2mm'] },
+};
+
+test.each([...Object.entries(answers.results), ...Object.entries(MORE_ANSWERS)])(
+  '%s gives %j',
+  async (search, { either, ...groups }) => {
+    const found = await (await own(answers.parts))(search);
+    if (either) expect([...found.exact, ...found.partial].sort()).toEqual(either);
+    else expect(found).toMatchObject({ exact: [], partial: [], closest: [], ...groups });
+  },
+);
+
+const MORE_SEARCHES = [
+  { name: 'Square drop', finds: ['squaredrop', 'square-drop'], misses: ['red'] },
+  { name: 'Gold Silverlined', finds: ['silver-lined', 'silver lined'], misses: [] },
+  { name: '5328 4mm', finds: ['#5328', '4 mm', '4.0mm', '4ミリ'], misses: ['84', '53284'] },
+  { name: 'DB0200', finds: ['b0', 'db0', '020'], misses: ['db2000', 'db20'] },
+  { name: 'Wire 0.2mm', finds: ['.2mm wire', '0.20mm'], misses: ['2mm wire'] },
+  {
+    name: 'チェコ・ファイヤー ポリッシュ',
+    finds: ['チェコファイヤーポリッシュ', 'ファイヤポリッシュ'],
+    misses: [],
+  },
+  {
+    name: '丸小ビーズ 2mm',
+    finds: ['びーz', 'びーｚ', 'ビーズ2mm'],
+    misses: ['びーず zzz', 'ビーズ3mm'],
+  },
+  {
+    name: 'Leaf brooch, daisy (glass)',
+    finds: ['leaves', 'brooches', 'daisies', 'glasses', '('],
+    misses: [],
+  },
+  { name: 'スペーサ 3cm', finds: ['スペーサー', '3センチ'], misses: ['3ミリ'] },
+  { name: '9ピン matte', finds: ['ピン'], misses: ['Tピン'] },
+];
+
+test.each([...cases.search, ...MORE_SEARCHES])(
+  'searching for $name',
+  async ({ name, finds, misses }) => {
+    const search = await own([{ name }]);
+    const found = [];
+    for (const typed of [...finds, ...misses]) {
+      const { exact, partial } = await search(typed);
+      if (exact.length + partial.length > 0) found.push(typed);
+    }
+    expect(found).toEqual(finds);
+    // Drop-downs and the Filter sheet search by the same rule.
+    const inMenu = (typed) => searchLabels([{ label: name }], typed).length > 0;
+    expect([...finds, ...misses].filter(inMenu)).toEqual(finds);
+  },
+);
+
+test('a menu puts the exact label first', () => {
+  const sizes = ['12mm', '0.2mm', '2mm', '3mm'].map((label) => ({ label }));
+  expect(searchLabels(sizes, '2mm').map(({ label }) => label)).toEqual(['2mm', '12mm', '0.2mm']);
+});
+
+test('a search follows a renamed label and an edited note', async () => {
+  const { part } = await repository.savePart(partInput('Pin', 1, labelled({ color: 'Gold' })));
+  const count = async (search) =>
+    (await repository.listParts({ ...NO_FILTER, search }, 'name')).length;
+  expect(await count('pin gold')).toBe(1);
+  await repository.updateOption(part.colorId, { label: 'Brass', hex: null });
+  await repository.savePart({ ...part, note: 'Top drawer' });
+  expect([await count('pin brass'), await count('pin gold'), await count('drawer')]).toEqual([
+    1, 0, 1,
+  ]);
+});
+
+test('matches that the filter hides are counted, and nothing is called closest meanwhile', async () => {
+  await own([{ name: 'Head pin', quantity: 1 }, { name: 'Eye pin' }]);
+  expect(await find({ search: 'head pin', outOfStockOnly: true })).toMatchObject({
+    exact: [],
+    closest: [],
+    hidden: 1,
+    total: 2,
+  });
+  expect(await find({ outOfStockOnly: true })).toMatchObject({ hidden: 0 });
+});
+
+test.each(SORTS)('each answer keeps the %s order', async (sort) => {
+  await repository.importAll(sampleBackup({ parts: 900 }));
+  const all = (await find({}, sort)).exact;
+  const { exact, partial } = await find({ search: 'gold' }, sort);
+  const [closest] = (await find({ search: 'ring zzz' }, sort)).closest;
+  for (const group of [exact, partial, closest.ids]) {
+    expect(group.length).toBeGreaterThan(30);
+    expect(group).toEqual(all.filter((id) => group.includes(id)));
+  }
+});
+
+test('a pasted page of text is answered', async () => {
+  const search = await own(answers.parts);
+  for (const text of ['a b c d e f ', '丸カンゴールドa1', '"%_\\ ', '😀'])
+    expect((await search(text.repeat(500))).exact).toEqual([]);
+});
+
+test('a part is exact for its own name, colour and size, and never with another number', async () => {
+  const NAMES = {
+    ja: [
+      '丸カン',
+      'Cカン',
+      'Tピン',
+      '9ピン',
+      'カニカン',
+      'つぶし玉',
+      'ローズクォーツ',
+      'ゴールドチェーン',
+      'チェコ ファイヤーポリッシュ',
+      '丸小ビーズ',
+      '連爪チェーン',
+      'クリスタルガラス',
+    ],
+    en: [
+      'Jump ring',
+      'Gold leaf',
+      'Rose quartz beads',
+      'Silver-lined round',
+      'Cat’s eye',
+      'Delica DB0200',
+      'Crystal bicone',
+    ],
+  };
+  const SIZES = [
+    '2mm',
+    '12mm',
+    '0.2mm',
+    '2.5mm',
+    '25mm',
+    '2cm',
+    '0.7×4mm',
+    '4mm',
+    '4×7mm',
+    '11/0',
+    '1/0',
+    'SS8',
+    'SS18',
+    '線径0.5mm',
+  ];
+  const inventoryIn = (language) =>
+    fc.record({
+      parts: fc.array(
+        fc.record({
+          name: fc.constantFrom(...NAMES[language]),
+          color: fc.constantFrom(...vocabulary.colors.map((words) => words[language])),
+          size: fc.constantFrom(...SIZES),
+          category: fc.constantFrom(...vocabulary.categories.map((words) => words[language])),
+        }),
+        { minLength: 1, maxLength: 14, size: 'max' },
+      ),
+      order: fc.shuffledSubarray(['name', 'color', 'size'], { minLength: 3 }),
+      gap: fc.constantFrom(...(language === 'ja' ? ['', '', ' ', '　', '、'] : [' ', ', '])),
+    });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.oneof(inventoryIn('ja'), inventoryIn('en')),
+      async ({ parts, order, gap }) => {
+        repository = new MemoryStorage().open();
+        const search = await own(parts);
+        for (const [place, part] of parts.entries()) {
+          // Two numbers or two Latin words with nothing between can't be read apart by anyone.
+          const typed = order
+            .map((field) => part[field])
+            .reduce(
+              (text, next) =>
+                text + (/\d\d|[A-Z][A-Z]/.test(text.at(-1) + next[0]) ? ' ' : gap) + next,
+            );
+          const { exact } = await search(typed);
+          expect([typed, exact]).toEqual([typed, expect.arrayContaining([place])]);
+          expect([typed, exact.filter((other) => parts[other].size !== part.size)]).toEqual([
+            typed,
+            [],
+          ]);
+        }
+      },
+    ),
+    { seed: 20270106, numRuns: 250 },
+  );
+});

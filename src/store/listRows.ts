@@ -1,0 +1,25 @@
+// The rows of the list: parts' ids, with headings among them. No id can hold a bracket.
+import type { Matches } from '@/repositories/repository';
+
+export const PARTIAL_HEADING = '(partial)';
+export const NO_MATCHES = '(none)';
+const CLOSEST_HEADING = '(closest)';
+
+export const isPartRow = (row: string): boolean => !row.startsWith('(');
+
+/** The word that a heading over closest parts says was left out. */
+export function leftOutOf(row: string): string | undefined {
+  return row.startsWith(CLOSEST_HEADING) ? row.slice(CLOSEST_HEADING.length) : undefined;
+}
+
+export function rowsOf({ exact, partial, closest }: Matches): string[] {
+  if (closest.length > 0) {
+    return [
+      NO_MATCHES,
+      ...closest.flatMap(({ leftOut, ids }) => [CLOSEST_HEADING + leftOut, ...ids]),
+    ];
+  }
+  return partial.length > 0 ? exact.concat(PARTIAL_HEADING, partial) : exact;
+}
+
+export const countMatches = ({ exact, partial }: Matches): number => exact.length + partial.length;
