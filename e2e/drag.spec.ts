@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { numbered, sampleBackup } from './support/data';
+import { backupOf, numbered, sampleBackup } from './support/data';
 import { centreOf, drag, drop, lift, pointerOf } from './support/gestures';
 
 const numberOf = (name) => Number(name.replace('Part ', ''));
@@ -94,4 +94,13 @@ test('Move to top brings up a part that was found by search', async ({ app }) =>
   await app.back();
   await app.id('clear-search').tap();
   await expect.poll(async () => (await app.names()).slice(0, 2)).toEqual(['Part 250', 'Part 0']);
+});
+
+test('rows of different heights are dragged past each other', async ({ app, page }) => {
+  const long = (letter) => `${letter} ${'ファイヤーポリッシュ'.repeat(5)}`;
+  await app.load(backupOf([long('A'), 1], ['B', 1], [long('C'), 1], ['D', 1], ['E', 1]));
+  await drag(page, 'touch', app.row('D'), app.row(long('A')));
+  await app.expectNames(['D', long('A'), 'B', long('C'), 'E']);
+  await drag(page, 'touch', app.row(long('A')), app.row(long('C')));
+  await app.expectNames(['D', 'B', long('C'), long('A'), 'E']);
 });

@@ -1,6 +1,7 @@
 import { expect, test } from './support/app';
 import { backupOf, numbered, sampleBackup, showcase } from './support/data';
 import { centreOf } from './support/gestures';
+import { cutTexts } from './support/overflow';
 
 test('rows hold still under taps, and settle on coming back', async ({ app, page }) => {
   await app.load(backupOf(['A', 1], ['B', 2]));
@@ -105,19 +106,40 @@ for (const sort of ['custom', 'name']) {
   });
 }
 
-test('a search reads the whole row, and says what a filter hides', async ({ app }) => {
+async function expectHeadingBetween(app, testId, above, below) {
+  const { y } = await app.id(testId).boundingBox();
+  expect(y).toBeGreaterThan((await above.boundingBox()).y);
+  expect(y).toBeLessThan((await below.boundingBox()).y);
+}
+
+test('a search has exact, partial and closest answers, and says what a filter hides', async ({
+  app,
+}) => {
   await app.load(
     backupOf(
-      ['丸カン', 1, '基礎金具', 'ゴールド', '4mm'],
+      ['丸カン', 1, '基礎金具', 'ピンクゴールド', '4mm'],
       ['丸カン 4mm ゴールド', 1],
       ['丸カン', 1, '基礎金具', 'シルバー', '4mm'],
     ),
   );
+  await app.id('search').fill('丸カン シルバー 6mm');
+  await expect(app.id('closest-parts')).toHaveText('Closest parts, without “6mm”');
+  await expectHeadingBetween(
+    app,
+    'closest-parts',
+    app.text('No matching parts'),
+    app.row('丸カン'),
+  );
+  await expect(app.id('match-count')).toHaveText('0 of 3 parts');
+
   await app.id('search').fill('丸カン 4mm ゴールド');
   await app.expectNames(['丸カン 4mm ゴールド', '丸カン']);
-  const { y } = await app.id('option-matches').boundingBox();
-  expect(y).toBeGreaterThan((await app.row('丸カン 4mm ゴールド').boundingBox()).y);
-  expect(y).toBeLessThan((await app.row('丸カン').boundingBox()).y);
+  await expectHeadingBetween(
+    app,
+    'partial-matches',
+    app.row('丸カン 4mm ゴールド'),
+    app.row('丸カン'),
+  );
 
   await app.filterBy('シルバー');
   await expect(app.id('hidden-matches')).toContainText('The filter hides 2 matches');
@@ -142,36 +164,62 @@ for (const [width, height, rows] of [
   [390, 844, 7],
   [320, 568, 4],
 ]) {
-  test(`${rows} whole rows show at ${width} × ${height}, each with its size and the end of its name`, async ({
-    app,
-    page,
-  }) => {
+  test(`${rows} ordinary rows show at ${width} × ${height}`, async ({ app, page }) => {
     await page.setViewportSize({ width, height });
-    const long = 'チェコビーズ ファイヤーポリッシュ ラウンドカット クリスタル ラスター AB No.';
-    const color = 'Antique gold, nickel free matt';
-    const parts = Array.from({ length: 9 }, (_, i) => [
-      `${long}600${i}0`,
-      99_999,
-      'Findings',
-      color,
-      '0.6×20mm',
-    ]);
-    await app.load(backupOf(...parts));
+    const labels = ['Findings', 'ロジウムカラー', '0.6×20mm'];
+    await app.load(backupOf(...Array(9).fill(['Czech fire-polished', 99_999, ...labels])));
     const bottom = (await app.id('tab-parts').boundingBox()).y;
-    const boxes = await app
+    const edges = await app
       .id('part-row')
       .evaluateAll((all) => all.map((row) => row.getBoundingClientRect().bottom));
-    expect(boxes.filter((edge) => edge <= bottom)).toHaveLength(rows);
-    for (const text of [/No\.60000$/, /0\.6×20mm/, /^99,999$/]) {
-      const line = app.row(`${long}60000`).getByText(text);
-      expect(await line.evaluate((one) => one.scrollWidth - one.clientWidth)).toBe(0);
-    }
+    expect(edges.filter((edge) => edge <= bottom)).toHaveLength(rows);
+    expect(await cutTexts(app.id('part-row'))).toEqual([]);
     for (const id of ['minus', 'quantity', 'plus']) {
       const box = await app.id(id).first().boundingBox();
       expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(48);
     }
   });
+
+  test(`at ${width} px only a category is ever cut`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height });
+    const name = 'チェコビーズ ファイヤーポリッシュ ラウンドカット クリスタル ラスター AB No.60020';
+    const [category, color] = ['Earring findings and ear wires', 'Transparent light sapphire AB'];
+    await app.load(backupOf([name, 0, category, color, '線径0.7mm×外径4mm']));
+    await expect(app.row(name)).toContainText(`${color} · 線径0.7mm×外径4mm`);
+    expect([[], [category]]).toContainEqual(await cutTexts(app.id('part-row')));
+
+    await app.id('tab-lists').tap();
+    await app.id('segment-color').tap();
+    await expect(app.id('option-row')).toContainText(color);
+    expect(await cutTexts(app.id('option-row'))).toEqual([]);
+    await app.id('tab-parts').tap();
+    await app.id('add-part').tap();
+    await app.id('field-name').fill('チェコ');
+    await expect(app.id('name-suggestion')).toHaveText(name);
+    await expect(app.id('name-suggestion')).toBeInViewport({ ratio: 1 });
+    expect(await cutTexts(app.id('name-suggestion'))).toEqual([]);
+    await app.id('field-color').tap();
+    await expect(app.id('select-choice').last()).toHaveText(color);
+    expect(await cutTexts(app.id('select-choice'))).toEqual([]);
+  });
 }
+
+test('many active filters wrap, and a choice found by search stays in view', async ({
+  app,
+  page,
+}) => {
+  await app.load(sampleBackup({ parts: 5 }));
+  await app.id('open-filter').tap();
+  const colors = ['Jonquil', 'Emerald', 'Peridot', 'Aquamarine', 'Tanzanite'];
+  for (const name of colors) {
+    await app.id('filter-search').fill(name);
+    await page.getByRole('checkbox', { name }).tap();
+  }
+  await app.id('filter-search').fill('');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(colors.length);
+  await app.finishSheet('filter-apply');
+  await expect(app.id('active-filter').last()).toBeInViewport({ ratio: 1 });
+});
 
 test('Add gets out of the way while the list scrolls down', async ({ app, page }) => {
   await app.load(showcase('en'));

@@ -16,3 +16,20 @@ export function overflowing(page) {
       .map((element) => element.dataset.testid ?? element.textContent);
   });
 }
+
+/** The texts in these elements that don't show whole, or that end in an ellipsis of their own. */
+export function cutTexts(elements) {
+  return elements
+    .locator('[dir]')
+    .evaluateAll((all) =>
+      all
+        .filter(
+          (text) =>
+            text.scrollWidth > text.clientWidth + 1 ||
+            (getComputedStyle(text).overflow !== 'visible' &&
+              text.scrollHeight > text.clientHeight + 2) ||
+            text.textContent.includes('…'),
+        )
+        .map((text) => text.textContent),
+    );
+}

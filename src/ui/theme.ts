@@ -14,8 +14,7 @@ export const TYPE = {
   heading: [18, 24],
   body: [16, 20],
   detail: [14, 18],
-  tight: [14, 16],
-  caption: [13, 17],
+  caption: [13, 16],
   fine: [12, 16],
 } as const;
 
@@ -50,7 +49,7 @@ export function cardStyle(
   };
 }
 
-export const ROW_GAP = 6;
+const ROW_GAP = 6;
 
 /** A card in a list, at rest and in the air. */
 export function rowCardStyles(palette: Palette): Record<'card' | 'lifted', ViewStyle> {

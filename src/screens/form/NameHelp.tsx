@@ -9,10 +9,7 @@ import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
 import { ChipStrip, SlimChip } from '@/ui/components/Chip';
 import { Live } from '@/ui/components/Live';
-import { cutMiddle } from '@/ui/fitText';
 import { space } from '@/ui/theme';
-
-const SUGGESTION_EMS = 18;
 
 interface Props {
   name: string;
@@ -63,8 +60,8 @@ export function NameHelp({ name, isUnchanged, isDuplicate, onPick }: Props): Rea
             <SlimChip
               key={suggestion}
               testID="name-suggestion"
-              label={cutMiddle(suggestion, SUGGESTION_EMS)}
-              aria-label={suggestion}
+              label={suggestion}
+              style={styles.suggestion}
               group="name-suggestion"
               onPress={() => onPick(suggestion)}
             />
@@ -77,6 +74,8 @@ export function NameHelp({ name, isUnchanged, isDuplicate, onPick }: Props): Rea
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // A long name wraps, within the smallest screen.
+  suggestion: { maxWidth: 280 },
   half: { width: '45%' },
   whole: { flex: 1 },
 });

@@ -17,13 +17,12 @@ import { FloatingAdd } from '@/ui/components/FloatingAdd';
 import { FIRST_DOCK_ROOM, ListDock } from '@/ui/components/ListDock';
 import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
-import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toasts';
 
 import { ConfirmDialog } from '../messages/ConfirmDialog';
 import { ReadFailure } from '../messages/ReadFailure';
-import { OptionRow, optionRowPitch } from './OptionRow';
+import { OptionRow } from './OptionRow';
 import { OptionSheet } from './OptionSheet';
 
 const countUse = (lookups: Lookups): Promise<Map<string, number>> => lookups.countOptionUse();
@@ -41,7 +40,6 @@ export function ListsScreen(): ReactElement {
   const optionsById = useOptionsById();
   const ids = useMemo(() => options.map(({ id }) => id), [options]);
   const { value: use, problem, retry } = useLookup(countUse);
-  const pitch = optionRowPitch(useTextScale());
   const partCount = (option: Option): number | undefined => use && (use.get(option.id) ?? 0);
 
   function move(id: string, to: number): void {
@@ -63,7 +61,6 @@ export function ListsScreen(): ReactElement {
           {...drag}
           option={option}
           partCount={partCount(option)}
-          pitch={pitch}
           onRename={() => setEditing({ option })}
           onDelete={() => setDeleting(option)}
           onNudge={(nudge) => move(id, nudgedIndex(ids.indexOf(id), nudge))}

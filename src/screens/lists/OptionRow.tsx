@@ -1,33 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Option } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
 import { GlyphButton } from '@/ui/components/Button';
-import { FittedTitle } from '@/ui/components/FittedTitle';
 import { Swatch } from '@/ui/components/Swatch';
 import { Touchable } from '@/ui/components/Touchable';
 import { DragHandle } from '@/ui/list/DragHandle';
 import type { RowDrag } from '@/ui/list/ReorderableList';
 import { LIFT_DELAY_MS, moveActions, type Nudge } from '@/ui/moveActions';
-import { useTextScale } from '@/ui/textScale';
-import { ROW_GAP, rowCardStyles, space, TARGET, themedStyles, TYPE } from '@/ui/theme';
+import { rowCardStyles, space, themedStyles } from '@/ui/theme';
 
 const SWATCH = 24;
-/** The margins and borders, the handle and the two buttons. */
-const TRIM = space.md * 2 + 2 + TARGET * 3;
-
-export function optionRowPitch(textScale: number): number {
-  const text = TYPE.tight[1] * 2 + TYPE.caption[1];
-  return Math.ceil(text * Math.max(1, textScale)) + space.sm + ROW_GAP;
-}
 
 interface Props extends RowDrag {
   option: Option;
   /** Undefined until it has been counted. */
   partCount?: number;
-  pitch: number;
   onRename: () => void;
   onDelete: () => void;
   onNudge: (nudge: Nudge) => void;
@@ -38,18 +28,8 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
   const styles = useStyles();
   const { label } = option;
   const lift = (): void => props.onLift?.(option.id);
-  const hasSwatch = option.kind === 'color';
-  const room = useWindowDimensions().width - TRIM - (hasSwatch ? SWATCH + space.sm : 0);
   return (
-    <View
-      testID="option-row"
-      style={[
-        styles.card,
-        styles.row,
-        props.isLifted && styles.lifted,
-        { height: props.pitch - ROW_GAP },
-      ]}
-    >
+    <View testID="option-row" style={[styles.card, styles.row, props.isLifted && styles.lifted]}>
       <DragHandle onGrab={lift} />
       <Touchable
         onPress={props.onRename}
@@ -58,9 +38,9 @@ export function OptionRow({ option, partCount, ...props }: Props): ReactElement 
         {...moveActions(t, props.onNudge)}
         style={[styles.row, styles.face]}
       >
-        {hasSwatch ? <Swatch hex={option.hex} size={SWATCH} /> : null}
+        {option.kind === 'color' ? <Swatch hex={option.hex} size={SWATCH} /> : null}
         <View style={styles.words}>
-          <FittedTitle text={label} width={room / useTextScale()} />
+          <AppText bold>{label}</AppText>
           <AppText size="caption" tone="secondary" numberOfLines={1}>
             {partCount === undefined ? ' ' : t('parts.total', { count: partCount })}
           </AppText>
@@ -88,5 +68,5 @@ const useStyles = themedStyles((palette) => ({
   ...rowCardStyles(palette),
   row: { flexDirection: 'row', alignItems: 'center' },
   face: { flex: 1, alignSelf: 'stretch', gap: space.sm },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.sm },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { UNSET } from '@/core/filter';
-import { searchLabels } from '@/core/search';
+import { searchLabels } from '@/core/search/labels';
 import type { OptionKind } from '@/core/types';
 import { useOptions } from '@/hooks/useOptions';
 import { AppText, Overline } from '@/ui/components/AppText';

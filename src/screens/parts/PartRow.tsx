@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { OptionKind } from '@/core/types';
@@ -7,8 +7,7 @@ import { useLivePart } from '@/hooks/useInventory';
 import type { OptionsById } from '@/hooks/useOptions';
 import type { TapHandler } from '@/hooks/useTap';
 import { formatDay } from '@/i18n/format';
-import { AppText, Glyph, type Tone } from '@/ui/components/AppText';
-import { FittedTitle } from '@/ui/components/FittedTitle';
+import { AppText, Glyph } from '@/ui/components/AppText';
 import { Swatch } from '@/ui/components/Swatch';
 import { Touchable } from '@/ui/components/Touchable';
 import type { RowDrag } from '@/ui/list/ReorderableList';
@@ -18,7 +17,6 @@ import { describeAttributes, optionOf } from '../stock/attributes';
 import { Stepper } from '../stock/Stepper';
 import { stockWords } from '../stock/stockWords';
 import { TapNet } from '../stock/TapNet';
-import { detailLines, DOT, type Line, type Piece } from './rowDetails';
 import { SWATCH_SIZE, type RowLayout } from './rowLayout';
 
 /** What all rows share. The list looks it up once, since rows are drawn many times a second. */
@@ -37,24 +35,7 @@ interface Props extends RowDrag {
   kit: RowKit;
 }
 
-/** One Text where it can be, since each costs time in a fast scroll. */
-function renderLine({ size, pieces }: Line, key: number): ReactElement {
-  const tone = pieces.at(-1)?.tone;
-  return (
-    <AppText key={key} size={size} tone={tone} numberOfLines={1}>
-      {pieces.map((piece, index) => {
-        const text = index < pieces.length - 1 ? piece.text + DOT : piece.text;
-        return piece.tone === tone ? (
-          text
-        ) : (
-          <AppText key={index} size={size} tone={piece.tone}>
-            {text}
-          </AppText>
-        );
-      })}
-    </AppText>
-  );
-}
+const DOT = ' · ';
 
 /** Keeps no state of its own: FlashList hands a row's state on to another part. */
 export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Props): ReactElement {
@@ -65,19 +46,31 @@ export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Prop
   if (!part) return <View style={card} />;
 
   const words = stockWords(t);
-  const label = (kind: OptionKind, tone: Tone): Piece => {
-    const text = optionOf(options, part, kind)?.label;
-    return text ? { text, tone } : { text: words.unset, tone: 'secondary' };
-  };
+  const labelOf = (kind: OptionKind): string | undefined => optionOf(options, part, kind)?.label;
+  const orUnset = (kind: OptionKind): ReactNode =>
+    labelOf(kind) ?? (
+      <AppText size="caption" tone="secondary">
+        {words.unset}
+      </AppText>
+    );
   const day = formatDay(t, part.updatedAt);
   const outOfStock = part.quantity === 0 ? words.outOfStock : null;
-  const details = {
-    color: label('color', 'text'),
-    size: label('size', 'text'),
-    category: label('category', 'secondary'),
-    date: { text: day, tone: 'secondary' },
-    status: outOfStock ? ({ text: outOfStock, tone: 'danger' } as const) : undefined,
-  } as const;
+  // One line whatever it holds, so that a tap never changes the row's height.
+  const facts = (
+    <View style={styles.facts}>
+      {outOfStock ? (
+        <AppText size="fine" tone="danger" style={styles.fixed}>
+          {outOfStock + DOT}
+        </AppText>
+      ) : null}
+      <AppText size="fine" tone="secondary" numberOfLines={1} style={styles.category}>
+        {labelOf('category') ?? words.unset}
+      </AppText>
+      <AppText size="fine" tone="secondary" style={styles.fixed}>
+        {DOT + day}
+      </AppText>
+    </View>
+  );
   const spoken = [
     part.name,
     describeAttributes(t, options, part),
@@ -100,10 +93,18 @@ export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Prop
           size={SWATCH_SIZE}
           style={styles.swatch}
         />
-        <FittedTitle testID="part-name" text={part.name} width={layout.nameWidth} />
+        <AppText testID="part-name" bold style={styles.name}>
+          {part.name}
+        </AppText>
         <View style={styles.details}>
-          {detailLines(details, layout.detailsWidth, layout.isNarrow).map(renderLine)}
+          <AppText size="caption">
+            {orUnset('color')}
+            {DOT}
+            {orUnset('size')}
+          </AppText>
+          {layout.isNarrow ? null : facts}
         </View>
+        {layout.isNarrow ? facts : null}
         {onLift || isLifted ? (
           <Glyph testID="drag-handle" tone="secondary" style={styles.handle}>
             ≡

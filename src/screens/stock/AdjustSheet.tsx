@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { checkAdjustDraft, type AdjustDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
@@ -16,9 +16,6 @@ import { ChipChoice, SlimChip } from '@/ui/components/Chip';
 import { Field } from '@/ui/components/Field';
 import { Live } from '@/ui/components/Live';
 import { Sheet } from '@/ui/components/Sheet';
-import { cutMiddle } from '@/ui/fitText';
-import { useTextScale } from '@/ui/textScale';
-import { TYPE } from '@/ui/theme';
 
 import { PartLabels } from './PartLabels';
 import { useStockToast } from './useStockToast';
@@ -44,8 +41,6 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
   const inventory = useInventory();
   const { submit, isBusy, attemptId } = useSubmit();
   const stockToast = useStockToast();
-  // About two lines, so that the keyboard leaves room for the amount.
-  const titleEms = (useWindowDimensions().width * 1.4) / (TYPE.heading[0] * useTextScale());
   const amountField = useRef<TextInput>(null);
   const [lastNote] = useState(inventory.lastUsed.note);
   const [draft, setDraft] = useState<AdjustDraft>(() => ({
@@ -78,6 +73,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
       <SlimChip
         testID="last-note"
         label={lastNote}
+        numberOfLines={1}
         aria-label={t('adjust.useNote', { note: lastNote })}
         staysPut
         onPress={() => change({ note: lastNote })}
@@ -88,7 +84,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
 
   return (
     <Sheet
-      title={cutMiddle(part.name, titleEms)}
+      title={part.name}
       onClose={onClose}
       isBusy={isBusy}
       hasTypedText={draft.amount !== '' || draft.note !== ''}
@@ -154,5 +150,5 @@ export function AdjustSheet({
 
 const styles = StyleSheet.create({
   result: { width: '56%' },
-  lastNote: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -4 },
+  lastNote: { alignSelf: 'flex-start', marginVertical: -4 },
 });

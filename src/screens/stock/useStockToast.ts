@@ -5,12 +5,9 @@ import { useInventory } from '@/hooks/useInventory';
 import { useOptionsById } from '@/hooks/useOptions';
 import { useReport } from '@/hooks/useSubmit';
 import { fromTo, signed } from '@/i18n/format';
-import { cutMiddle } from '@/ui/fitText';
 import { showToast, type Toast } from '@/ui/toasts';
 
 import { optionOf } from './attributes';
-
-const NAME_EMS = 20;
 
 interface StockToast {
   /** Says what happened to which part, and offers to take it back. */
@@ -28,7 +25,7 @@ export function useStockToast(): StockToast {
     const labels = (['color', 'size'] as const).flatMap(
       (kind) => optionOf(options, part, kind)?.label ?? [],
     );
-    return { title: [cutMiddle(part.name, NAME_EMS), ...labels].join(' · '), message };
+    return { title: [part.name, ...labels].join(' · '), message };
   }
 
   async function undo(movement: Movement): Promise<void> {

@@ -1,4 +1,5 @@
 import omitBy from 'lodash/omitBy';
+import truncate from 'lodash/truncate';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +8,8 @@ import { ActionRow } from '@/ui/components/ActionRow';
 import { Card } from '@/ui/components/Card';
 import { Chip, ChipGroup } from '@/ui/components/Chip';
 import { ShowMore } from '@/ui/components/ShowMore';
-import { cutMiddle } from '@/ui/fitText';
 
-const SAMPLE_EMS = 9;
+const SAMPLE_LENGTH = 20;
 const SAMPLE_ROWS = 20;
 
 /** A, B … Z, AA, as a spreadsheet names its columns. */
@@ -37,7 +37,7 @@ export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): Rea
   function labelOf(column: number | undefined): string {
     if (column === undefined) return t('csv.noColumn');
     const sample = top.map(({ cells }) => cells[column]?.trim()).find(Boolean) ?? '';
-    return `${letterOf(column)}: ${cutMiddle(sample.slice(0, 100), SAMPLE_EMS)}`;
+    return `${letterOf(column)}: ${truncate(sample, { length: SAMPLE_LENGTH, omission: '…' })}`;
   }
 
   function choose(field: CsvField, column: number | undefined): void {

@@ -52,7 +52,6 @@ const sizes = StyleSheet.create({
   heading: typeStyle('heading'),
   body: typeStyle('body'),
   detail: typeStyle('detail'),
-  tight: typeStyle('tight'),
   caption: typeStyle('caption'),
   fine: typeStyle('fine'),
 });

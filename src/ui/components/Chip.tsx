@@ -32,10 +32,16 @@ export function Chip({ label, checked, hex, ...rest }: Props): ReactElement {
 }
 
 /** A light chip for a suggestion or an active filter. Its target is taller than its pill. */
-export function SlimChip({ label, ...rest }: TouchableProps & { label: string }): ReactElement {
+export function SlimChip({
+  label,
+  numberOfLines,
+  style,
+  ...rest
+}: TouchableProps & { label: string; numberOfLines?: number }): ReactElement {
+  const styles = useStyles();
   return (
-    <Touchable {...rest}>
-      <AppText size="detail" tone="link" bold numberOfLines={1} style={useStyles().slim}>
+    <Touchable {...rest} style={[styles.narrow, style]}>
+      <AppText size="detail" tone="link" bold numberOfLines={numberOfLines} style={styles.slim}>
         {label}
       </AppText>
     </Touchable>
@@ -104,6 +110,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.inset,
   },
   checked: { borderColor: palette.action, backgroundColor: palette.action },
+  narrow: { maxWidth: '100%' },
   slim: {
     paddingHorizontal: space.md,
     paddingVertical: 6,

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { KEEP_FOCUS } from '../keepFocus';
 import { guardedSpot, SPOT_RADIUS } from '../tapGuard';
 
+/** Takes in the spot's rim, wherever the pixels fall. */
+const RADIUS = SPOT_RADIUS + 1;
+
 /** Covers the guarded spot, for what isn't a Touchable: fields, tabs, backdrops. One for a window. */
 export function TapShield(): ReactElement | null {
   const spot = guardedSpot.useValue();
@@ -16,7 +19,7 @@ export function TapShield(): ReactElement | null {
       aria-hidden
       collapsable={false}
       onStartShouldSetResponder={() => true}
-      style={[styles.shield, { left: spot.x - SPOT_RADIUS, top: spot.y - SPOT_RADIUS }]}
+      style={[styles.shield, { left: spot.x - RADIUS, top: spot.y - RADIUS }]}
     />
   );
 }
@@ -24,8 +27,8 @@ export function TapShield(): ReactElement | null {
 const styles = StyleSheet.create({
   shield: {
     position: 'absolute',
-    width: SPOT_RADIUS * 2,
-    height: SPOT_RADIUS * 2,
-    borderRadius: SPOT_RADIUS,
+    width: RADIUS * 2,
+    height: RADIUS * 2,
+    borderRadius: RADIUS,
   },
 });
