@@ -94,6 +94,10 @@ export class Inventory {
     this.listing.showRow(index);
   }
 
+  readSearchEarly(): void {
+    this.listing.readEarly();
+  }
+
   /** Reads the rows that a scroll would come to next. */
   readAhead(): void {
     this.listing.readAhead();
@@ -235,6 +239,7 @@ export class Inventory {
 
   /** Every write ends here. `show` runs before the result of any later call is taken in. */
   private async write<T>(written: Promise<T>, show?: (result: T) => void): Promise<T> {
+    this.listing.dropEarlyRead();
     try {
       const result = await written;
       show?.(result);

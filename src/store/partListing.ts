@@ -40,6 +40,7 @@ export class PartListing {
   private arriving: Part | undefined;
   private topRow = 0;
   private requests = 0;
+  private early: { query: ListQuery; matches: Promise<Matches> } | undefined;
 
   constructor(repository: Repository, cache: PartCache, query: Store<QueryState>) {
     this.repository = repository;
@@ -51,11 +52,13 @@ export class PartListing {
   async settle(): Promise<void> {
     const request = ++this.requests;
     const query = this.query.getState().list;
-    const { arriving } = this;
+    const { arriving, early } = this;
+    this.dropEarlyRead();
     if (this.state.get().listing?.query !== query) this.topRow = 0;
     try {
-      const matches = await this.repository.findMatches(query.filter, query.sort, SCREENFUL);
-      this.cache.put(matches.parts);
+      const matches = await (early && isEqual(early.query, query)
+        ? early.matches
+        : this.read(query));
       const rows = rowsOf(matches);
       const arrival = arriving && { name: arriving.name, index: rows.indexOf(arriving.id) };
       const top = arrival && arrival.index >= 0 ? arrival.index : this.topRow;
@@ -74,6 +77,19 @@ export class PartListing {
     } catch (error) {
       if (request === this.requests) this.fail(error);
     }
+  }
+
+  /** Reads what is being typed, so that its answer is ready when the pause has run out. */
+  readEarly(): void {
+    const { typed, list } = this.query.getState();
+    const query = { ...list, filter: { ...list.filter, search: typed } };
+    this.early = { query, matches: this.read(query) };
+    // If the answer is wanted, `settle` shows its failure.
+    this.early.matches.catch(() => undefined);
+  }
+
+  dropEarlyRead(): void {
+    this.early = undefined;
   }
 
   /** Tells the listing which row is at the top, so that it can read the rows around it. */
@@ -107,6 +123,12 @@ export class PartListing {
       if (!listing || !canReorder(listing.query) || !listing.ids.includes(move.id)) return state;
       return { ...state, listing: { ...listing, ids: applyMove(listing.ids, move) } };
     });
+  }
+
+  private async read({ filter, sort }: ListQuery): Promise<Matches> {
+    const matches = await this.repository.findMatches(filter, sort, SCREENFUL);
+    this.cache.put(matches.parts);
+    return matches;
   }
 
   private fail(error: unknown): void {

@@ -15,7 +15,6 @@ import { LIFT_DELAY_MS, moveActions, type Nudge } from '@/ui/moveActions';
 
 import { describeAttributes, optionOf } from '../stock/attributes';
 import { Stepper } from '../stock/Stepper';
-import { stockWords } from '../stock/stockWords';
 import { TapNet } from '../stock/TapNet';
 import { SWATCH_SIZE, type RowLayout } from './rowLayout';
 
@@ -45,16 +44,15 @@ export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Prop
   const card = [styles.card, isLifted && styles.lifted];
   if (!part) return <View style={card} />;
 
-  const words = stockWords(t);
   const labelOf = (kind: OptionKind): string | undefined => optionOf(options, part, kind)?.label;
   const orUnset = (kind: OptionKind): ReactNode =>
     labelOf(kind) ?? (
       <AppText size="caption" tone="secondary">
-        {words.unset}
+        {t('common.unset')}
       </AppText>
     );
   const day = formatDay(t, part.updatedAt);
-  const outOfStock = part.quantity === 0 ? words.outOfStock : null;
+  const outOfStock = part.quantity === 0 ? t('common.outOfStock') : null;
   // One line whatever it holds, so that a tap never changes the row's height.
   const facts = (
     <View style={styles.facts}>
@@ -64,7 +62,7 @@ export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Prop
         </AppText>
       ) : null}
       <AppText size="fine" tone="secondary" numberOfLines={1} style={styles.category}>
-        {labelOf('category') ?? words.unset}
+        {labelOf('category') ?? t('common.unset')}
       </AppText>
       <AppText size="fine" tone="secondary" style={styles.fixed}>
         {DOT + day}
@@ -75,7 +73,7 @@ export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Prop
     part.name,
     describeAttributes(t, options, part),
     outOfStock,
-    `${words.updated} ${day}`,
+    `${t('parts.updated')} ${day}`,
   ];
 
   return (

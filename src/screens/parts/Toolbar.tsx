@@ -1,44 +1,15 @@
-import debounce from 'lodash/debounce';
-import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import { countChoices } from '@/core/filter';
 import { useQuery } from '@/hooks/useInventory';
-import { searchTyped, typingPaused } from '@/store/querySlice';
 import { AppText } from '@/ui/components/AppText';
-import { SearchField } from '@/ui/components/SearchField';
 import { Touchable } from '@/ui/components/Touchable';
 import { cardStyle, corner, space, themedStyles } from '@/ui/theme';
 
 import { FilterSheet } from './FilterSheet';
-
-const TYPING_PAUSE_MS = 200;
-
-/** A component of its own, so that a keystroke renders nothing else. */
-function Search(): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const text = useQuery(({ typed }) => typed);
-  const search = useMemo(
-    () => debounce(() => dispatch(typingPaused()), TYPING_PAUSE_MS),
-    [dispatch],
-  );
-  useEffect(() => search.cancel, [search]);
-  return (
-    <SearchField
-      testID="search"
-      label={t('parts.search')}
-      value={text}
-      onChangeText={(value) => {
-        dispatch(searchTyped(value));
-        search();
-        if (value === '') search.flush();
-      }}
-    />
-  );
-}
+import { PartSearch } from './PartSearch';
 
 export const Toolbar = memo(function Toolbar(): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +19,7 @@ export const Toolbar = memo(function Toolbar(): ReactElement {
   return (
     <View style={styles.toolbar}>
       <View style={styles.search}>
-        <Search />
+        <PartSearch />
       </View>
       <Touchable
         testID="open-filter"

@@ -10,8 +10,6 @@ import { AppText, Glyph } from '@/ui/components/AppText';
 import { Touchable } from '@/ui/components/Touchable';
 import { corner, space, TARGET, themedStyles } from '@/ui/theme';
 
-import { stockWords } from './stockWords';
-
 interface Props {
   t: TFunction;
   part: LivePart;
@@ -39,14 +37,13 @@ const SIGNS = { minus: sign('−'), plus: sign('+') };
 /** −, the quantity and +. The owner gives it a fixed width, so the buttons never move. */
 export function Stepper({ t, part, onTap, onAdjust, isDetail, style }: Props): ReactElement {
   const styles = useStyles();
-  const { id, quantity } = part;
-  const words = stockWords(t);
+  const { id, name, quantity } = part;
   const prefix = isDetail ? 'detail-' : '';
 
   const stepButton = (step: Step, key: keyof typeof SIGNS): ReactElement => (
     <Touchable
       testID={prefix + key}
-      aria-label={words[key](part)}
+      aria-label={t(`stock.${key}`, { name })}
       disabled={quantityAfter(quantity, step).problem !== undefined}
       staysPut
       onPress={() => onTap(id, step)}
@@ -61,7 +58,7 @@ export function Stepper({ t, part, onTap, onAdjust, isDetail, style }: Props): R
       {stepButton(-1, 'minus')}
       <Touchable
         testID={`${prefix}quantity`}
-        aria-label={words.adjust(part)}
+        aria-label={t('stock.adjust', { name, quantity })}
         onPress={() => onAdjust(id)}
         style={styles.quantity}
       >

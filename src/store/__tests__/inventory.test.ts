@@ -92,3 +92,18 @@ test('a wipe that finds no room leaves the data deleted, and is finished after a
   await (await Inventory.open(storage.open())).resume();
   expect((await repository.readCatalog()).needsWipe).toBe(false);
 });
+
+test('a search that was read early is not read again, unless something was written since', async () => {
+  await narrow(searchTyped('pin'));
+  inventory.readSearchEarly();
+  await idle();
+  storage.statements.length = 0;
+  await narrow(typingPaused());
+  expect([shown(), storage.statements]).toEqual([['Pin'], []]);
+
+  await narrow(searchTyped('ring'));
+  inventory.readSearchEarly();
+  await inventory.savePart(partInput('Ring'));
+  await narrow(typingPaused());
+  expect(shown()).toEqual(['Ring', 'Ring']);
+});
