@@ -37,9 +37,10 @@ async function readGroups(
   const groups = range(ranks.length + 1).map(
     (place) => `group_concat(id) FILTER (WHERE passes AND rank = ${place})`,
   );
+  // A search is run once and kept. Without one, walking the sort's index twice is quicker.
   const answer = await firstValue<string>(
     sql,
-    `WITH found AS MATERIALIZED (
+    `WITH found AS ${ranks.length > 0 ? '' : 'NOT'} MATERIALIZED (
        SELECT id, ${rank.source} AS rank, ${passes.source} AS passes FROM parts
        WHERE ${found.source} ORDER BY ${ranks.length > 0 ? 'rank,' : ''} ${ORDERS[sort]}
      )

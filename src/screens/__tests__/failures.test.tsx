@@ -20,7 +20,7 @@ test('a database from a newer version says to update the app', async () => {
 
 test('a failed read never looks like "No parts yet"', async () => {
   const { storage } = await renderApp({ Pin: 7 }, (storage) =>
-    storage.failOn(/^SELECT[^]*FROM parts/),
+    storage.failOn(/^(WITH|SELECT)[^]*FROM parts/),
   );
   expect(screen.getByText('Couldn’t read your data')).toBeOnTheScreen();
   expect(screen.queryByText('No parts yet')).toBeNull();
