@@ -245,3 +245,32 @@ test('a bad swatch blocks no other "+ Add new…", and Save brings its error int
   await app.id('form-save').click();
   await expect(app.text('Use the form #RRGGBB')).toBeInViewport({ ratio: 1 });
 });
+
+test("with a keyboard up, Save's message and the line being typed are in view", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 330 });
+  await app.id('add-part').click();
+  await expect(app.id('field-name')).toBeFocused();
+  await app.id('field-note').scrollIntoViewIfNeeded();
+  await app.id('form-save').tap();
+  await expect(app.text('Enter a name')).toBeInViewport({ ratio: 1 });
+
+  await app.id('field-name').fill('Pin');
+  await app.id('field-note').fill('x '.repeat(249));
+  await page.keyboard.type('end');
+  await expect(app.id('field-note')).toBeInViewport({ ratio: 1 });
+  const below = (field) => field.scrollHeight - field.scrollTop - field.clientHeight;
+  expect(await app.id('field-note').evaluate(below)).toBeLessThan(16);
+  await app.id('field-name').tap();
+  await app.id('form-save').tap();
+  await expect(app.text('Shorten this to 500')).toBeInViewport({ ratio: 1 });
+});
+
+test('every common swatch can be seen without a sideways scroll', async ({ app, page }) => {
+  await app.id('tab-lists').tap();
+  await app.id('segment-color').tap();
+  await app.id('add-option').tap();
+  await expect(page.getByRole('radio', { name: 'Lavender swatch' })).toBeInViewport({ ratio: 1 });
+});

@@ -33,7 +33,7 @@ test('the owned match comes first, and takes the typed quantity with the keyboar
   await expect(app.id('field-quantity')).toBeFocused();
   await page.setViewportSize({ width: 320, height: 330 });
   await page.keyboard.type('50');
-  await expect(app.id('namesake').first()).toContainText('Exact matchシルバー · 6mm · 金具');
+  await expect(app.id('namesake').first()).toContainText('Exact match丸カンシルバー · 6mm · 金具');
   const add = app.id('add-to-namesake').first();
   await expect(add).toHaveText('Add 50 to this one: 120 → 170');
   await expect(add).toBeInViewport({ ratio: 1 });
@@ -78,14 +78,17 @@ test('Copy starts from a part, the toast names the copy, and an edit of it does 
   await expect(app.id('field-quantity')).toHaveValue('');
   await app.id('field-quantity').fill('7');
   await app.id('form-save').tap();
-  await expect(app.id('toast')).toHaveText('Saved “Pin” (7 in stock) A part with this name exists');
+  await app.id('save-separate').tap();
+  await expect(app.id('toast')).toHaveText(
+    'Saved “Pin · Gold · 30mm” (7 in stock)A part with this name exists',
+  );
   await app.expectNames(['Pin', 'Pin']);
 
   await app.id('part-name').first().tap();
   await app.id('edit-part').tap();
   await app.id('field-quantity').fill('8');
   await app.id('form-save').tap();
-  await expect(app.id('toast')).toHaveText('Saved “Pin” (8 in stock)');
+  await expect(app.id('toast')).toHaveText('Saved “Pin · Gold · 30mm” (8 in stock)');
 });
 
 test('suggestions and the warning move no field', async ({ app }) => {
@@ -149,6 +152,7 @@ test('a first haul of 20 bags and 32 labels takes 96 taps', async ({ app, page }
     }
     await expect(app.id('field-quantity')).toBeFocused();
     await page.keyboard.type('50');
+    await expect(app.id('add-to-namesake')).toHaveCount(0);
     await app.id(index < HAUL.length - 1 ? 'form-save-next' : 'form-save').tap();
   }
   expect(await taps()).toBe(96);

@@ -80,6 +80,10 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await check('filtered');
       await app.id('search').fill('zzz');
       await check('no-matches');
+      await app.id('active-filter').click();
+      await app.id('search').fill('ring zzz');
+      await app.id('closest-parts').waitFor();
+      await check('closest');
       await app.id('clear-filters').click();
       await app.row(backup.parts[0].name).waitFor();
       await visitSheet('quantity', 'adjust', 'adjust-save', async () => {
@@ -93,7 +97,13 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await check('detail');
       await app.id('movement-row').last().scrollIntoViewIfNeeded();
       await check('history');
+      await visitSheet('undo-movement', 'undo-entry', 'dialog-cancel');
       await visitSheet('delete-part', 'delete-part', 'dialog-cancel');
+      await app.id('copy-part').click();
+      await app.id('field-quantity').fill('5');
+      await visitSheet('form-save', 'same-bag', 'close-sheet');
+      await app.id('form-cancel').click();
+      await app.finishSheet('dialog-confirm');
       await app.id('edit-part').click();
       await app.id('field-quantity').fill('120');
       await check('edit');

@@ -123,6 +123,24 @@ export const formActions = {
       await typeBag(walk);
     },
   },
+  secondBag: {
+    on: 'detail',
+    weight: 2,
+    async run(walk) {
+      const { app, record, dice } = walk;
+      const part = record.opened;
+      await openForm(walk, 'copy-part', { ...BLANK, ...pick(part, 'name', KINDS) });
+      await type(walk, 'quantity', 1 + dice.below(100));
+      if (dice.oneIn(2)) {
+        await app.id('add-to-namesake').tap();
+      } else {
+        await app.id('form-save').tap();
+        await finishSheet(walk, 'add-to-owned');
+      }
+      changeStock(record, part, 'replenish', record.form.draft.quantity);
+      arrive(record, 'parts');
+    },
+  },
   type: { on: 'form', weight: 2, run: typeBag },
   choose: {
     on: 'form',

@@ -1,4 +1,6 @@
 // What the forms hold while the user types, and the pure checks that turn it into input.
+import pickBy from 'lodash/pickBy';
+
 import { checkHex, checkLabel, checkName, checkNote, checkTypedCount, isBlank } from './fields';
 import { deltaOf, quantityAfter, type AdjustMode, type Adjustment } from './ledger';
 import { refused, type Checked, type Problem } from './problem';
@@ -47,17 +49,19 @@ export function typedKinds({ typed }: PartDraft): OptionKind[] {
   );
 }
 
-/**
- * Bags bought together tend to share their category, colour and size, so those stay. So does
- * whatever has been entered `now`, since `saved` was sent off to become `part`.
- */
-export function draftForNextPart(now: PartDraft, saved: PartDraft, part: Attributes): PartDraft {
-  const fields = Object.keys(now) as (keyof PartDraft)[];
-  const entered = fields
-    .filter((field) => now[field] !== saved[field])
-    .map((field) => [field, now[field]]);
-  const { categoryId, colorId, sizeId } = part;
-  return { ...EMPTY_PART_DRAFT, categoryId, colorId, sizeId, ...Object.fromEntries(entered) };
+/** Bags bought together tend to share their category, colour and size, so those stay. */
+export function draftForNextPart(saved: PartDraft): PartDraft {
+  return { ...saved, name: '', quantity: '', note: '' };
+}
+
+/** What has been entered since the draft was `before`. */
+export function enteredSince(before: PartDraft, now: PartDraft): Partial<PartDraft> {
+  return pickBy(now, (value, field) => value !== before[field as keyof PartDraft]);
+}
+
+/** A common label, with the user's own swatch if they have set one. */
+export function withCommonOption({ hex }: OptionDraft, common: OptionInput): OptionDraft {
+  return { label: common.label, hex: isBlank(hex) ? (common.hex ?? '') : hex };
 }
 
 export function checkDraftQuantity(typed: string, original?: Part): Checked<number> {

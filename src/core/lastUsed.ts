@@ -9,7 +9,8 @@ export interface LastUsed {
   /** Set while the last adjustment was a count. */
   countedAt?: string;
   note: string | null;
-  name?: string;
+  /** The part that was last entered in the form. Its name may have been corrected since. */
+  partId?: string;
 }
 
 export const NOTHING_USED: LastUsed = { direction: 'consume', note: null };

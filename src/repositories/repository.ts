@@ -38,9 +38,12 @@ export interface NamesakeQuery extends Attributes {
 }
 
 export interface Namesakes {
-  /** Those most like the query's attributes first. */
-  parts: Part[];
+  /** All that have the name. */
   count: number;
+  /** Those whose colour and size contradict no chosen one, the most alike first. */
+  alike: Part[];
+  /** How many of those there are, past the limit too. */
+  alikeCount: number;
 }
 
 export interface History {

@@ -295,7 +295,7 @@ export class Inventory {
   private receive(part: Part): void {
     this.cache.put([part]);
     this.listing.expect(part);
-    this.lastUsed = { ...this.lastUsed, name: part.name };
+    this.lastUsed = { ...this.lastUsed, partId: part.id };
   }
 
   private setCatalog(changes: Partial<Catalog>): void {

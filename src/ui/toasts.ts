@@ -5,6 +5,8 @@ export interface Toast {
   /** What the message is about, on a line above it. */
   title?: string;
   message: string;
+  /** Quiet text under the message. */
+  footnote?: string;
   tone?: 'warning' | 'danger';
   onUndo?: () => void;
   /** Raised by a screen as it leaves. */
@@ -21,7 +23,7 @@ export function showToast(toast: Toast): void {
   const visibleMs = toast.tone || toast.onUndo ? VISIBLE_MS.toRead : VISIBLE_MS.plain;
   timer = setTimeout(() => currentToast.set(null), visibleMs);
   currentToast.set(toast);
-  announce([toast.title, toast.message].filter(Boolean).join('\n'));
+  announce([toast.title, toast.message, toast.footnote].filter(Boolean).join('\n'));
 }
 
 /** Adds a line to the toast that is showing, or shows it alone. */

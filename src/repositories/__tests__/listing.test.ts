@@ -38,7 +38,7 @@ test.each([
   expect((await namesakes(typed)).count).toBe(1);
 });
 
-test('namesakes that share the colour and size come first', async () => {
+test('only namesakes that contradict no chosen colour or size are alike, the closest first', async () => {
   const parts = [];
   for (const [color, size] of [
     ['Gold', '4mm'],
@@ -51,15 +51,25 @@ test('namesakes that share the colour and size come first', async () => {
     parts.push(await add('丸カン', 1, labelled({ color, size })));
   }
   const { colorId, sizeId } = parts[1];
+  const plain = await add('丸カン');
   expect(await namesakes('丸カン', { colorId, sizeId })).toEqual({
-    count: 5,
-    parts: [parts[1], parts[2], parts[4]],
+    count: 6,
+    alikeCount: 2,
+    alike: [parts[1], plain],
   });
+  expect((await namesakes('丸カン', { sizeId })).alike).toEqual([plain, parts[2], parts[1]]);
 });
 
 test('owned names are suggested once each, by the search rule', async () => {
   for (const name of ['丸カン 4mm', '丸カン', '丸カン', 'カニカン', 'パール']) await add(name);
+  await add('Pin', 1, { note: '丸カンの隣' });
   expect(await repository.suggestNames('丸か')).toEqual(['丸カン', '丸カン 4mm']);
+});
+
+test('a short name is suggested however many newer ones hold it', async () => {
+  await add('丸カン');
+  for (let number = 1; number <= 7; number++) await add(`丸カン 徳用${number}`);
+  expect((await repository.suggestNames('丸カ'))[0]).toBe('丸カン');
 });
 
 test('ties are broken by name, then by age', async () => {

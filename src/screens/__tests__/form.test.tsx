@@ -104,6 +104,7 @@ test('during a slow Save & next the form is busy, cannot be discarded, and keeps
   act(() => router.back());
   await settle();
   expect(screen.queryByText('Discard changes?')).toBeNull();
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue('');
   fireEvent.changeText(screen.getByTestId('field-name'), 'Ring');
   release();
   await settle();
@@ -140,4 +141,49 @@ test('an open form follows a change of stock, in its field and its preview', asy
   expect(screen.getByText('Correction −20 (100 → 80)')).toBeOnTheScreen();
   await press('form-save');
   expect(screen.getByTestId('detail-quantity')).toHaveTextContent('80');
+});
+
+test('a failed Save & next brings its values back, and what was typed meanwhile follows them', async () => {
+  const { storage, repository } = await renderApp();
+  await press('add-part');
+  await type('field-name', 'Pin');
+  await type('field-quantity', '5');
+  const release = storage.stall();
+  storage.failOn(/^COMMIT/);
+  await press('form-save-next');
+  await type('field-name', 'Ring');
+  release();
+  await settle();
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Pin');
+  expect(screen.getByTestId('field-quantity')).toHaveDisplayValue('5');
+  storage.heal();
+  await press('form-save');
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Ring');
+  expect((await repository.exportAll()).parts).toMatchObject([{ name: 'Pin', quantity: 5 }]);
+});
+
+test('the last name is offered as it has been corrected', async () => {
+  await renderApp();
+  await press('add-part');
+  await type('field-name', 'Jmup ring');
+  await press('form-save');
+  await press('part-name');
+  await press('edit-part');
+  await type('field-name', 'Jump ring');
+  await press('form-save');
+  act(() => router.back());
+  await press('add-part');
+  expect(screen.getByTestId('name-suggestion')).toHaveTextContent('Jump ring');
+});
+
+test.each([
+  ['the form', ['add-part', 'field-color', 'add-new-option']],
+  ['Lists', ['tab-lists', 'segment-color', 'add-option']],
+])("in %s, a suggested colour keeps the user's own swatch", async (_, way) => {
+  const { repository } = await renderApp();
+  for (const button of way) await press(button);
+  await type('option-label', 'Pink');
+  await type('option-hex', '#FF00AA');
+  await press(screen.getAllByTestId('common-option')[0]);
+  expect((await repository.exportAll()).options).toMatchObject([{ label: 'Pink', hex: '#FF00AA' }]);
 });

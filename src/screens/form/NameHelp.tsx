@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isBlank } from '@/core/fields';
-import { useInventory } from '@/hooks/useInventory';
+import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useLookup } from '@/hooks/useLookup';
 import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
@@ -16,13 +16,21 @@ interface Props {
   /** The name is the one that the edited part already has. */
   isUnchanged: boolean;
   isDuplicate: boolean;
+  /** An edit makes the part the same as another. A name alone is ordinary. */
+  isWarning: boolean;
   onPick: (name: string) => void;
 }
 
 /** The line under Name: the duplicate warning, and owned names to pick from. */
-export function NameHelp({ name, isUnchanged, isDuplicate, onPick }: Props): ReactElement {
+export function NameHelp({
+  name,
+  isUnchanged,
+  isDuplicate,
+  isWarning,
+  onPick,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const lastSaved = useInventory().lastUsed.name;
+  const lastSaved = useLivePart(useInventory().lastUsed.partId ?? '')?.name;
   const isEmpty = isBlank(name);
   const { value: owned = [] } = useLookup(
     useCallback(
@@ -47,10 +55,10 @@ export function NameHelp({ name, isUnchanged, isDuplicate, onPick }: Props): Rea
       {isDuplicate ? (
         <Live
           testID="duplicate-notice"
-          size="detail"
-          tone="warning"
-          bold
-          text={t('form.duplicate')}
+          size="caption"
+          tone={isWarning ? 'warning' : 'secondary'}
+          bold={isWarning}
+          text={t(isWarning ? 'form.twin' : 'form.duplicate')}
           style={hasAny ? styles.half : styles.whole}
         />
       ) : null}

@@ -2,75 +2,73 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { quantityAfter } from '@/core/ledger';
 import type { Part } from '@/core/types';
-import { describeProblem, fromTo } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { cardStyle, corner, space, themedStyles } from '@/ui/theme';
 
-import { PartLabels } from '../stock/PartLabels';
-import type { Namesakes } from './useNamesakes';
+import { OwnedPart, useOffer } from './OwnedPart';
+import type { Owned } from './useNamesakes';
 
-interface Props {
-  namesakes: Namesakes;
-  /** The typed quantity, when an owned part could take it. */
-  amount?: number;
+interface Offering {
+  /** The typed quantity, or 0 when no owned part could take it. */
+  amount: number;
   isBusy: boolean;
-  onAdd: (part: Part, amount: number) => void;
+  onAdd: (part: Part) => void;
+}
+
+function Namesake({
+  part,
+  isTwin,
+  ...offering
+}: Offering & { part: Part; isTwin: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { label, stock } = useOffer(part, offering.amount);
+  return (
+    <View testID="namesake" style={[styles.part, isTwin && styles.twin]}>
+      <AppText size="caption" tone={isTwin ? 'link' : 'secondary'} bold>
+        {t(isTwin ? 'form.exactMatch' : 'form.owned')}
+      </AppText>
+      <OwnedPart part={part} />
+      {label ? (
+        <Button
+          kind={isTwin ? 'tinted' : 'secondary'}
+          testID="add-to-namesake"
+          label={label}
+          disabled={offering.isBusy}
+          onPress={() => offering.onAdd(part)}
+        />
+      ) : (
+        <AppText size="detail" bold>
+          {stock}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 /** Stands under Quantity, so that the keyboard leaves the best match in reach. */
-export function NamesakeList({ namesakes, amount, isBusy, onAdd }: Props): ReactElement | null {
+export function NamesakeList({
+  owned,
+  onShowMore,
+  ...offering
+}: Offering & { owned: Owned; onShowMore: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { parts, count } = namesakes;
-  if (count === 0) return null;
-
-  function renderOffer(part: Part, isExact: boolean): ReactElement {
-    const after = amount ? quantityAfter(part.quantity, amount) : undefined;
-    if (!amount || after?.value === undefined) {
-      const lines = [
-        t('stock.inStock', { quantity: part.quantity }),
-        describeProblem(t, after?.problem),
-      ];
-      return (
-        <AppText size="detail" bold>
-          {lines.filter(Boolean).join('\n')}
-        </AppText>
-      );
-    }
-    return (
-      <Button
-        kind={isExact ? 'tinted' : 'secondary'}
-        testID="add-to-namesake"
-        label={t('form.addToOwned', { amount, change: fromTo(part.quantity, after.value) })}
-        disabled={isBusy}
-        onPress={() => onAdd(part, amount)}
-      />
-    );
-  }
-
+  const { alike, alikeCount, twin } = owned;
+  if (alikeCount === 0) return null;
   return (
     <View role="group" aria-label={t('form.owned')} style={styles.list}>
-      {parts.map((part) => {
-        const isExact = namesakes.isExact(part);
-        return (
-          <View key={part.id} testID="namesake" style={[styles.part, isExact && styles.exact]}>
-            <AppText size="caption" tone={isExact ? 'link' : 'warning'} bold>
-              {t(isExact ? 'form.exactMatch' : 'form.owned')}
-            </AppText>
-            <PartLabels part={part} />
-            {renderOffer(part, isExact)}
-          </View>
-        );
-      })}
-      {count > parts.length ? (
+      {alike.map((part) => (
+        <Namesake key={part.id} part={part} isTwin={part === twin} {...offering} />
+      ))}
+      {alikeCount > alike.length ? (
         <Button
           kind="plain"
           testID="more-namesakes"
-          label={t('common.showMore', { more: count - parts.length })}
-          onPress={namesakes.showMore}
+          label={t('common.showMore', { more: alikeCount - alike.length })}
+          onPress={onShowMore}
         />
       ) : null}
     </View>
@@ -79,6 +77,6 @@ export function NamesakeList({ namesakes, amount, isBusy, onAdd }: Props): React
 
 const useStyles = themedStyles((palette) => ({
   list: { gap: space.xs },
-  part: { ...cardStyle(palette, corner.md), gap: space.xs, padding: space.sm },
-  exact: { borderColor: palette.action },
+  part: { ...cardStyle(palette, corner.md), gap: 2, padding: space.sm },
+  twin: { borderColor: palette.action },
 }));

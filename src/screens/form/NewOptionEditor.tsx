@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { checkOptionDraft, type OptionDraft } from '@/core/drafts';
+import { checkOptionDraft, withCommonOption, type OptionDraft } from '@/core/drafts';
 import { labelKey } from '@/core/folding';
 import type { OptionInput, OptionKind } from '@/core/types';
 import { useLatest } from '@/hooks/useLatest';
@@ -39,7 +39,13 @@ export function NewOptionEditor({ editor, draft, onCreate, ...props }: Props): R
   const owned = useOptionsByLabel(kind).get(input ? labelKey(input.label) : '');
   const keepsSwatch =
     owned?.hex && input?.hex && owned.hex.toLowerCase() !== input.hex.toLowerCase();
-  const save = (): void => (input ? onCreate(input) : props.onRefused());
+
+  function save(entered = draft): void {
+    const checked = checkOptionDraft(entered, kind).input;
+    if (checked) return onCreate(checked);
+    props.onChange(entered);
+    props.onRefused();
+  }
 
   const focus = useLatest(() =>
     showsProblems ? checkOrFocus(draft, kind) : labelRef.current?.focus(),
@@ -51,14 +57,19 @@ export function NewOptionEditor({ editor, draft, onCreate, ...props }: Props): R
       <OptionFields
         {...{ kind, draft, showsProblems, labelRef, hexRef }}
         onChange={props.onChange}
-        onSubmit={save}
+        onSubmit={() => save()}
         hint={
           owned ? (
             <AppText size="detail" tone="warning">
               {t(keepsSwatch ? 'option.existsWithSwatch' : 'option.exists', { label: owned.label })}
             </AppText>
           ) : (
-            <CommonOptions isStrip kind={kind} search={draft.label} onPick={onCreate} />
+            <CommonOptions
+              isStrip
+              kind={kind}
+              search={draft.label}
+              onPick={(common) => save(withCommonOption(draft, common))}
+            />
           )
         }
       />
@@ -74,7 +85,7 @@ export function NewOptionEditor({ editor, draft, onCreate, ...props }: Props): R
           label={t('option.add')}
           testID="option-save"
           isBusy={props.isBusy}
-          onPress={save}
+          onPress={() => save()}
         />
       </ButtonRow>
     </Card>

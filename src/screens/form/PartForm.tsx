@@ -1,5 +1,4 @@
-import { router, Stack } from 'expo-router';
-import { Fragment, useMemo, type ComponentProps, type ReactElement } from 'react';
+import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,15 +10,16 @@ import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
 import { Live } from '@/ui/components/Live';
 import { Page } from '@/ui/components/Page';
-import { space } from '@/ui/theme';
 
 import { AttributeSelect } from './AttributeSelect';
+import { useFormCancel } from './FormCancel';
 import { LeaveGuard } from './LeaveGuard';
 import { NameHelp } from './NameHelp';
 import { NamesakeList } from './NamesakeList';
 import { NewOptionEditor } from './NewOptionEditor';
+import { TwinSheet } from './TwinSheet';
 import { useAttributes } from './useAttributes';
-import { useNamesakes } from './useNamesakes';
+import { NOTHING_OWNED, useNamesakes } from './useNamesakes';
 import { usePartDraft } from './usePartDraft';
 import { usePartSaving } from './usePartSaving';
 
@@ -35,24 +35,6 @@ function firstDraft({ original, copied }: Props): PartDraft {
   return copied ? { ...draftOf(copied), quantity: '', note: '' } : EMPTY_PART_DRAFT;
 }
 
-/** In the header, which leaves the bar over the keyboard to Save. */
-function CancelButton(props: { label: string; disabled: boolean; onPress(): void }): ReactElement {
-  const { label, disabled } = props;
-  const onPress = useLatest(props.onPress);
-  const options = useMemo(() => {
-    const headerRight = (): ReactElement => (
-      <Button
-        kind="plain"
-        testID="form-cancel"
-        {...{ label, disabled, onPress }}
-        style={styles.cancel}
-      />
-    );
-    return { headerRight };
-  }, [label, disabled, onPress]);
-  return <Stack.Screen options={options} />;
-}
-
 /** One form for adding and for editing. */
 export function PartForm(props: Props): ReactElement {
   const { original, copied } = props;
@@ -62,10 +44,13 @@ export function PartForm(props: Props): ReactElement {
   const attributes = useAttributes(form);
   const saving = usePartSaving(form, original, copied !== undefined);
   const isBusy = saving.busyWith !== undefined;
-  const found = useNamesakes(draft, original);
+  const found = useNamesakes(draft, saving.partId, original);
   // The part that was just saved is no namesake of the form that is leaving.
-  const namesakes = saving.leave ? { ...found, count: 0 } : found;
+  const owned = saving.leave ? NOTHING_OWNED : found;
   const quantity = checkDraftQuantity(draft.quantity, original).value;
+
+  const finish = useLatest(() => saving.save('leave'));
+  useFormCancel(isBusy, saving.isBetweenBags ? finish : undefined);
 
   const saveButton = (afterwards: 'leave' | 'next'): Partial<ComponentProps<typeof Button>> => ({
     isBusy: saving.busyWith === afterwards,
@@ -75,11 +60,6 @@ export function PartForm(props: Props): ReactElement {
 
   return (
     <>
-      <CancelButton
-        label={t(saving.isBetweenBags ? 'form.done' : 'common.cancel')}
-        disabled={isBusy}
-        onPress={() => (saving.isBetweenBags ? saving.save('leave') : router.back())}
-      />
       <Page
         actions={
           <>
@@ -116,7 +96,8 @@ export function PartForm(props: Props): ReactElement {
           <NameHelp
             name={draft.name}
             isUnchanged={draft.name === original?.name}
-            isDuplicate={namesakes.count > 0}
+            isDuplicate={owned.isNameTaken}
+            isWarning={original !== undefined && owned.twin !== undefined}
             onPick={form.bind('name').onChangeText}
           />
         </Field>
@@ -165,8 +146,9 @@ export function PartForm(props: Props): ReactElement {
             />
           ) : null}
           <NamesakeList
-            namesakes={namesakes}
-            amount={original ? undefined : quantity}
+            owned={owned}
+            onShowMore={found.showMore}
+            amount={original ? 0 : (quantity ?? 0)}
             isBusy={isBusy}
             onAdd={saving.addToOwned}
           />
@@ -178,12 +160,12 @@ export function PartForm(props: Props): ReactElement {
           multiline
         />
       </Page>
-      <LeaveGuard isDirty={form.isDirty} isBusy={isBusy} leave={saving.leave} />
+      {saving.question ? <TwinSheet question={saving.question} /> : null}
+      <LeaveGuard isDirty={form.isDirty || isBusy} isBusy={isBusy} leave={saving.leave} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  cancel: { flexGrow: 0, paddingHorizontal: space.lg },
   save: { flexGrow: 8, minWidth: '52%' },
 });

@@ -3,61 +3,79 @@ import { useCallback, useState } from 'react';
 import type { PartDraft } from '@/core/drafts';
 import { checkLabel, checkName } from '@/core/fields';
 import { labelKey } from '@/core/folding';
-import { nameKey } from '@/core/search/spelling';
-import type { Attributes, OptionKind, Part } from '@/core/types';
+import { hasSameName, isSameBag, type Identity } from '@/core/sameness';
+import type { Option, OptionKind, Part } from '@/core/types';
+import { useCatalog, useInventory } from '@/hooks/useInventory';
 import { useLookup } from '@/hooks/useLookup';
-import { useOptionsByLabel } from '@/hooks/useOptions';
-import type { Lookups } from '@/repositories/repository';
+import type { Lookups, NamesakeQuery, Namesakes } from '@/repositories/repository';
 
 const FIRST = 3;
 const PAGE = 30;
 /** Stands for a label that no stored part can have yet. */
 const NEW_LABEL = '(new)';
 
-export interface Namesakes {
-  /** Those most like the draft first. */
-  parts: Part[];
-  count: number;
-  isExact(part: Part): boolean;
-  showMore(): void;
+/** What the form has to say about the parts that are already owned. */
+export interface Owned extends Pick<Namesakes, 'alike' | 'alikeCount'> {
+  isNameTaken: boolean;
+  /** An owned part that nothing would tell from this one. */
+  twin?: Part;
 }
 
-function useChosenId(draft: PartDraft, kind: OptionKind): string | null {
-  const byLabel = useOptionsByLabel(kind);
-  const label = checkLabel(draft.typed[kind]?.label ?? '').value;
-  return label ? (byLabel.get(labelKey(label))?.id ?? NEW_LABEL) : draft[`${kind}Id`];
+export const NOTHING_OWNED: Owned = { isNameTaken: false, alike: [], alikeCount: 0 };
+
+function identityOf(draft: PartDraft, options: Option[]): Identity {
+  function idOf(kind: OptionKind): string | null {
+    const label = checkLabel(draft.typed[kind]?.label ?? '').value;
+    if (!label) return draft[`${kind}Id`];
+    const key = labelKey(label);
+    return options.find((one) => one.kind === kind && labelKey(one.label) === key)?.id ?? NEW_LABEL;
+  }
+  const name = checkName(draft.name).value ?? '';
+  return { name, categoryId: idOf('category'), colorId: idOf('color'), sizeId: idOf('size') };
 }
 
-/** The name to look for. An edit that leaves its name alone has nothing to be warned of. */
-export function nameToWarnOf(typed: string, original?: Part): string {
-  const name = checkName(typed).value ?? '';
-  return original && nameKey(name) === nameKey(original.name) ? '' : name;
+async function findOwned(lookups: Lookups, query: NamesakeQuery, original?: Part): Promise<Owned> {
+  // An edit is told only of what it changes.
+  if (query.name === '' || (original && isSameBag(query, original))) return NOTHING_OWNED;
+  const { count, alike, alikeCount } = await lookups.findNamesakes(query);
+  const twin = alike.find((part) => isSameBag(part, query));
+  if (!original) return { isNameTaken: count > 0, twin, alike, alikeCount };
+  const isNameTaken = twin !== undefined || (count > 0 && !hasSameName(query, original));
+  return { isNameTaken, twin, alike: twin ? [twin] : [], alikeCount: twin ? 1 : 0 };
+}
+
+/** Gives a function that asks afresh, for a Save that comes before the form's own answer. */
+export function useOwnedCheck(
+  draft: PartDraft,
+  original?: Part,
+): (exceptId: string) => Promise<Owned> {
+  const { lookups } = useInventory();
+  const options = useCatalog('options');
+  return (exceptId) =>
+    findOwned(lookups, { ...identityOf(draft, options), exceptId, limit: 1 }, original);
 }
 
 /** What the crafter already owns under the draft's name. */
-export function useNamesakes(draft: PartDraft, original?: Part): Namesakes {
-  const name = nameToWarnOf(draft.name, original);
-  const categoryId = useChosenId(draft, 'category');
-  const colorId = useChosenId(draft, 'color');
-  const sizeId = useChosenId(draft, 'size');
+export function useNamesakes(
+  draft: PartDraft,
+  exceptId: string,
+  original?: Part,
+): Owned & { showMore(): void } {
+  const { name, categoryId, colorId, sizeId } = identityOf(draft, useCatalog('options'));
   const [opened, setOpened] = useState({ name, limit: FIRST });
   const limit = opened.name === name ? opened.limit : FIRST;
-  const exceptId = original?.id;
+  const asked = [name, categoryId, colorId, sizeId].join('\n');
 
   const { value } = useLookup(
     useCallback(
-      (lookups: Lookups) =>
-        lookups.findNamesakes({ name, exceptId, limit, categoryId, colorId, sizeId }),
-      [name, exceptId, limit, categoryId, colorId, sizeId],
+      async (lookups: Lookups) => {
+        const query = { name, exceptId, limit, categoryId, colorId, sizeId };
+        return { ...(await findOwned(lookups, query, original)), asked };
+      },
+      [name, exceptId, limit, categoryId, colorId, sizeId, original, asked],
     ),
   );
-  // The answer for the name before must not be offered for this one.
-  const isCurrent =
-    name !== '' && value?.parts[0] && nameKey(value.parts[0].name) === nameKey(name);
-  return {
-    ...(isCurrent ? value : { parts: [], count: 0 }),
-    isExact: (part: Attributes) =>
-      part.categoryId === categoryId && part.colorId === colorId && part.sizeId === sizeId,
-    showMore: () => setOpened({ name, limit: limit + PAGE }),
-  };
+  // The answer for the colour before must not be offered for this one.
+  const owned = value?.asked === asked ? value : NOTHING_OWNED;
+  return { ...owned, showMore: () => setOpened({ name, limit: limit + PAGE }) };
 }

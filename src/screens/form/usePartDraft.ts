@@ -1,11 +1,20 @@
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
-import { checkPartDraft, draftForNextPart, typedKinds, type PartDraft } from '@/core/drafts';
+import {
+  checkPartDraft,
+  draftForNextPart,
+  enteredSince,
+  typedKinds,
+  type PartDraft,
+} from '@/core/drafts';
 import type { Part, PartInput } from '@/core/types';
+import { useLatest } from '@/hooks/useLatest';
 import { describeProblem } from '@/i18n/format';
+import type { FieldHandle } from '@/ui/components/Field';
 
 import type { OpenEditor } from './NewOptionEditor';
 
@@ -20,7 +29,7 @@ export interface PartFormState {
   setEditor(editor: OpenEditor | undefined): void;
   /** The props that tie an input to its field. */
   bind(field: TypedField): {
-    ref: RefObject<TextInput | null>;
+    ref: RefObject<FieldHandle | null>;
     value: string;
     onChangeText(text: string): void;
     error?: string;
@@ -29,8 +38,13 @@ export interface PartFormState {
   isTyping(): boolean;
   /** The draft as input, or null after showing its problems and moving the focus to the first. */
   checkOrFocus(draft?: PartDraft): PartInput | null;
-  /** Makes way for the next bag, after `saved` was stored as `part`. */
-  startNext(saved: PartDraft, part: Part): void;
+  /** What was typed for the next bag is waiting for a failed one to be saved. */
+  hasNextWaiting: boolean;
+  /**
+   * Makes way for the next bag at once, since it may be typed while `write` is under way. Unless
+   * that gives a stored part, the values come back.
+   */
+  startNext(write: Promise<Part | undefined>): Promise<Part | undefined>;
 }
 
 /** What is typed into the part form. `original` is the part that is being edited. */
@@ -39,6 +53,8 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
   const [baseline, setBaseline] = useState(first);
   const [draft, setDraft] = useState(first);
   const [editor, setEditor] = useState<OpenEditor>();
+  const [waiting, setWaiting] = useState<Partial<PartDraft>>({});
+  const currentDraft = useLatest(() => draft);
   const [hasTriedSave, setTriedSave] = useState(false);
   // The stock can change under an open form. A field that wasn't typed in follows it.
   if (original && first.quantity !== baseline.quantity) {
@@ -47,9 +63,9 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
     if (draft.quantity === baseline.quantity) setDraft({ ...draft, quantity });
   }
   const refs = {
-    name: useRef<TextInput>(null),
-    quantity: useRef<TextInput>(null),
-    note: useRef<TextInput>(null),
+    name: useRef<FieldHandle>(null),
+    quantity: useRef<FieldHandle>(null),
+    note: useRef<FieldHandle>(null),
   };
   const { problems } = checkPartDraft(draft, original);
   const focus = (field: TypedField): void => refs[field].current?.focus();
@@ -82,11 +98,28 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
       else if (faultyKind) setEditor({ kind: faultyKind, showsProblems: true });
       return null;
     },
-    startNext(saved, part) {
-      setBaseline(draftForNextPart(saved, saved, part));
-      setDraft((now) => draftForNextPart(now, saved, part));
+    hasNextWaiting: !isEmpty(waiting),
+    async startNext(write) {
+      const next = draftForNextPart(draft);
+      setDraft({ ...next, ...waiting });
       setTriedSave(false);
       setEditor(undefined);
+      focus('name');
+      let part: Part | undefined;
+      try {
+        return (part = await write);
+      } finally {
+        const entered = enteredSince(next, currentDraft());
+        setWaiting(part ? {} : entered);
+        // Labels that were only typed have ids by now.
+        const kept = part && {
+          ...next,
+          ...pick(part, 'categoryId', 'colorId', 'sizeId'),
+          typed: {},
+        };
+        if (kept) setBaseline(kept);
+        setDraft(kept ? (now) => ({ ...kept, ...enteredSince(next, now) }) : draft);
+      }
     },
   };
 }

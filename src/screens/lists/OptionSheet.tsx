@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { withCommonOption } from '@/core/drafts';
 import { codeOf, problemOf, type Problem } from '@/core/problem';
 import type { Option, OptionInput, OptionKind } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
@@ -45,9 +46,10 @@ export function OptionSheet({ kind, option, onAdded, onClose }: Props): ReactEle
       }
     });
 
-  function save(): void {
+  function save(entered = draft): void {
+    setDraft(entered);
     setTriedSave(true);
-    const input = checkOrFocus(draft, kind);
+    const input = checkOrFocus(entered, kind);
     if (input) store(input);
   }
 
@@ -68,7 +70,12 @@ export function OptionSheet({ kind, option, onAdded, onClose }: Props): ReactEle
             disabled={isBusy}
             onPress={onClose}
           />
-          <Button label={t('common.save')} testID="option-save" isBusy={isBusy} onPress={save} />
+          <Button
+            label={t('common.save')}
+            testID="option-save"
+            isBusy={isBusy}
+            onPress={() => save()}
+          />
         </>
       }
     >
@@ -80,12 +87,17 @@ export function OptionSheet({ kind, option, onAdded, onClose }: Props): ReactEle
           setDraft(next);
           setTaken(undefined);
         }}
-        onSubmit={save}
+        onSubmit={() => save()}
         hint={
           option ? null : (
             // Keeps its height as the labels narrow, or the field would move while it is typed in.
             <View style={styles.common}>
-              <CommonOptions isStrip kind={kind} search={draft.label} onPick={store} />
+              <CommonOptions
+                isStrip
+                kind={kind}
+                search={draft.label}
+                onPick={(common) => save(withCommonOption(draft, common))}
+              />
             </View>
           )
         }

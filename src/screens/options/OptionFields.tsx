@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { checkOptionDraft, type OptionDraft } from '@/core/drafts';
 import type { Problem } from '@/core/problem';
 import type { OptionKind } from '@/core/types';
 import { describeProblem } from '@/i18n/format';
-import { Field } from '@/ui/components/Field';
+import { Field, type FieldHandle } from '@/ui/components/Field';
 
 import { SwatchField } from './SwatchField';
 
@@ -21,8 +20,8 @@ interface Props {
   labelProblem?: Problem;
   /** Stands under the label. */
   hint?: ReactNode;
-  labelRef: Ref<TextInput | null>;
-  hexRef: Ref<TextInput | null>;
+  labelRef: Ref<FieldHandle>;
+  hexRef: Ref<FieldHandle>;
 }
 
 /** The option editor's fields, the same in the part form and in Lists. */

@@ -1,13 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 
 import { checkHex } from '@/core/fields';
 import { useCatalog } from '@/hooks/useInventory';
 import { commonOptions } from '@/i18n/commonOptions';
 import { GlyphButton } from '@/ui/components/Button';
-import { ChipStrip } from '@/ui/components/Chip';
-import { Field } from '@/ui/components/Field';
+import { Field, type FieldHandle } from '@/ui/components/Field';
 import { Swatch } from '@/ui/components/Swatch';
 import { Touchable } from '@/ui/components/Touchable';
 import { corner, space, themedStyles } from '@/ui/theme';
@@ -17,7 +16,7 @@ interface Props {
   error?: string;
   onChange: (hex: string) => void;
   onSubmit: () => void;
-  ref: Ref<TextInput | null>;
+  ref: Ref<FieldHandle>;
 }
 
 export function SwatchField({ value, error, onChange, onSubmit, ref }: Props): ReactElement {
@@ -52,22 +51,20 @@ export function SwatchField({ value, error, onChange, onSubmit, ref }: Props): R
         }
       />
       {/* Few crafters know a hex code by heart. */}
-      <View role="radiogroup" aria-label={t('option.swatches')}>
-        <ChipStrip>
-          {colors.map(({ label, hex }) => (
-            <Touchable
-              key={label}
-              role="radio"
-              aria-label={t('option.swatch', { label })}
-              aria-checked={value === hex}
-              staysPut
-              onPress={() => onChange(hex ?? '')}
-              style={[styles.preset, value === hex && styles.chosen]}
-            >
-              <Swatch hex={hex} size={32} />
-            </Touchable>
-          ))}
-        </ChipStrip>
+      <View role="radiogroup" aria-label={t('option.swatches')} style={styles.presets}>
+        {colors.map(({ label, hex }) => (
+          <Touchable
+            key={label}
+            role="radio"
+            aria-label={t('option.swatch', { label })}
+            aria-checked={value === hex}
+            staysPut
+            onPress={() => onChange(hex ?? '')}
+            style={[styles.preset, value === hex && styles.chosen]}
+          >
+            <Swatch hex={hex} size={32} />
+          </Touchable>
+        ))}
       </View>
     </View>
   );
@@ -75,9 +72,9 @@ export function SwatchField({ value, error, onChange, onSubmit, ref }: Props): R
 
 const useStyles = themedStyles((palette) => ({
   frame: { gap: space.xs },
+  presets: { flexDirection: 'row', flexWrap: 'wrap' },
   preset: {
     alignItems: 'center',
-    marginRight: -space.sm,
     borderRadius: corner.lg,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -1,20 +1,20 @@
 import { useRef, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
 
 import { checkOptionDraft, type OptionDraft } from '@/core/drafts';
 import type { OptionInput, OptionKind } from '@/core/types';
+import type { FieldHandle } from '@/ui/components/Field';
 
 interface OptionInputs {
-  labelRef: RefObject<TextInput | null>;
-  hexRef: RefObject<TextInput | null>;
+  labelRef: RefObject<FieldHandle | null>;
+  hexRef: RefObject<FieldHandle | null>;
   /** Gives the draft as input, or null after moving the focus to its first problem. */
   checkOrFocus(draft: OptionDraft, kind: OptionKind): OptionInput | null;
 }
 
 /** What the owner of an `OptionFields` needs in order to save it. */
 export function useOptionInputs(): OptionInputs {
-  const labelRef = useRef<TextInput>(null);
-  const hexRef = useRef<TextInput>(null);
+  const labelRef = useRef<FieldHandle>(null);
+  const hexRef = useRef<FieldHandle>(null);
   return {
     labelRef,
     hexRef,

@@ -13,10 +13,13 @@ import { TapShield } from '@/ui/components/TapShield';
 import { PALETTES } from '@/ui/palettes';
 import { SchemeContext } from '@/ui/theme';
 
+import { FormCancel } from '../form/FormCancel';
 import { withFaultBoundary } from '../messages/FaultBoundary';
 import { ReadFailure } from '../messages/ReadFailure';
 
 const HEADING_FONT = { fontFamily: 'System', fontWeight: '600' } as const;
+
+const formCancel = (): ReactElement => <FormCancel />;
 
 function Screens(): ReactElement {
   const { t } = useTranslation();
@@ -49,9 +52,15 @@ function Screens(): ReactElement {
         }}
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        <Stack.Screen name="add-part" options={{ title: t('form.addTitle') }} />
+        <Stack.Screen
+          name="add-part"
+          options={{ title: t('form.addTitle'), headerRight: formCancel }}
+        />
         <Stack.Screen name="part/[id]/index" options={{ title: t('detail.title') }} />
-        <Stack.Screen name="part/[id]/edit" options={{ title: t('form.editTitle') }} />
+        <Stack.Screen
+          name="part/[id]/edit"
+          options={{ title: t('form.editTitle'), headerRight: formCancel }}
+        />
         <Stack.Screen name="+not-found" options={{ title: '' }} />
       </Stack>
     </InventoryProvider>

@@ -1,11 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { plainCode } from '@/core/fields';
 import { useInventory } from '@/hooks/useInventory';
 import { removeCachedFiles } from '@/services/files';
-import { Field } from '@/ui/components/Field';
+import { Field, type FieldHandle } from '@/ui/components/Field';
 import { showToast } from '@/ui/toasts';
 
 import { ConfirmDialog } from '../messages/ConfirmDialog';
@@ -14,7 +13,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactElem
   const { t } = useTranslation();
   const inventory = useInventory();
   const [typed, setTyped] = useState('');
-  const field = useRef<TextInput>(null);
+  const field = useRef<FieldHandle>(null);
 
   async function deleteAll(): Promise<void> {
     await removeCachedFiles();

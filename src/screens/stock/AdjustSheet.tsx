@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { checkAdjustDraft, type AdjustDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
@@ -13,7 +13,7 @@ import type { LivePart } from '@/store/partCache';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ChipChoice, SlimChip } from '@/ui/components/Chip';
-import { Field } from '@/ui/components/Field';
+import { Field, type FieldHandle } from '@/ui/components/Field';
 import { Live } from '@/ui/components/Live';
 import { Sheet } from '@/ui/components/Sheet';
 
@@ -41,7 +41,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
   const inventory = useInventory();
   const { submit, isBusy, attemptId } = useSubmit();
   const stockToast = useStockToast();
-  const amountField = useRef<TextInput>(null);
+  const amountField = useRef<FieldHandle>(null);
   const [lastNote] = useState(inventory.lastUsed.note);
   const [draft, setDraft] = useState<AdjustDraft>(() => ({
     mode: firstMode(inventory.lastUsed, part.quantity, new Date()),

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Movement, Part, StockChange } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
-import { useOptionsById } from '@/hooks/useOptions';
 import { useReport } from '@/hooks/useSubmit';
 import { fromTo, signed } from '@/i18n/format';
 import { showToast, type Toast } from '@/ui/toasts';
 
-import { optionOf } from './attributes';
-
 interface StockToast {
+  /** The name, colour and size, which tell one bag from another. */
+  titleOf(part: Part): string;
   /** Says what happened to which part, and offers to take it back. */
   confirm(change: StockChange, extra?: Partial<Toast>): void;
   undo(movement: Movement): Promise<void>;
@@ -18,15 +17,18 @@ interface StockToast {
 export function useStockToast(): StockToast {
   const { t } = useTranslation();
   const inventory = useInventory();
-  const options = useOptionsById();
   const report = useReport();
 
-  function about(part: Part, message: string): Toast {
-    const labels = (['color', 'size'] as const).flatMap(
-      (kind) => optionOf(options, part, kind)?.label ?? [],
+  function titleOf(part: Part): string {
+    // Not from a render: a label may have been stored with the part just now.
+    const { options } = inventory.watch.catalog.get();
+    const labels = [part.colorId, part.sizeId].flatMap(
+      (id) => options.find((option) => option.id === id)?.label ?? [],
     );
-    return { title: [part.name, ...labels].join(' · '), message };
+    return [part.name, ...labels].join(' · ');
   }
+
+  const about = (part: Part, message: string): Toast => ({ title: titleOf(part), message });
 
   async function undo(movement: Movement): Promise<void> {
     const part = await inventory.undo(movement);
@@ -35,6 +37,7 @@ export function useStockToast(): StockToast {
   }
 
   return {
+    titleOf,
     undo,
     confirm({ part, movement }, extra) {
       const { quantity } = part;

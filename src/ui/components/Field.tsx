@@ -1,11 +1,12 @@
-import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { announce } from '../announce';
 import { selectAll } from '../selectAll';
-import { cardStyle, corner, space, TARGET, themedStyles, usePalette } from '../theme';
+import { useTextScale } from '../textScale';
+import { cardStyle, corner, space, TARGET, themedStyles, TYPE, usePalette } from '../theme';
 import { AppText, Overline, typeStyle } from './AppText';
 import { KeepInViewContext } from './FieldScroller';
 
@@ -13,8 +14,10 @@ import { KeepInViewContext } from './FieldScroller';
 const WRAPPING = {
   multiline: true,
   submitBehavior: 'submit',
-  ...(Platform.OS === 'web' ? { blurOnSubmit: true, rows: 1 } : { scrollEnabled: false }),
+  ...(Platform.OS === 'web' && { blurOnSubmit: true, rows: 1 }),
 } as const;
+
+export type FieldHandle = Pick<TextInput, 'focus' | 'isFocused'>;
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -28,7 +31,7 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   children?: ReactNode;
   /** Keeps a line for the children or the error, so that nothing below moves as they change. */
   keepsRoom?: boolean;
-  ref?: Ref<TextInput | null>;
+  ref?: Ref<FieldHandle>;
 }
 
 export function Field(props: Props): ReactElement {
@@ -40,14 +43,32 @@ export function Field(props: Props): ReactElement {
   const input = useRef<TextInput>(null);
   const keepInView = useContext(KeepInViewContext);
   const [isFocused, setFocused] = useState(false);
+  const [room, setRoom] = useState(Infinity);
+  const reveal = useCallback(() => {
+    if (frame.current) keepInView({ frame: frame.current, fitIn: setRoom });
+  }, [keepInView]);
+  // While it is typed in, long text scrolls inside, so that its line and its error stay in view.
+  const labelAndError = (TYPE.caption[1] + TYPE.detail[1] * 2) * useTextScale() + space.sm;
+  const maxHeight = isFocused && room < Infinity ? room - labelAndError : undefined;
 
-  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus() {
+        input.current?.focus();
+        // It may have had the focus already, and been scrolled away.
+        reveal();
+      },
+      isFocused: () => input.current?.isFocused() ?? false,
+    }),
+    [reveal],
+  );
 
   useEffect(() => {
     if (!isFocused) return;
-    keepInView(frame.current);
+    reveal();
     return () => keepInView(null);
-  }, [isFocused, keepInView]);
+  }, [isFocused, reveal, keepInView]);
 
   useEffect(() => {
     if (error) announce(error);
@@ -63,7 +84,7 @@ export function Field(props: Props): ReactElement {
     );
 
   return (
-    <View ref={frame} onLayout={() => isFocused && keepInView(frame.current)} style={styles.frame}>
+    <View ref={frame} onLayout={() => isFocused && reveal()} style={styles.frame}>
       <Overline aria-hidden>{isRequired ? `${label} *` : label}</Overline>
       <View style={styles.line}>
         <TextInput
@@ -83,6 +104,7 @@ export function Field(props: Props): ReactElement {
           style={[
             styles.input,
             props.multiline && styles.multiline,
+            { maxHeight },
             props.readOnly && styles.closed,
             isFocused && styles.focused,
             error !== undefined && styles.invalid,

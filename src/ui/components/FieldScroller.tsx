@@ -10,8 +10,16 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
 
-/** A field calls this with its frame when it has the focus, and with null when it loses it. */
-export const KeepInViewContext = createContext<(field: View | null) => void>(() => undefined);
+export interface FocusedField {
+  frame: View;
+  /** Is told the height that is in view, which it must not outgrow. */
+  fitIn(room: number): void;
+}
+
+/** A field calls this when it has the focus, and with null when it loses it. */
+export const KeepInViewContext = createContext<(field: FocusedField | null) => void>(
+  () => undefined,
+);
 
 interface Props {
   children: ReactNode;
@@ -23,13 +31,14 @@ interface Props {
 export function FieldScroller({ children, isCompact }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const focused = useRef<View | null>(null);
+  const focused = useRef<FocusedField | null>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
-  const keepInView = useCallback((field: View | null) => {
+  const keepInView = useCallback((field: FocusedField | null) => {
     focused.current = field;
     if (!field || !content.current || viewport.current.height === 0) return;
-    field.measureLayout(content.current, (_x, y, _width, height) => {
+    field.fitIn(viewport.current.height - space.sm * 2);
+    field.frame.measureLayout(content.current, (_x, y, _width, height) => {
       const { top, height: room } = viewport.current;
       const target = Math.min(y - space.sm, Math.max(top, y + height + space.sm - room));
       if (target !== top) scroller.current?.scrollTo({ y: Math.max(0, target), animated: false });

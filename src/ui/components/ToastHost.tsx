@@ -58,6 +58,11 @@ export function ToastHost({ isInSheet }: { isInSheet?: boolean }): ReactElement 
         <AppText size="detail" tone={tone} bold>
           {toast.message}
         </AppText>
+        {toast.footnote ? (
+          <AppText size="caption" tone={tone}>
+            {toast.footnote}
+          </AppText>
+        ) : null}
       </View>
     </View>
   );

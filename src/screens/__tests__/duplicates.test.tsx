@@ -1,0 +1,85 @@
+import { press, renderApp, type } from '@/testing/jest/renderApp';
+import { labelled, partInput } from '@/testing/sampleData';
+import { currentToast } from '@/ui/toasts';
+import { screen } from 'expo-router/testing-library';
+
+let repository;
+
+beforeEach(async () => {
+  ({ repository } = await renderApp({}, async (_, stored) => {
+    await stored.createOption('color', { label: 'Black', hex: null });
+    for (const color of ['Silver', 'Gold'])
+      await stored.savePart(partInput('TOHO 0401', 100, labelled({ color })));
+  }));
+});
+
+async function choose(color) {
+  await press('field-color');
+  await press(screen.getByRole('radio', { name: color }));
+}
+
+async function enter(color, quantity = '50') {
+  await press('add-part');
+  await type('field-name', 'TOHO 401');
+  await choose(color);
+  await type('field-quantity', quantity);
+}
+
+const stock = async () => (await repository.exportAll()).parts.map(({ quantity }) => quantity);
+
+test('another colour gets quiet text, no offer and no question', async () => {
+  await enter('Black');
+  expect(screen.getByTestId('duplicate-notice')).toHaveTextContent('A part with this name exists');
+  expect(screen.queryByTestId('namesake')).toBeNull();
+  await press('form-save');
+  expect(currentToast.get()).toEqual({
+    message: 'Saved “TOHO 401 · Black” (50 in stock)',
+    footnote: 'A part with this name exists',
+  });
+  expect(await stock()).toEqual([50, 100, 100]);
+});
+
+test.each([
+  ['form-save', 'add-to-owned', '/', [150, 100]],
+  ['form-save', 'save-separate', '/', [50, 100, 100]],
+  ['form-save-next', 'add-to-owned', '/add-part', [150, 100]],
+  ['form-save-next', 'save-separate', '/add-part', [50, 100, 100]],
+])('%s on an owned bag asks, and %s leads to %s with %j', async (save, answer, path, stored) => {
+  await enter('Gold');
+  expect(screen.getByTestId('namesake')).toHaveTextContent(/TOHO 0401Gold/);
+  await press(save);
+  await press('close-sheet');
+  expect(screen.getByTestId('field-quantity')).toHaveDisplayValue('50');
+  await press(save);
+  expect(await stock()).toEqual([100, 100]);
+  await press(answer);
+  expect(screen).toHavePathname(path);
+  expect(await stock()).toEqual(stored);
+  expect(screen.queryByTestId('undo') !== null).toBe(answer === 'add-to-owned');
+});
+
+test('a bag with no quantity, or too large a one, adds nothing', async () => {
+  await enter('Gold', '99999');
+  await press('form-save');
+  expect(screen.getByTestId('add-to-owned')).toBeDisabled();
+  await press('close-sheet');
+  await type('field-quantity', '');
+  await press('form-save');
+  await press('add-to-owned');
+  expect(screen).toHavePathname('/');
+  expect(await stock()).toEqual([100, 100]);
+});
+
+test('an edit that makes a part the same as another warns, and is saved', async () => {
+  await press(screen.getAllByTestId('part-name')[0]);
+  await press('edit-part');
+  await choose('Black');
+  expect(screen.queryByTestId('duplicate-notice')).toBeNull();
+  await choose('Silver');
+  expect(screen.getByTestId('duplicate-notice')).toHaveTextContent(/in the same color/);
+  expect(screen.queryByTestId('add-to-namesake')).toBeNull();
+  await press('form-save');
+  expect(currentToast.get()).toMatchObject({ tone: 'warning' });
+  const [first, second] = (await repository.exportAll()).parts;
+  expect(first.colorId).toBe(second.colorId);
+});

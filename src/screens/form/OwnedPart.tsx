@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { quantityAfter } from '@/core/ledger';
+import type { Part } from '@/core/types';
+import { describeProblem, fromTo } from '@/i18n/format';
+import { AppText } from '@/ui/components/AppText';
+
+import { PartLabels } from '../stock/PartLabels';
+
+/** The name as it is stored, which may be spelled otherwise than what was typed. */
+export function OwnedPart({ part }: { part: Part }): ReactElement {
+  return (
+    <>
+      <AppText bold>{part.name}</AppText>
+      <PartLabels part={part} />
+    </>
+  );
+}
+
+/** The words of the button that adds `amount` to the part, or of its stock and why it can't. */
+export function useOffer(part: Part, amount: number): { label?: string; stock: string } {
+  const { t } = useTranslation();
+  const after = amount > 0 ? quantityAfter(part.quantity, amount) : undefined;
+  const lines = [
+    t('stock.inStock', { quantity: part.quantity }),
+    describeProblem(t, after?.problem),
+  ];
+  return {
+    label: after?.value
+      ? t('form.addToOwned', { amount, change: fromTo(part.quantity, after.value) })
+      : undefined,
+    stock: lines.filter(Boolean).join('\n'),
+  };
+}
