@@ -167,7 +167,14 @@ for (const [width, height, rows] of [
   test(`${rows} ordinary rows show at ${width} × ${height}`, async ({ app, page }) => {
     await page.setViewportSize({ width, height });
     const labels = ['Findings', 'ロジウムカラー', '0.6×20mm'];
-    await app.load(backupOf(...Array(9).fill(['Czech fire-polished', 99_999, ...labels])));
+    const backup = backupOf(...Array(9).fill(['Czech fire-polished', 99_999, ...labels]));
+    [backup.parts[1].unit, backup.parts[2].unit] = ['cm', 'strand'];
+    await app.load(backup);
+    const heights = await app
+      .id('part-row')
+      .evaluateAll((all) => all.map((row) => row.offsetHeight));
+    expect(new Set(heights).size).toBe(1);
+    expect(await app.texts('unit')).toEqual(['cm', 'strands']);
     const bottom = (await app.id('tab-parts').boundingBox()).y;
     const edges = await app
       .id('part-row')

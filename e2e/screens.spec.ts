@@ -107,6 +107,7 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await app.id('edit-part').click();
       await app.id('field-quantity').fill('120');
       await check('edit');
+      await visitSheet('field-unit', 'unit', 'close-sheet');
       await visitSheet('form-cancel', 'discard', 'dialog-confirm');
       await app.back();
 

@@ -37,7 +37,12 @@ export function showcase(language) {
     ja: 'チェコビーズ ファイヤーポリッシュ ラウンドカット クリスタルオーロラ ハーフコート 徳用パック 約100粒入り 4mm',
   };
   const white = backup.options.find(({ hex }) => hex === '#FFFFFF');
-  Object.assign(backup.parts[0], { name: words[language], quantity: 99_999, colorId: white.id });
+  Object.assign(backup.parts[0], {
+    name: words[language],
+    quantity: 99_999,
+    unit: 'cm',
+    colorId: white.id,
+  });
   Object.assign(backup.parts[1], { quantity: 0 });
   Object.assign(backup.parts[3], { categoryId: null, colorId: null, sizeId: null });
   return backup;

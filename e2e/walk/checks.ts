@@ -2,7 +2,7 @@
 import { expect } from '../support/app';
 import { canReorder, countChips, isNarrowed, KINDS, messagesOf } from './record';
 import { eventually, expectRows } from './rows';
-import { LABELS } from './words';
+import { LABELS, unitWord } from './words';
 
 const ALL_LABELS = Object.values(LABELS).flat();
 const HISTORY_SHOWN = 50;
@@ -18,15 +18,16 @@ async function parts({ app, record }) {
   await expect(app.id('open-sort')).toContainText(messagesOf(record).sorts[record.sort]);
   await expect(app.id('active-filter')).toHaveCount(countChips(record));
   const counts = [...(isNarrowed(record) ? [record.matchCount] : []), record.parts.length];
-  const read = ({ spoken = '', quantity, hasHandle }) => {
+  const read = ({ spoken = '', quantity, unit, hasHandle }) => {
     const [title, ...words] = spoken.split(/, | · /);
     const labels = words.filter((word) => ALL_LABELS.includes(word)).sort();
-    return { title, labels, quantity, hasHandle };
+    return { title, labels, quantity, unit, hasHandle };
   };
   const expected = rows.map((part) => ({
     title: part.name,
     labels: KINDS.flatMap((kind) => part[kind] ?? []).sort(),
     quantity: figure(part.quantity),
+    unit: unitWord(record, part),
     hasHandle: canReorder(record),
   }));
   await eventually(async () => {
@@ -55,6 +56,8 @@ async function detail({ app, record }) {
 
 async function form({ app, record }) {
   const { draft } = record.form;
+  const unit = messagesOf(record).units.names[draft.unit ?? 'pieces'];
+  await expect(app.id('field-unit')).toHaveAccessibleName(new RegExp(`: ${unit}$`));
   for (const field of ['name', 'quantity', 'note']) {
     await expect(app.id(`field-${field}`)).toHaveValue(String(draft[field] ?? ''));
   }

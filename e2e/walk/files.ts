@@ -4,11 +4,12 @@ import sortBy from 'lodash/sortBy';
 
 import { expect } from '../support/app';
 import { addParts, emptyRecord, freeNames, KINDS, OPTIONS, PARTS, SORTS } from './record';
-import { LABELS, NOTES } from './words';
+import { LABELS, NOTES, UNITS } from './words';
 
-export const FIELDS = ['name', ...KINDS, 'quantity', 'note'];
+export const FIELDS = ['name', ...KINDS, 'quantity', 'note', 'unit'];
 
 export const someQuantity = (dice) => (dice.oneIn(4) ? 0 : 1 + dice.below(dice.pick([5, 2000])));
+export const someUnit = (dice) => (dice.oneIn(3) ? dice.pick(UNITS) : null);
 export const someNote = (dice) => (dice.oneIn(3) ? dice.pick(NOTES) : null);
 
 export function someParts(dice, record, count) {
@@ -21,6 +22,7 @@ export function someParts(dice, record, count) {
       ...Object.fromEntries(KINDS.map(labelOf)),
       quantity: someQuantity(dice),
       note: someNote(dice),
+      unit: someUnit(dice),
     }));
 }
 
@@ -42,8 +44,8 @@ export function backupFile({ parts, options, language, defaultSort }) {
   const dateOf = (clock) => new Date(Date.UTC(2020, 0, 1, 0, clock)).toISOString();
   const idOf = (kind, label) => label && `${kind}-${options[kind].indexOf(label)}`;
   return {
-    schemaVersion: 1,
-    settings: { schemaVersion: 1, language, defaultSort },
+    schemaVersion: 2,
+    settings: { schemaVersion: 2, language, defaultSort },
     options: KINDS.flatMap((kind) =>
       options[kind].map((label, sortIndex) => ({
         id: idOf(kind, label),
@@ -55,7 +57,7 @@ export function backupFile({ parts, options, language, defaultSort }) {
     ),
     parts: parts.map((part, index) => ({
       id: `part-${index}`,
-      ...pick(part, 'name', 'quantity', 'note'),
+      ...pick(part, 'name', 'quantity', 'note', 'unit'),
       ...Object.fromEntries(KINDS.map((kind) => [`${kind}Id`, idOf(kind, part[kind])])),
       customIndex: index + 1,
       createdAt: dateOf(0),
@@ -84,7 +86,7 @@ export function expectExport(file, record) {
   const labelsOf = (kind) => options.filter((one) => one.kind === kind).map(({ label }) => label);
   const labelOf = (id) => id && options.find((option) => option.id === id).label;
   const parts = sortBy(file.parts, 'customIndex').map((part) => ({
-    ...pick(part, 'name', 'quantity', 'note'),
+    ...pick(part, 'name', 'quantity', 'note', 'unit'),
     ...Object.fromEntries(KINDS.map((kind) => [kind, labelOf(part[`${kind}Id`])])),
     history: file.movements
       .filter(({ partId }) => partId === part.id)

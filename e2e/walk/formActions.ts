@@ -16,7 +16,7 @@ import {
 } from './record';
 import { finishSheet, goBack } from './routines';
 import { eventually, expectRows, scrollTo } from './rows';
-import { NOTES } from './words';
+import { NOTES, UNITS } from './words';
 
 const BLANK = Object.fromEntries(FIELDS.map((field) => [field, null]));
 /** A drop-down has a search from this many options on. */
@@ -81,11 +81,16 @@ async function openMenu(walk, kind) {
   return labels;
 }
 
+function setLabel(form, kind, label) {
+  form.draft[kind] = label;
+  if (kind === 'category' && form.isUnitKept) form.draft.unit = null;
+}
+
 async function tapChoice({ app, page, record, say }, kind, label) {
   say(`${kind} ${label ?? 'Unset'}`);
   await page.getByRole('radio', { name: labelOrUnset(record, label), exact: true }).tap();
   await expect(app.id('select-choice')).toHaveCount(0);
-  record.form.draft[kind] = label;
+  setLabel(record.form, kind, label);
 }
 
 async function choose(walk, kind) {
@@ -119,7 +124,10 @@ export const formActions = {
     weight: 2,
     can: hasRoom,
     async run(walk) {
-      await openForm(walk, 'copy-part', { ...BLANK, ...pick(walk.record.opened, 'name', KINDS) });
+      await openForm(walk, 'copy-part', {
+        ...BLANK,
+        ...pick(walk.record.opened, 'name', 'unit', KINDS),
+      });
       await typeBag(walk);
     },
   },
@@ -129,7 +137,7 @@ export const formActions = {
     async run(walk) {
       const { app, record, dice } = walk;
       const part = record.opened;
-      await openForm(walk, 'copy-part', { ...BLANK, ...pick(part, 'name', KINDS) });
+      await openForm(walk, 'copy-part', { ...BLANK, ...pick(part, 'name', 'unit', KINDS) });
       await type(walk, 'quantity', 1 + dice.below(100));
       if (dice.oneIn(2)) {
         await app.id('add-to-namesake').tap();
@@ -149,6 +157,18 @@ export const formActions = {
       const kind = walk.dice.pick(KINDS);
       await choose(walk, kind);
       if (walk.dice.oneIn(2)) await choose(walk, kind);
+    },
+  },
+  chooseUnit: {
+    on: 'form',
+    weight: 1,
+    async run(walk) {
+      const { form } = walk.record;
+      form.draft.unit = walk.dice.pickOther([null, ...UNITS], form.draft.unit);
+      form.isUnitKept = false;
+      walk.say(form.draft.unit);
+      await walk.app.id('field-unit').tap();
+      await finishSheet(walk, `unit-${form.draft.unit ?? 'pieces'}`);
     },
   },
   chooseBySearch: {
@@ -179,7 +199,7 @@ export const formActions = {
       await app.id('option-label').fill(label);
       await finishSheet(walk, 'option-save');
       record.options[kind].push(label);
-      record.form.draft[kind] = label;
+      setLabel(record.form, kind, label);
     },
   },
   save: {
@@ -199,8 +219,8 @@ export const formActions = {
     async run(walk) {
       const { form } = walk.record;
       await save(walk, 'form-save-next');
-      const first = { ...BLANK, ...pick(form.draft, KINDS) };
-      Object.assign(form, { first, draft: { ...first }, isRun: true });
+      const first = { ...BLANK, ...pick(form.draft, 'unit', KINDS) };
+      Object.assign(form, { first, draft: { ...first }, isRun: true, isUnitKept: true });
     },
   },
   done: {

@@ -31,6 +31,7 @@ function inView(rows) {
         lines: row.innerText.split('\n'),
         spoken: row.querySelector('[aria-label]')?.ariaLabel,
         quantity: row.querySelector('[data-testid=quantity]')?.textContent,
+        unit: row.querySelector('[data-testid=unit]')?.textContent,
         hasHandle: row.querySelector('[data-testid=drag-handle]') !== null,
         isChecked: row.ariaChecked === 'true',
       })),

@@ -21,3 +21,12 @@ export const NOTES = ['fair', 'birthday', '予備', '取り寄せ'];
 export const NONSENSE = 'zzyzx';
 
 export const MESSAGES = { en, ja };
+
+export const UNITS = split('g cm m pair pack strand');
+
+export function unitWord({ language }, { unit, quantity }) {
+  const { units } = MESSAGES[language];
+  return (
+    units[unit] ?? (quantity === 1 ? units[`${unit}_one`] : undefined) ?? units[`${unit}_other`]
+  );
+}

@@ -5,11 +5,16 @@ import { checkHex, checkLabel, checkName, checkNote, checkTypedCount, isBlank } 
 import { deltaOf, quantityAfter, type AdjustMode, type Adjustment } from './ledger';
 import { refused, type Checked, type Problem } from './problem';
 import { OPTION_KINDS } from './types';
-import type { Attributes, OptionInput, OptionKind, Part, PartInput } from './types';
+import type { Attributes, OptionInput, OptionKind, Part, PartInput, Unit } from './types';
+import { checkAmountIn, splitUnit } from './units';
 
 export interface PartDraft extends Attributes {
   name: string;
+  /** A unit that is typed after the number wins over `unit`. */
   quantity: string;
+  unit: Unit | null;
+  /** The unit is the last bag's, and wasn't chosen for this one. */
+  isUnitKept: boolean;
   note: string;
   /** New labels that were never confirmed. They are stored only with the part. */
   typed: Partial<Record<OptionKind, OptionDraft>>;
@@ -32,14 +37,35 @@ export const EMPTY_PART_DRAFT: PartDraft = {
   colorId: null,
   sizeId: null,
   quantity: '',
+  unit: null,
+  isUnitKept: false,
   note: '',
   typed: {},
 };
 
 export function draftOf(part: Part): PartDraft {
-  const { name, categoryId, colorId, sizeId } = part;
-  const quantity = String(part.quantity);
-  return { name, categoryId, colorId, sizeId, quantity, note: part.note ?? '', typed: {} };
+  const { name, categoryId, colorId, sizeId, unit } = part;
+  const typed = { quantity: String(part.quantity), note: part.note ?? '' };
+  return { ...EMPTY_PART_DRAFT, name, categoryId, colorId, sizeId, unit, ...typed };
+}
+
+export function unitOf(draft: PartDraft): Unit | null {
+  const { unit = draft.unit } = splitUnit(draft.quantity);
+  return unit;
+}
+
+export function withChosenUnit(draft: PartDraft, unit: Unit | null): PartDraft {
+  return { ...draft, unit, isUnitKept: false, quantity: splitUnit(draft.quantity).number };
+}
+
+/** A kept unit goes with its category, so that clasps are never saved in grams by accident. */
+export function withOptions(
+  draft: PartDraft,
+  changes: Partial<Attributes & Pick<PartDraft, 'typed'>>,
+): PartDraft {
+  const next = { ...draft, ...changes };
+  const isSameCategory = next.categoryId === draft.categoryId && !next.typed.category;
+  return draft.isUnitKept && !isSameCategory ? { ...next, unit: null } : next;
 }
 
 /** The kinds for which something has been typed. */
@@ -51,7 +77,7 @@ export function typedKinds({ typed }: PartDraft): OptionKind[] {
 
 /** Bags bought together tend to share their category, colour and size, so those stay. */
 export function draftForNextPart(saved: PartDraft): PartDraft {
-  return { ...saved, name: '', quantity: '', note: '' };
+  return { ...saved, name: '', quantity: '', note: '', unit: unitOf(saved), isUnitKept: true };
 }
 
 /** What has been entered since the draft was `before`. */
@@ -65,7 +91,7 @@ export function withCommonOption({ hex }: OptionDraft, common: OptionInput): Opt
 }
 
 export function checkDraftQuantity(typed: string, original?: Part): Checked<number> {
-  if (!isBlank(typed)) return checkTypedCount(typed, 0);
+  if (!isBlank(typed)) return checkTypedCount(splitUnit(typed).number, 0);
   return original ? refused('quantityBlank') : { value: 0 };
 }
 
@@ -93,6 +119,7 @@ export function checkPartDraft(
     sizeId,
     // An untouched field must not undo a change that was stored after the form opened.
     quantity: quantity.value === original?.quantity ? undefined : quantity.value,
+    unit: unitOf(draft),
     note: note.value,
     labelled: labelled.length > 0 ? Object.fromEntries(labelled) : undefined,
   };
@@ -119,9 +146,9 @@ export interface AdjustDraft {
 
 export function checkAdjustDraft(
   { mode, ...typed }: AdjustDraft,
-  stock: number,
+  { quantity: stock, unit }: Pick<Part, 'quantity' | 'unit'>,
 ): DraftCheck<'amount' | 'note', Adjustment> & { result?: number } {
-  const amount = checkTypedCount(typed.amount, mode === 'count' ? 0 : 1);
+  const amount = checkAmountIn(unit, typed.amount, mode === 'count' ? 0 : 1);
   const result =
     amount.problem || mode === 'count' ? amount : quantityAfter(stock, deltaOf(mode, amount.value));
   // A count that agrees logs nothing, so there is nothing for a note to go with.

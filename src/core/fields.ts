@@ -89,6 +89,7 @@ export function checkCount(value: number, min: 0 | 1): Checked<number> {
 
 export function checkTypedCount(typed: string, min: 0 | 1): Checked<number> {
   const text = plainCode(typed);
+  if (/^\d*\.\d+$/.test(text)) return refused('fraction', { min });
   const isWhole = /^(\d+|[1-9]\d{0,2}(,\d{3})+)$/.test(text);
   return checkCount(isWhole ? Number(text.replace(/,/g, '')) : NaN, min);
 }

@@ -10,8 +10,12 @@ export type Sort = (typeof SORTS)[number];
 export const LANGUAGES = ['ja', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** What a quantity counts. A part without one is counted in pieces. */
+export const UNITS = ['g', 'cm', 'm', 'pair', 'pack', 'strand'] as const;
+export type Unit = (typeof UNITS)[number];
+
 /** The version of the backup format and of the Settings row. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 export interface Part {
   id: string;
@@ -20,6 +24,7 @@ export interface Part {
   colorId: string | null;
   sizeId: string | null;
   quantity: number;
+  unit: Unit | null;
   note: string | null;
   customIndex: number;
   createdAt: string;
@@ -34,6 +39,7 @@ export interface PartInput extends Attributes {
   name: string;
   /** Absent leaves the stored quantity alone. */
   quantity?: number;
+  unit: Unit | null;
   note: string | null;
   /** Options given by their label, in place of an id. Missing ones are created with the part. */
   labelled?: LabelledOptions;
@@ -53,7 +59,11 @@ export type OptionInput = Pick<Option, 'label' | 'hex'>;
 export type LabelledOptions = Partial<Record<OptionKind, OptionInput>>;
 
 /** A part as a spreadsheet gives it: checked, with labels in place of ids. */
-export type CsvPart = Pick<Part, 'name' | 'quantity' | 'note'> & Record<OptionKind, string | null>;
+export type CsvPart = Omit<
+  Part,
+  'id' | keyof Attributes | 'customIndex' | 'createdAt' | 'updatedAt'
+> &
+  Record<OptionKind, string | null>;
 
 export interface Movement {
   id: string;

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { quantityAfter, type Step } from '@/core/ledger';
+import { withUnit } from '@/i18n/format';
 import { announce } from '@/ui/announce';
 import { tick } from '@/ui/haptics';
 
@@ -22,7 +23,7 @@ export function useTap(): TapHandler {
       if (!part || quantity === undefined) return;
       void report(inventory.tap(id, step));
       tick();
-      announce(t('stock.changed', { quantity, name: part.name }));
+      announce(t('stock.changed', { quantity: withUnit(t, quantity, part.unit), name: part.name }));
     },
     [inventory, report, t],
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Encoding } from '@/core/csv/columns';
 import { codeOf, problemOf, type Problem } from '@/core/problem';
 import type { PickedFile } from '@/core/types';
-import { describeProblem } from '@/i18n/format';
+import { csvWords, describeProblem } from '@/i18n/format';
 import type { OutgoingFile } from '@/services/outgoingFile';
 import * as transfer from '@/services/transfer';
 import type { BackupPreview, CsvPreview } from '@/services/transfer';
@@ -94,9 +94,7 @@ export function useTransfer(): Transfer {
         ask({ kind: 'shortened', keptPerPart, proceed: () => afterAnswer(exporting, deliver) });
       }),
     exportCsv: () =>
-      exporting(async () =>
-        transfer.share(await transfer.csvFile(lookups, (field) => t(`fields.${field}`))),
-      ),
+      exporting(async () => transfer.share(await transfer.csvFile(lookups, csvWords(t)))),
     importBackup: () =>
       checking(async () => {
         const file = await transfer.pick();

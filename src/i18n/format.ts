@@ -1,7 +1,10 @@
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
+import memoize from 'lodash/memoize';
 
+import type { CsvWords } from '@/core/csv/write';
 import type { FilePlace, Problem } from '@/core/problem';
+import type { Part, Unit } from '@/core/types';
 
 export function withCommas(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -12,9 +15,32 @@ export function signed(delta: number): string {
   return `${delta < 0 ? '−' : '+'}${withCommas(Math.abs(delta))}`;
 }
 
-/** "340 → 334". */
-export function fromTo(before: number, after: number): string {
-  return `${withCommas(before)} → ${withCommas(after)}`;
+/** The word for a unit, after `count` of it. */
+export function unitWord(t: TFunction, unit: Unit, count: number): string {
+  return t(`units.${unit}`, { count });
+}
+
+/** "340", or "340 g". */
+export function withUnit(t: TFunction, count: number, unit: Unit | null): string {
+  return unit
+    ? t('units.amount', { amount: count, unit: unitWord(t, unit, count) })
+    : withCommas(count);
+}
+
+/** "340 → 334 g". */
+export function fromTo(t: TFunction, before: number, after: number, unit: Unit | null): string {
+  return `${withCommas(before)} → ${withUnit(t, after, unit)}`;
+}
+
+export function inStock(t: TFunction, { quantity, unit }: Pick<Part, 'quantity' | 'unit'>): string {
+  return t('stock.inStock', { quantity: withUnit(t, quantity, unit) });
+}
+
+export function csvWords(t: TFunction): CsvWords {
+  return {
+    headingOf: (field) => t(`fields.${field}`),
+    unitOf: memoize((unit) => unitWord(t, unit, 1)),
+  };
 }
 
 /** A day in local time, without the year when it is this one. */

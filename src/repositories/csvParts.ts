@@ -1,6 +1,7 @@
 // Parts as a spreadsheet holds them, with labels in place of ids.
 import uniq from 'lodash/uniq';
 
+import { CSV_FIELDS } from '@/core/csv/columns';
 import { OPTION_KINDS } from '@/core/types';
 import type { Environment, Movement, OptionKind, Part, CsvPart } from '@/core/types';
 import type { Sql } from '@/db/connection';
@@ -11,10 +12,12 @@ import { getParts, ORDERS } from './partQueries';
 import { MOVEMENTS, PARTS } from './tables';
 
 export function listCsvParts(sql: Sql): Promise<CsvPart[]> {
-  const labels = OPTION_KINDS.map(
-    (kind) => `(SELECT label FROM options WHERE id = ${kind}Id) AS ${kind}`,
+  const columns = CSV_FIELDS.map((field) =>
+    OPTION_KINDS.some((kind) => kind === field)
+      ? `(SELECT label FROM options WHERE id = ${field}Id) AS ${field}`
+      : field,
   );
-  return sql.rows(`SELECT name, ${labels}, quantity, note FROM parts ORDER BY ${ORDERS.custom}`);
+  return sql.rows(`SELECT ${columns} FROM parts ORDER BY ${ORDERS.custom}`);
 }
 
 /** Adds the parts above all the others, in their own order. */

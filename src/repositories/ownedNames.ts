@@ -12,23 +12,23 @@ import { PARTS } from './tables';
 
 const SUGGESTIONS = 6;
 
-const ALIKE = 'ifnull(colorId = ?, 1) AND ifnull(sizeId = ?, 1)';
+const ALIKE = 'ifnull(colorId = ?, 1) AND ifnull(sizeId = ?, 1) AND unit IS ifnull(?, unit)';
 
 export async function findNamesakes(sql: Sql, query: NamesakeQuery): Promise<Namesakes> {
-  const { colorId, sizeId, categoryId } = query;
+  const { colorId, sizeId, categoryId, unit } = query;
   const source = 'FROM parts WHERE nameKey = ? AND id <> ?';
   const params = [nameKey(checkName(query.name).value ?? ''), query.exceptId ?? ''];
   const [counts = { count: 0, alikeCount: 0 }] = await sql.rows<Omit<Namesakes, 'alike'>>(
     `SELECT count(*) AS count, count(*) FILTER (WHERE ${ALIKE}) AS alikeCount ${source}`,
-    [colorId, sizeId, ...params],
+    [colorId, sizeId, unit, ...params],
   );
   if (counts.alikeCount === 0) return { ...counts, alike: [] };
   // Colour and size tell bags apart better than the category does.
   const alike = await sql.rows<Part>(
     `SELECT ${PARTS.columns} ${source} AND ${ALIKE}
-     ORDER BY 2 * (colorId IS ?) + 2 * (sizeId IS ?) + (categoryId IS ?) DESC, createdAt DESC, id
+     ORDER BY unit IS ? DESC, 2 * (colorId IS ?) + 2 * (sizeId IS ?) + (categoryId IS ?) DESC, createdAt DESC, id
      LIMIT ?`,
-    [...params, colorId, sizeId, colorId, sizeId, categoryId, query.limit],
+    [...params, colorId, sizeId, unit, unit, colorId, sizeId, categoryId, query.limit],
   );
   return { ...counts, alike };
 }

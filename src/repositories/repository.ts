@@ -1,8 +1,8 @@
 import type { PartFilter } from '@/core/filter';
 import type { Direction, Step } from '@/core/ledger';
 import type { Move } from '@/core/ordering';
+import type { Identity } from '@/core/sameness';
 import type {
-  Attributes,
   Backup,
   Movement,
   Option,
@@ -31,8 +31,7 @@ export interface Matches {
   total: number;
 }
 
-export interface NamesakeQuery extends Attributes {
-  name: string;
+export interface NamesakeQuery extends Identity {
   exceptId?: string;
   limit: number;
 }
@@ -40,7 +39,7 @@ export interface NamesakeQuery extends Attributes {
 export interface Namesakes {
   /** All that have the name. */
   count: number;
-  /** Those whose colour and size contradict no chosen one, the most alike first. */
+  /** Those whose colour, size and unit contradict no chosen one, the most alike first. */
   alike: Part[];
   /** How many of those there are, past the limit too. */
   alikeCount: number;

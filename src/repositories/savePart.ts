@@ -30,6 +30,7 @@ async function checkDescription(
     categoryId: await optionId('category'),
     colorId: await optionId('color'),
     sizeId: await optionId('size'),
+    unit: input.unit,
     note: valueOrThrow(checkNote(input.note)),
   };
 }

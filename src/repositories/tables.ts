@@ -47,6 +47,7 @@ export const PARTS = table<Part>(
     colorId: true,
     sizeId: true,
     quantity: true,
+    unit: true,
     note: true,
     customIndex: true,
     createdAt: true,

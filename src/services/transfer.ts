@@ -2,9 +2,10 @@
 import { format } from 'date-fns/format';
 
 import type { CheckedBackup } from '@/core/backup/check';
-import type { Encoding, CsvField, CsvLayout } from '@/core/csv/columns';
+import type { Encoding, CsvLayout } from '@/core/csv/columns';
 import type { CsvPlan } from '@/core/csv/plan';
 import type { Csv } from '@/core/csv/read';
+import type { CsvWords } from '@/core/csv/write';
 import { ProblemError } from '@/core/problem';
 import type { Option, PickedFile, RecordCounts } from '@/core/types';
 import type { Lookups } from '@/repositories/repository';
@@ -44,12 +45,9 @@ export async function backupFile(
   return { ...dated('parts-backup', 'json', pieces), keptPerPart };
 }
 
-export async function csvFile(
-  lookups: Lookups,
-  headingOf: (field: CsvField) => string,
-): Promise<OutgoingFile> {
+export async function csvFile(lookups: Lookups, words: CsvWords): Promise<OutgoingFile> {
   const { writeCsv } = await loadFormats();
-  return dated('parts', 'csv', [writeCsv(await lookups.listCsvParts(), headingOf)]);
+  return dated('parts', 'csv', [writeCsv(await lookups.listCsvParts(), words)]);
 }
 
 export interface BackupPreview extends CheckedBackup {

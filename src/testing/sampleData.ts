@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
 import { directionOf } from '@/core/ledger';
+import { SCHEMA_VERSION, UNITS } from '@/core/types';
 import type {
   Backup,
   CsvPart,
@@ -17,7 +18,16 @@ import vocabulary from './fixtures/vocabulary.json';
 const START = Date.parse('2026-01-01T00:00:00Z');
 
 export function partInput(name: string, quantity = 0, rest: Partial<PartInput> = {}): PartInput {
-  return { name, quantity, categoryId: null, colorId: null, sizeId: null, note: null, ...rest };
+  return {
+    name,
+    quantity,
+    categoryId: null,
+    colorId: null,
+    sizeId: null,
+    unit: null,
+    note: null,
+    ...rest,
+  };
 }
 
 export function labelled(labels: Partial<Record<OptionKind, string>>): Partial<PartInput> {
@@ -25,7 +35,7 @@ export function labelled(labels: Partial<Record<OptionKind, string>>): Partial<P
 }
 
 export function csvPart(name: string, quantity = 0): CsvPart {
-  return { name, quantity, category: null, color: null, size: null, note: null };
+  return { name, quantity, category: null, color: null, size: null, unit: null, note: null };
 }
 
 /** A seeded source of whole numbers below a bound. */
@@ -92,6 +102,7 @@ export function sampleBackup(size: SampleSize): Backup {
       colorId: random(10) ? pick(colors).id : null,
       sizeId: pick(sizes).id,
       quantity,
+      unit: index % 5 === 4 ? (UNITS[index % UNITS.length] ?? null) : null,
       note: null,
       customIndex: index + 1,
       createdAt: minute(index),
@@ -100,10 +111,10 @@ export function sampleBackup(size: SampleSize): Backup {
   });
 
   return {
-    schemaVersion: 1,
+    schemaVersion: SCHEMA_VERSION,
     parts,
     options: [...categories, ...colors, ...sizes],
     movements,
-    settings: { defaultSort: 'custom', language, schemaVersion: 1 },
+    settings: { defaultSort: 'custom', language, schemaVersion: SCHEMA_VERSION },
   };
 }

@@ -1,4 +1,4 @@
-import { checkPartDraft, draftOf, EMPTY_PART_DRAFT } from '../drafts';
+import { checkAdjustDraft, checkPartDraft, draftOf, EMPTY_PART_DRAFT } from '../drafts';
 
 const part = { id: 'p', name: 'Pin', categoryId: null, colorId: null, sizeId: null, quantity: 40 };
 
@@ -24,7 +24,36 @@ test('every field reports its own problem', () => {
   expect(input).toBeNull();
   expect(Object.values(problems).map(({ code }) => code)).toEqual([
     'nameBlank',
-    'wholeNumber',
+    'fraction',
     'textTooLong',
   ]);
+});
+
+test.each([
+  ['10g', 10, 'g'],
+  ['１５０ｃｍ', 150, 'cm'],
+  ['1,200 ㎝', 1200, 'cm'],
+  ['3 Pairs', 3, 'pair'],
+  ['２袋', 2, 'pack'],
+  ['50本', 50, null],
+  ['7', 7, 'm'],
+])('%s typed under a choice of metres is %d in %s', (typed, quantity, unit) => {
+  const draft = { ...EMPTY_PART_DRAFT, name: 'Cord', unit: 'm', quantity: typed };
+  expect(checkPartDraft(draft).input).toMatchObject({ quantity, unit });
+});
+
+test.each([
+  ['7.5', 'fraction'],
+  ['7.5g', 'fraction'],
+  ['10mm', 'wholeNumber'],
+  ['1kg', 'wholeNumber'],
+  ['g', 'wholeNumber'],
+])('%s is refused as %s', (quantity, code) => {
+  expect(checkPartDraft({ ...EMPTY_PART_DRAFT, quantity }).problems.quantity.code).toBe(code);
+});
+
+test("Adjust takes the part's own unit after the amount, and no other", () => {
+  const check = (amount) =>
+    checkAdjustDraft({ mode: 'consume', amount, note: '' }, { quantity: 200, unit: 'cm' });
+  expect([check('50cm').result, check('1m').input]).toEqual([150, null]);
 });

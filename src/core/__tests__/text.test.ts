@@ -31,7 +31,9 @@ describe('quantities', () => {
   });
 
   test.each([...cases.quantity.refused, '', '0,120', '①', '+5'])('%s is refused', (typed) => {
-    expect(checkTypedCount(typed, 0).problem.code).toBe('wholeNumber');
+    expect(checkTypedCount(typed, 0).problem.code).toBe(
+      typed.includes('.') ? 'fraction' : 'wholeNumber',
+    );
   });
 
   test('an amount starts at 1', () => {

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { checkCount, checkHex, STORED_TEXT } from '../fields';
 import { ProblemError, refused, type Checked, type FilePlace, type Problem } from '../problem';
-import { LANGUAGES, OPTION_KINDS, REASONS, SCHEMA_VERSION, SORTS } from '../types';
+import { LANGUAGES, OPTION_KINDS, REASONS, SCHEMA_VERSION, SORTS, UNITS } from '../types';
 import type { Backup, Movement, Option, Part } from '../types';
 
 const TITLE_LENGTH = 60;
@@ -44,7 +44,7 @@ const date = ruled(z.string(), checkDate);
 const note = ruled(orNull(z.string()), STORED_TEXT.note);
 const quantity = ruled(z.number(), (value) => checkCount(value, 0));
 
-const partShape: z.ZodMiniType<Part> = z.object({
+const partFields = {
   id,
   name: ruled(z.string(), STORED_TEXT.name),
   categoryId: orNull(id),
@@ -55,7 +55,12 @@ const partShape: z.ZodMiniType<Part> = z.object({
   customIndex: z.number(),
   createdAt: date,
   updatedAt: date,
-});
+};
+const partShape: z.ZodMiniType<Part> = z.object({ ...partFields, unit: orNull(z.enum(UNITS)) });
+// To version 1, "unit" is an unknown key like any other.
+const partShapeOfVersion1: z.ZodMiniType<Part> = ruled(z.object(partFields), (part) => ({
+  value: { ...part, unit: null },
+}));
 
 const optionShape: z.ZodMiniType<Option> = ruled(
   z.object({
@@ -143,7 +148,8 @@ export function checkRecords(data: unknown): Backup {
   if (!('parts' in top || 'movements' in top)) throw new ProblemError({ code: 'fileNotBackup' });
   const inFile = (): FilePlace => ({ section: 'file' });
   // The version comes next: the rest of a newer file may have any shape.
-  refuseNewer(shaped(versionShape, top, inFile).schemaVersion);
+  const { schemaVersion } = shaped(versionShape, top, inFile);
+  refuseNewer(schemaVersion);
   const file = shaped(fileShape, top, inFile);
   const settings = shaped(settingsShape, top.settings, () => ({ section: 'settings' }));
   refuseNewer(settings.schemaVersion);
@@ -153,7 +159,7 @@ export function checkRecords(data: unknown): Backup {
   return {
     schemaVersion: SCHEMA_VERSION,
     options: each('options', optionShape),
-    parts: each('parts', partShape),
+    parts: each('parts', schemaVersion === 1 ? partShapeOfVersion1 : partShape),
     movements: each('movements', movementShape),
     settings: { ...settings, schemaVersion: SCHEMA_VERSION },
   };

@@ -2,8 +2,18 @@
 import { fold } from '../folding';
 import type { CsvPart } from '../types';
 
-export const CSV_FIELDS = ['name', 'category', 'color', 'size', 'quantity', 'note'] as const;
 export type CsvField = keyof CsvPart;
+
+/** In the order of the export's columns. The compiler wants every field of a part here. */
+export const CSV_FIELDS = Object.keys({
+  name: true,
+  category: true,
+  color: true,
+  size: true,
+  quantity: true,
+  note: true,
+  unit: true,
+} satisfies Record<CsvField, true>) as CsvField[];
 
 export const ENCODINGS = ['shift_jis', 'windows-1252', 'utf-16'] as const;
 export type Encoding = (typeof ENCODINGS)[number] | 'utf-8';
@@ -33,6 +43,7 @@ const HEADINGS: Record<CsvField, string> = {
   color: 'color colour colorname colourname 色 色名 カラー',
   size: 'size サイズ サイズ名 寸法 大きさ',
   quantity: 'quantity 在庫数 qty stock instock onhand 在庫 残数 数量 個数 count amount pcs 数',
+  unit: 'unit 単位',
   note: 'note memo メモ 備考 comment remark コメント',
 };
 

@@ -1,19 +1,12 @@
 // Works out what importing a spreadsheet would add, and what it would leave out.
 import memoize from 'lodash/memoize';
 
-import {
-  checkLabel,
-  checkName,
-  checkNote,
-  checkTypedCount,
-  isBlank,
-  isUnsetWord,
-  plainCode,
-} from '../fields';
+import { checkLabel, checkName, checkNote, checkTypedCount, isBlank, isUnsetWord } from '../fields';
 import { labelKey } from '../folding';
 import { refused, type Checked, type Problem } from '../problem';
 import { nameKey } from '../search/spelling';
-import { OPTION_KINDS, type Option, type CsvPart } from '../types';
+import { OPTION_KINDS, type Option, type CsvPart, type Unit } from '../types';
+import { checkUnitWord, splitUnit } from '../units';
 import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
 import { withoutApostrophe } from './formulas';
 
@@ -44,7 +37,17 @@ export interface Owned {
 function checkCsvQuantity(cell: string): Checked<number> {
   if (isBlank(cell)) return { value: 0 };
   // Not ".000", which is a thousand in much of Europe.
-  return checkTypedCount(plainCode(cell).replace(/(?<=\d)(\.00?)? ?(個|pcs?\.?)?$/i, ''), 0);
+  return checkTypedCount(splitUnit(cell).number.replace(/(?<=\d)\.00?$/, ''), 0);
+}
+
+/** From its own column, or from after the quantity. */
+function checkCsvUnit(cell: string, quantityCell: string): Checked<Unit | null> {
+  const { unit } = splitUnit(quantityCell);
+  if (isBlank(cell)) return { value: unit ?? null };
+  const checked = checkUnitWord(cell);
+  return checked.problem || unit === undefined || unit === checked.value
+    ? checked
+    : refused('unitsDiffer');
 }
 
 function checkCsvLabel(cell: string): Checked<string | null> {
@@ -54,12 +57,15 @@ function checkCsvLabel(cell: string): Checked<string | null> {
 export function planCsv(rows: CsvRow[], { header, columns }: CsvLayout, owned: Owned): CsvPlan {
   // A few labels fill thousands of cells.
   const [label, keyOf] = [memoize(checkCsvLabel), memoize(labelKey)];
-  const rules: { [Field in CsvField]: (cell: string) => Checked<CsvPart[Field]> } = {
+  const rules: {
+    [Field in CsvField]: (cell: string, quantityCell: string) => Checked<CsvPart[Field]>;
+  } = {
     name: checkName,
     category: label,
     color: label,
     size: label,
     quantity: checkCsvQuantity,
+    unit: checkCsvUnit,
     note: checkNote,
   };
   const identity = (part: CsvPart): string =>
@@ -72,7 +78,10 @@ export function planCsv(rows: CsvRow[], { header, columns }: CsvLayout, owned: O
     const cell = (field: CsvField): string =>
       withoutApostrophe(cells[columns[field] ?? -1]?.trim() ?? '');
     const place = { row: number, title: cell('name').slice(0, TITLE_LENGTH) };
-    const checked = CSV_FIELDS.map((field) => ({ field, ...rules[field](cell(field)) }));
+    const checked = CSV_FIELDS.map((field) => ({
+      field,
+      ...rules[field](cell(field), cell('quantity')),
+    }));
     // An unquoted comma, as in 1,200, has moved every cell after it.
     const fault = cells.slice(width).every(isBlank)
       ? checked.find(({ problem }) => problem)

@@ -1,14 +1,23 @@
 import { unparse } from 'papaparse';
 
-import type { CsvPart } from '../types';
+import type { CsvPart, Unit } from '../types';
 import { CSV_FIELDS, type CsvField } from './columns';
 import { NEEDS_APOSTROPHE } from './formulas';
 
 /** Without it, Excel reads the file in the system's own encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-export function writeCsv(parts: CsvPart[], headingOf: (field: CsvField) => string): Uint8Array {
-  const rows = parts.map((part) => CSV_FIELDS.map((field) => part[field]));
+/** In the app's language. */
+export interface CsvWords {
+  headingOf(field: CsvField): string;
+  unitOf(unit: Unit): string;
+}
+
+export function writeCsv(parts: CsvPart[], { headingOf, unitOf }: CsvWords): Uint8Array {
+  const rows = parts.map((part) => {
+    const cells = { ...part, unit: part.unit && unitOf(part.unit) };
+    return CSV_FIELDS.map((field) => cells[field]);
+  });
   const text = unparse([CSV_FIELDS.map(headingOf), ...rows], {
     newline: '\r\n',
     escapeFormulae: NEEDS_APOSTROPHE,

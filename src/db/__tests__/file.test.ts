@@ -13,7 +13,7 @@ import Database from 'better-sqlite3';
 
 import { NO_FILTER } from '@/core/filter';
 import { openFileRepository } from '@/testing/fileStorage';
-import sample from '@/testing/fixtures/backup-v1.json';
+import { version1Upgraded as sample, version2 } from '@/testing/releasedSamples';
 import { partInput, sampleBackup } from '@/testing/sampleData';
 
 import { SCHEMA_STEPS } from '../schema';
@@ -34,27 +34,28 @@ async function open(onConnect = () => {}) {
   return repository;
 }
 
-test.each([1, 2, 3])(
-  'a version %d database opens whole, and its stored keys work',
-  async (version) => {
-    copyFileSync(`src/testing/fixtures/database-v${version}.db`, path);
-    const repository = await open();
-    expect(await repository.exportAll()).toEqual(sample);
-    expect(raw.pragma('user_version', { simple: true })).toBe(SCHEMA_STEPS.length);
-    const found = await repository.listParts(
-      { ...NO_FILTER, search: 'gold １２ｍｍ かにかん' },
-      'name',
-    );
-    expect(found).toEqual([sample.parts[1]]);
-    const byNote = await repository.findMatches({ ...NO_FILTER, search: 'ニッケル' }, 'name');
-    expect(byNote.partial).toEqual([sample.parts[1].id]);
-    expect((await repository.findNamesakes({ ...partInput('SILK-CORD'), limit: 1 })).count).toBe(1);
-    await expect(repository.createOption('color', { label: 'ＲＥＤ', hex: null })).rejects.toThrow(
-      'labelTaken',
-    );
-    await repository.close();
-  },
-);
+test.each([
+  [1, sample],
+  [2, sample],
+  [3, version2],
+])('a version %d database opens whole, and its stored keys work', async (version, data) => {
+  copyFileSync(`src/testing/fixtures/database-v${version}.db`, path);
+  const repository = await open();
+  expect(await repository.exportAll()).toEqual(data);
+  expect(raw.pragma('user_version', { simple: true })).toBe(SCHEMA_STEPS.length);
+  const found = await repository.listParts(
+    { ...NO_FILTER, search: 'gold １２ｍｍ かにかん' },
+    'name',
+  );
+  expect(found).toEqual([sample.parts[1]]);
+  const byNote = await repository.findMatches({ ...NO_FILTER, search: 'ニッケル' }, 'name');
+  expect(byNote.partial).toEqual([sample.parts[1].id]);
+  expect((await repository.findNamesakes({ ...partInput('SILK-CORD'), limit: 1 })).count).toBe(1);
+  await expect(repository.createOption('color', { label: 'ＲＥＤ', hex: null })).rejects.toThrow(
+    'labelTaken',
+  );
+  await repository.close();
+});
 
 test('an upgrade that fails half way leaves version 1 whole, and the next start finishes it', async () => {
   const dump = () => {

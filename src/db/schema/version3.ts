@@ -9,10 +9,12 @@ const BEFORE_KEYS = `
   DROP INDEX parts_by_quantity;
   DROP INDEX parts_by_updated;
 
+  ALTER TABLE parts ADD COLUMN unit TEXT CHECK (unit IN ('g', 'cm', 'm', 'pair', 'pack', 'strand'));
   ALTER TABLE parts ADD COLUMN foldedName TEXT NOT NULL DEFAULT '';
   ALTER TABLE parts ADD COLUMN noteKey TEXT NOT NULL DEFAULT '';
   ALTER TABLE settings ADD COLUMN lastWriteId TEXT;
   ALTER TABLE settings ADD COLUMN needsWipe INTEGER NOT NULL DEFAULT 0;
+  UPDATE settings SET schemaVersion = 2;
 `;
 
 const AFTER_KEYS = `
@@ -22,7 +24,7 @@ const AFTER_KEYS = `
   CREATE INDEX parts_by_updated ON parts (updatedAt DESC, sortKey, createdAt, customIndex, id);
 `;
 
-/** Keys for whole words and notes, ties in Custom order, and what tells whether a write landed. */
+/** Units, keys for whole words and notes, ties in Custom order, and the state of the last write. */
 export async function upgradeToVersion3(sql: Sql): Promise<void> {
   await sql.script(BEFORE_KEYS);
   await changeInBatches(

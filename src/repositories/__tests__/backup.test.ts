@@ -4,10 +4,10 @@ import { checkBackup } from '@/core/backup/check';
 import { decodeBackupFile } from '@/core/backup/decode';
 import { encodeBackup } from '@/core/backup/encode';
 import { NO_FILTER } from '@/core/filter';
-import { OPTION_KINDS, SORTS } from '@/core/types';
-import sample from '@/testing/fixtures/backup-v1.json';
+import { OPTION_KINDS, SORTS, UNITS } from '@/core/types';
 import { ledgerFaults } from '@/testing/ledgerFaults';
 import { MemoryStorage } from '@/testing/memoryStorage';
+import { version1, version1Upgraded, version2 as sample } from '@/testing/releasedSamples';
 import { partInput, sampleBackup } from '@/testing/sampleData';
 
 let storage, repository;
@@ -34,7 +34,18 @@ function edited(change) {
   return JSON.stringify(copy);
 }
 
-describe('files that mean the same as the version 1 sample', () => {
+test.each([
+  ['as it was released', version1],
+  [
+    'with a key "unit" of its own',
+    { ...version1, parts: version1.parts.map((part) => ({ ...part, unit: 'kg' })) },
+  ],
+])('a version 1 file imports whole, %s', async (_, file) => {
+  await importFile(JSON.stringify(file));
+  expect(await repository.exportAll()).toEqual(version1Upgraded);
+});
+
+describe('files that mean the same as the version 2 sample', () => {
   const reverseKeys = (_, value) =>
     value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
 
@@ -77,7 +88,12 @@ describe('a refused file changes nothing', () => {
       ['fileCutShort', Buffer.from(clean).subarray(0, midCharacter)],
       ['fileNotBackup', 'null'],
       ['fileNotBackup', '['.repeat(200_000) + ']'.repeat(200_000)],
-      ['fileNewer', '{"schemaVersion":2,"parts":{}}'],
+      [
+        'valueChoice',
+        edited((f) => (f.parts[2].unit = 'kg')),
+        { title: 'Silk cord', field: 'unit' },
+      ],
+      ['fileNewer', '{"schemaVersion":3,"parts":{}}'],
       ['valueType', edited((f) => (f.schemaVersion = '1')), { field: 'schemaVersion' }],
       ['valueMissing', edited((f) => delete f.movements), { field: 'movements' }],
       ['valueType', edited((f) => (f.parts[1].quantity = '0')), at('parts', 2, 'quantity')],
@@ -231,7 +247,13 @@ test('export, import and export give the same data for any reachable state', asy
   );
   const actions = {
     create: (r, { a, b, n }, _, option) =>
-      r.savePart(partInput(a, n, { note: b, ...(option && { [`${option.kind}Id`]: option.id }) })),
+      r.savePart(
+        partInput(a, n, {
+          note: b,
+          unit: UNITS[n % 8] ?? null,
+          ...(option && { [`${option.kind}Id`]: option.id }),
+        }),
+      ),
     edit: (r, { a, n }, part) => r.savePart({ ...part, name: a, quantity: n }),
     tap: (r, { n }, part) => r.tapQuantity(part.id, n % 2 ? 1 : -1),
     adjust: (r, { a, n }, part) => r.adjustQuantity(part.id, n, 'replenish', a),

@@ -4,7 +4,9 @@ import * as fc from 'fast-check';
 
 import { checkName } from '@/core/fields';
 import { planCsv, readCsv, writeCsv } from '@/core/fileFormats';
+import { UNITS } from '@/core/types';
 import { createI18n } from '@/i18n/createI18n';
+import { csvWords } from '@/i18n/format';
 import expected from '@/testing/fixtures/spreadsheets/expected.json';
 import { ledgerFaults } from '@/testing/ledgerFaults';
 import { MemoryStorage } from '@/testing/memoryStorage';
@@ -103,9 +105,9 @@ test('a row that breaks a rule is listed with its cause, unchanged, and stops no
   const { parts, faulty } = await plan(['Name,Qty', ...rows].join('\n'));
   expect(parts).toMatchObject([{ name: 'Fine', quantity: 0 }]);
   expect(faulty.map(({ row, problem }) => `${row} ${problem.code}`)).toEqual([
-    '2 wholeNumber',
+    '2 fraction',
     '3 wholeNumber',
-    '4 wholeNumber',
+    '4 fraction',
     '5 textTooLong',
     '6 nameBlank',
     '7 extraCells',
@@ -172,10 +174,11 @@ test('the export has a byte order mark and CRLF, and no cell runs as a formula',
     color: '-b',
     size: null,
     quantity: 3,
+    unit: 'g',
     note: 'x;=2\n=3',
   };
-  expect(Buffer.from(writeCsv([part], String)).toString()).toBe(
-    `\ufeffname,category,color,size,quantity,note\r\n"'=1+1","'@a","'-b",,3,"x;=2\n=3"\r\n`,
+  expect(Buffer.from(writeCsv([part], { headingOf: String, unitOf: String })).toString()).toBe(
+    `\ufeffname,category,color,size,quantity,note,unit\r\n"'=1+1","'@a","'-b",,3,"x;=2\n=3",g\r\n`,
   );
 });
 
@@ -203,7 +206,13 @@ test('an export imports into an empty app as the same parts, for any names and n
     fc.string({ unit: 'binary', maxLength: 8 }),
     fc.string({ unit: fc.constantFrom(...awkward), maxLength: 6 }),
   );
-  const row = fc.record({ name: text, note: text, label: text, quantity: fc.nat(99_999) });
+  const row = fc.record({
+    name: text,
+    note: text,
+    label: text,
+    quantity: fc.nat(99_999),
+    unit: fc.constantFrom(null, ...UNITS),
+  });
   let compared = 0;
   await fc.assert(
     fc.asyncProperty(
@@ -212,16 +221,16 @@ test('an export imports into an empty app as the same parts, for any names and n
       async (rows, language) => {
         const source = new MemoryStorage().open();
         await source.savePart(partInput('Pin'));
-        for (const { name, note, label, quantity } of rows) {
+        for (const { name, note, label, quantity, unit } of rows) {
           const labelled = checkName(label).problem ? undefined : { size: { label, hex: null } };
           await source
-            .savePart(partInput(name, quantity, { note, labelled }))
+            .savePart(partInput(name, quantity, { note, labelled, unit }))
             .catch(() => undefined);
         }
         const parts = await source.listCsvParts();
         const { t } = createI18n(language);
         repository = new MemoryStorage().open();
-        await importFile(writeCsv(parts, (field) => t(`fields.${field}`)));
+        await importFile(writeCsv(parts, csvWords(t)));
         expect(await repository.listCsvParts()).toEqual(parts);
         compared += parts.length - 1;
       },

@@ -111,6 +111,13 @@ test('a count logs the difference from the stored quantity, and the same number 
   expect(await history(id)).toEqual(['initial 40', 'consume -1', 'correction -39']);
 });
 
+test('changing the unit converts nothing and logs nothing', async () => {
+  const { part } = await repository.savePart(partInput('Chain', 200, { unit: 'cm' }));
+  await repository.savePart({ ...part, unit: 'm' });
+  expect(await read(part.id)).toMatchObject({ quantity: 200, unit: 'm' });
+  expect(await history(part.id)).toEqual(['initial 200']);
+});
+
 test('a count that agrees moves the date', async () => {
   const id = await create(40);
   storage.wait(1000);
@@ -210,6 +217,7 @@ test.each([
   'UPDATE parts SET quantity = 1.5',
   "UPDATE parts SET name = ''",
   "UPDATE parts SET colorId = 'nothing'",
+  "UPDATE parts SET unit = 'kg'",
   'UPDATE movements SET delta = 0',
   "UPDATE movements SET partId = 'nothing'",
   'UPDATE settings SET id = 2',

@@ -8,7 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 
-import sample from '@/testing/fixtures/backup-v1.json';
+import { version2 as sample } from '@/testing/releasedSamples';
 import { sampleBackup } from '@/testing/sampleData';
 
 const isAndroid = Platform.OS === 'android';
@@ -104,7 +104,7 @@ test('a Shift_JIS spreadsheet comes in after its encoding is chosen, and goes ou
   expect(names()).toEqual(['丸カン', 'ｶﾆｶﾝ']);
   await press('tab-settings');
   await press('export-csv');
-  expect(await lastShared().text()).toContain('丸カン,,ゴールド,0.7×4mm,120,\r\n');
+  expect(await lastShared().text()).toContain('丸カン,,ゴールド,0.7×4mm,120,,\r\n');
 });
 
 test('a cancelled picker is no error, and a failed share says so', async () => {

@@ -8,13 +8,14 @@ import { useInventory, useLivePart, useWatched } from '@/hooks/useInventory';
 import { useOptionsById } from '@/hooks/useOptions';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTap } from '@/hooks/useTap';
-import { formatMoment } from '@/i18n/format';
+import { formatMoment, withUnit } from '@/i18n/format';
 import { AppText, Overline } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { Fact } from '@/ui/components/Fact';
 import { Page } from '@/ui/components/Page';
 import { Swatch } from '@/ui/components/Swatch';
+import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toasts';
 
@@ -38,6 +39,7 @@ function Detail({ id }: { id: string }): ReactElement | null {
   const part = useLivePart(id);
   const doubt = useWatched(inventory.watch.doubt);
   const options = useOptionsById();
+  const textScale = useTextScale();
   const onTap = useTap();
   const { submit } = useSubmit();
   const [sheet, setSheet] = useState<'adjust' | 'delete'>();
@@ -85,7 +87,14 @@ function Detail({ id }: { id: string }): ReactElement | null {
           {doubt ? (
             <ReadFailure problem={doubt} onRetry={() => void inventory.settleList()} />
           ) : (
-            <Stepper t={t} part={part} onTap={onTap} onAdjust={() => setSheet('adjust')} isDetail />
+            <Stepper
+              t={t}
+              part={part}
+              textScale={textScale}
+              onTap={onTap}
+              onAdjust={() => setSheet('adjust')}
+              isDetail
+            />
           )}
           <View style={[styles.line, styles.stockLine]}>
             <Overline tone={part.quantity === 0 ? 'danger' : 'secondary'}>
@@ -113,14 +122,14 @@ function Detail({ id }: { id: string }): ReactElement | null {
             style={styles.move}
           />
         </Card>
-        <History partId={id} />
+        <History partId={id} unit={part.unit} />
       </Page>
       {sheet === 'adjust' ? <AdjustSheet partId={id} onClose={closeSheet} /> : null}
       {sheet === 'delete' ? (
         <ConfirmDialog
           title={t('detail.deleteTitle', { name: part.name })}
           header={<PartLabels part={part} />}
-          message={t('detail.deleteMessage', { quantity: part.quantity })}
+          message={t('detail.deleteMessage', { quantity: withUnit(t, part.quantity, part.unit) })}
           confirmLabel={t('common.delete')}
           onConfirm={() => inventory.deletePart(id)}
           onConfirmed={() => {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { canUndo } from '@/core/ledger';
-import type { Movement } from '@/core/types';
+import type { Movement, Unit } from '@/core/types';
 import { useLookup } from '@/hooks/useLookup';
-import { formatMoment, signed } from '@/i18n/format';
+import { formatMoment, signed, withUnit } from '@/i18n/format';
 import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
@@ -40,7 +40,15 @@ const MovementRow = memo(function MovementRow(movement: Movement): ReactElement 
   );
 });
 
-function UndoDialog({ movement, onClose }: { movement: Movement; onClose(): void }): ReactElement {
+function UndoDialog({
+  movement,
+  unit,
+  onClose,
+}: {
+  movement: Movement;
+  unit: Unit | null;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { undo } = useStockToast();
   const { quantityAfter, delta } = movement;
@@ -51,8 +59,8 @@ function UndoDialog({ movement, onClose }: { movement: Movement; onClose(): void
       })}
       message={t('detail.undoMessage', {
         moment: formatMoment(t, movement.at),
-        before: quantityAfter,
-        after: quantityAfter - delta,
+        before: withUnit(t, quantityAfter, unit),
+        after: withUnit(t, quantityAfter - delta, unit),
       })}
       confirmLabel={t('common.undo')}
       onConfirm={() => undo(movement)}
@@ -61,7 +69,13 @@ function UndoDialog({ movement, onClose }: { movement: Movement; onClose(): void
   );
 }
 
-export const History = memo(function History({ partId }: { partId: string }): ReactElement {
+export const History = memo(function History({
+  partId,
+  unit,
+}: {
+  partId: string;
+  unit: Unit | null;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { value, problem, retry } = useLookup(
@@ -96,7 +110,9 @@ export const History = memo(function History({ partId }: { partId: string }): Re
           {t('detail.historyCut', { shown: value.movements.length })}
         </AppText>
       ) : null}
-      {undoing ? <UndoDialog movement={undoing} onClose={() => setUndoing(undefined)} /> : null}
+      {undoing ? (
+        <UndoDialog movement={undoing} unit={unit} onClose={() => setUndoing(undefined)} />
+      ) : null}
     </Card>
   );
 });

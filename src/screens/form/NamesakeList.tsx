@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Part } from '@/core/types';
+import type { Part, Unit } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { cardStyle, corner, space, themedStyles } from '@/ui/theme';
@@ -13,6 +13,7 @@ import type { Owned } from './useNamesakes';
 interface Offering {
   /** The typed quantity, or 0 when no owned part could take it. */
   amount: number;
+  unit: Unit | null;
   isBusy: boolean;
   onAdd: (part: Part) => void;
 }
@@ -24,7 +25,8 @@ function Namesake({
 }: Offering & { part: Part; isTwin: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { label, stock } = useOffer(part, offering.amount);
+  // Stock is never added across units.
+  const { label, stock } = useOffer(part, part.unit === offering.unit ? offering.amount : 0);
   return (
     <View testID="namesake" style={[styles.part, isTwin && styles.twin]}>
       <AppText size="caption" tone={isTwin ? 'link' : 'secondary'} bold>

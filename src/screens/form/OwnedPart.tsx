@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { quantityAfter } from '@/core/ledger';
 import type { Part } from '@/core/types';
-import { describeProblem, fromTo } from '@/i18n/format';
+import { describeProblem, fromTo, inStock, withUnit } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 
 import { PartLabels } from '../stock/PartLabels';
@@ -22,13 +22,13 @@ export function OwnedPart({ part }: { part: Part }): ReactElement {
 export function useOffer(part: Part, amount: number): { label?: string; stock: string } {
   const { t } = useTranslation();
   const after = amount > 0 ? quantityAfter(part.quantity, amount) : undefined;
-  const lines = [
-    t('stock.inStock', { quantity: part.quantity }),
-    describeProblem(t, after?.problem),
-  ];
+  const lines = [inStock(t, part), describeProblem(t, after?.problem)];
   return {
     label: after?.value
-      ? t('form.addToOwned', { amount, change: fromTo(part.quantity, after.value) })
+      ? t('form.addToOwned', {
+          amount: withUnit(t, amount, part.unit),
+          change: fromTo(t, part.quantity, after.value, part.unit),
+        })
       : undefined,
     stock: lines.filter(Boolean).join('\n'),
   };

@@ -2,14 +2,23 @@ import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { checkDraftQuantity, draftOf, EMPTY_PART_DRAFT, type PartDraft } from '@/core/drafts';
-import { OPTION_KINDS, type Part } from '@/core/types';
+import {
+  checkDraftQuantity,
+  draftOf,
+  EMPTY_PART_DRAFT,
+  unitOf,
+  withChosenUnit,
+  type PartDraft,
+} from '@/core/drafts';
+import { isBlank } from '@/core/fields';
+import { OPTION_KINDS, type Part, type Unit } from '@/core/types';
 import { useLatest } from '@/hooks/useLatest';
-import { signed } from '@/i18n/format';
+import { signed, withUnit } from '@/i18n/format';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
 import { Live } from '@/ui/components/Live';
 import { Page } from '@/ui/components/Page';
+import { sheetGone } from '@/ui/sheetGone';
 
 import { AttributeSelect } from './AttributeSelect';
 import { useFormCancel } from './FormCancel';
@@ -18,6 +27,7 @@ import { NameHelp } from './NameHelp';
 import { NamesakeList } from './NamesakeList';
 import { NewOptionEditor } from './NewOptionEditor';
 import { TwinSheet } from './TwinSheet';
+import { UnitButton } from './UnitButton';
 import { useAttributes } from './useAttributes';
 import { NOTHING_OWNED, useNamesakes } from './useNamesakes';
 import { usePartDraft } from './usePartDraft';
@@ -48,6 +58,12 @@ export function PartForm(props: Props): ReactElement {
   // The part that was just saved is no namesake of the form that is leaving.
   const owned = saving.leave ? NOTHING_OWNED : found;
   const quantity = checkDraftQuantity(draft.quantity, original).value;
+  const unit = unitOf(draft);
+
+  function chooseUnit(chosen: Unit | null): void {
+    form.update((old) => withChosenUnit(old, chosen));
+    if (isBlank(draft.quantity)) void sheetGone().then(() => form.focus('quantity'));
+  }
 
   const finish = useLatest(() => saving.save('leave'));
   useFormCancel(isBusy, saving.isBetweenBags ? finish : undefined);
@@ -132,6 +148,9 @@ export function PartForm(props: Props): ReactElement {
           inputMode="numeric"
           autoComplete="off"
           selectTextOnFocus
+          beside={
+            <UnitButton unit={unit} hasStock={Boolean(original?.quantity)} onChange={chooseUnit} />
+          }
         >
           {original && quantity !== undefined && quantity !== original.quantity ? (
             <Live
@@ -140,7 +159,7 @@ export function PartForm(props: Props): ReactElement {
               bold
               text={t('form.correction', {
                 before: original.quantity,
-                after: quantity,
+                after: withUnit(t, quantity, unit),
                 delta: signed(quantity - original.quantity),
               })}
             />
@@ -149,6 +168,7 @@ export function PartForm(props: Props): ReactElement {
             owned={owned}
             onShowMore={found.showMore}
             amount={original ? 0 : (quantity ?? 0)}
+            unit={unit}
             isBusy={isBusy}
             onAdd={saving.addToOwned}
           />

@@ -1,4 +1,4 @@
-import { typedKinds, type OptionDraft } from '@/core/drafts';
+import { typedKinds, withOptions, type OptionDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
 import { OPTION_KINDS, type OptionInput, type OptionKind } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
@@ -24,7 +24,7 @@ export function useAttributes(form: PartFormState): AttributeActions {
   const { submit, isBusy } = useSubmit();
 
   const type: AttributeActions['type'] = (kind, option) =>
-    form.update((old) => ({ ...old, typed: { ...old.typed, [kind]: option } }));
+    form.update((old) => withOptions(old, { typed: { ...old.typed, [kind]: option } }));
 
   function cancelTyping(kind: OptionKind): void {
     form.update((old) => ({ ...old, typed: { ...old.typed, [kind]: undefined } }));
@@ -43,7 +43,7 @@ export function useAttributes(form: PartFormState): AttributeActions {
 
   const choose = useLatest((kind: OptionKind, optionId: string | null) => {
     cancelTyping(kind);
-    form.update((old) => ({ ...old, [`${kind}Id`]: optionId }));
+    form.update((old) => withOptions(old, { [`${kind}Id`]: optionId }));
     void sheetGone().then(() => moveOn(kind));
   });
 

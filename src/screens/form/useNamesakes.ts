@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { PartDraft } from '@/core/drafts';
+import { unitOf, type PartDraft } from '@/core/drafts';
 import { checkLabel, checkName } from '@/core/fields';
 import { labelKey } from '@/core/folding';
 import { hasSameName, isSameBag, type Identity } from '@/core/sameness';
@@ -31,7 +31,13 @@ function identityOf(draft: PartDraft, options: Option[]): Identity {
     return options.find((one) => one.kind === kind && labelKey(one.label) === key)?.id ?? NEW_LABEL;
   }
   const name = checkName(draft.name).value ?? '';
-  return { name, categoryId: idOf('category'), colorId: idOf('color'), sizeId: idOf('size') };
+  return {
+    name,
+    unit: unitOf(draft),
+    categoryId: idOf('category'),
+    colorId: idOf('color'),
+    sizeId: idOf('size'),
+  };
 }
 
 async function findOwned(lookups: Lookups, query: NamesakeQuery, original?: Part): Promise<Owned> {
@@ -61,18 +67,18 @@ export function useNamesakes(
   exceptId: string,
   original?: Part,
 ): Owned & { showMore(): void } {
-  const { name, categoryId, colorId, sizeId } = identityOf(draft, useCatalog('options'));
+  const { name, unit, categoryId, colorId, sizeId } = identityOf(draft, useCatalog('options'));
   const [opened, setOpened] = useState({ name, limit: FIRST });
   const limit = opened.name === name ? opened.limit : FIRST;
-  const asked = [name, categoryId, colorId, sizeId].join('\n');
+  const asked = [name, unit, categoryId, colorId, sizeId].join('\n');
 
   const { value } = useLookup(
     useCallback(
       async (lookups: Lookups) => {
-        const query = { name, exceptId, limit, categoryId, colorId, sizeId };
+        const query = { name, unit, exceptId, limit, categoryId, colorId, sizeId };
         return { ...(await findOwned(lookups, query, original)), asked };
       },
-      [name, exceptId, limit, categoryId, colorId, sizeId, original, asked],
+      [name, unit, exceptId, limit, categoryId, colorId, sizeId, original, asked],
     ),
   );
   // The answer for the colour before must not be offered for this one.

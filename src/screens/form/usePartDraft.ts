@@ -75,7 +75,9 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
     editor,
     setEditor,
     focus,
-    isDirty: typedKinds(draft).length > 0 || !isEqual({ ...draft, typed: {} }, baseline),
+    isDirty:
+      typedKinds(draft).length > 0 ||
+      !isEqual({ ...draft, typed: {}, isUnitKept: baseline.isUnitKept }, baseline),
     update: setDraft,
     isTyping: () => TEXT_FIELDS.some((field) => refs[field].current?.isFocused()),
     bind(field) {

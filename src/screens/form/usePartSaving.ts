@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Part, PartInput } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
+import { withUnit } from '@/i18n/format';
 import { sheetGone } from '@/ui/sheetGone';
 import { showToast } from '@/ui/toasts';
 
@@ -79,7 +80,10 @@ export function usePartSaving(
   async function savePart(input: PartInput, { isNameTaken, twin }: Partial<Owned>): Promise<Part> {
     const { part } = await inventory.savePart(input, attemptId);
     showToast({
-      message: t('form.saved', { name: stockToast.titleOf(part), quantity: part.quantity }),
+      message: t('form.saved', {
+        name: stockToast.titleOf(part),
+        quantity: withUnit(t, part.quantity, part.unit),
+      }),
       footnote: twin ? t('form.twin') : isNameTaken ? t('form.duplicate') : undefined,
       tone: twin && 'warning',
     });

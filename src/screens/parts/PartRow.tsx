@@ -111,7 +111,14 @@ export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Prop
         <TapNet net={part.tapNet} style={styles.net} />
       </Touchable>
       {/* Beside the face, not in it, so that a tap on a disabled button can't open the part. */}
-      <Stepper t={t} part={part} onTap={kit.onTap} onAdjust={kit.onAdjust} style={styles.stepper} />
+      <Stepper
+        t={t}
+        part={part}
+        textScale={layout.textScale}
+        onTap={kit.onTap}
+        onAdjust={kit.onAdjust}
+        style={styles.stepper}
+      />
     </View>
   );
 });

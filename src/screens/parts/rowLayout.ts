@@ -25,6 +25,7 @@ type Styles = Record<
 export interface RowLayout {
   /** The category and the date take a line of their own, under the stepper. */
   isNarrow: boolean;
+  textScale: number;
   styles: Styles;
 }
 
@@ -34,7 +35,7 @@ export function rowLayout(palette: Palette, textScale: number, screenWidth: numb
   const scaled = (size: number): number => Math.ceil(size * scale);
   const stepperWidth =
     TARGET * 2 + Math.min(scaled(WIDEST_QUANTITY), WIDEST_QUANTITY * MAX_DIGIT_SCALE);
-  const stepperHeight = Math.max(TARGET, scaled(TYPE.body[1]) + space.xl);
+  const stepperHeight = Math.max(TARGET, scaled(TYPE.body[1] + TYPE.fine[1]) + space.md);
   const besideStepper = stepperWidth + EDGE + space.xs;
   const isStacked = scale >= STACK_FROM;
   const isNarrow =
@@ -80,5 +81,5 @@ export function rowLayout(palette: Palette, textScale: number, screenWidth: numb
       height: stepperHeight,
     },
   });
-  return { isNarrow, styles };
+  return { isNarrow, textScale, styles };
 }

@@ -6,9 +6,10 @@ import { checkAdjustDraft, type AdjustDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
 import { firstMode } from '@/core/lastUsed';
 import { ADJUST_MODES } from '@/core/ledger';
+import type { Unit } from '@/core/types';
 import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
-import { describeProblem, fromTo, signed } from '@/i18n/format';
+import { describeProblem, fromTo, inStock, signed, withUnit } from '@/i18n/format';
 import type { LivePart } from '@/store/partCache';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
@@ -20,10 +21,18 @@ import { Sheet } from '@/ui/components/Sheet';
 import { PartLabels } from './PartLabels';
 import { useStockToast } from './useStockToast';
 
-function Result({ stock, result }: { stock: number; result?: number }): ReactElement {
+function Result({
+  stock,
+  unit,
+  result,
+}: {
+  stock: number;
+  unit: Unit | null;
+  result?: number;
+}): ReactElement {
   const { t } = useTranslation();
   const change =
-    result === undefined ? t('stock.inStock', { quantity: stock }) : fromTo(stock, result);
+    result === undefined ? inStock(t, { quantity: stock, unit }) : fromTo(t, stock, result, unit);
   const delta = (result ?? stock) - stock;
   const sign = delta === 0 ? '' : ` (${signed(delta)})`;
   return (
@@ -53,7 +62,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
   // Held from the first Save on, since that may land, and a second try takes its place.
   const [stockAtSave, setStockAtSave] = useState<number>();
   const stock = stockAtSave ?? part.quantity;
-  const { problems, input, result } = checkAdjustDraft(draft, stock);
+  const { problems, input, result } = checkAdjustDraft(draft, { quantity: stock, unit: part.unit });
   const agrees = result === stock;
 
   function save(): void {
@@ -93,7 +102,9 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
       actions={
         <Button
           label={
-            input ? t(`adjust.save.${input.mode}`, { amount: input.amount }) : t('common.save')
+            input
+              ? t(`adjust.save.${input.mode}`, { amount: withUnit(t, input.amount, part.unit) })
+              : t('common.save')
           }
           testID="adjust-save"
           isBusy={isBusy}
@@ -120,7 +131,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
         onChangeText={(amount) => change({ amount })}
         onSubmitEditing={save}
         error={isBlank(draft.amount) ? undefined : describeProblem(t, problems.amount)}
-        beside={<Result stock={stock} result={result} />}
+        beside={<Result stock={stock} unit={part.unit} result={result} />}
       />
       <Field
         testID="adjust-note"

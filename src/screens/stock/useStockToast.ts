@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Movement, Part, StockChange } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useReport } from '@/hooks/useSubmit';
-import { fromTo, signed } from '@/i18n/format';
+import { fromTo, signed, withUnit } from '@/i18n/format';
 import { showToast, type Toast } from '@/ui/toasts';
 
 interface StockToast {
@@ -32,7 +32,7 @@ export function useStockToast(): StockToast {
 
   async function undo(movement: Movement): Promise<void> {
     const part = await inventory.undo(movement);
-    const change = fromTo(movement.quantityAfter, part.quantity);
+    const change = fromTo(t, movement.quantityAfter, part.quantity, part.unit);
     showToast(about(part, t('stock.undone', { change })));
   }
 
@@ -40,9 +40,12 @@ export function useStockToast(): StockToast {
     titleOf,
     undo,
     confirm({ part, movement }, extra) {
-      const { quantity } = part;
-      if (!movement) return showToast(about(part, t('stock.countMatches', { quantity })));
-      const news = `${fromTo(quantity - movement.delta, quantity)} (${signed(movement.delta)})`;
+      const { quantity, unit } = part;
+      if (!movement)
+        return showToast(
+          about(part, t('stock.countMatches', { quantity: withUnit(t, quantity, unit) })),
+        );
+      const news = `${fromTo(t, quantity - movement.delta, quantity, unit)} (${signed(movement.delta)})`;
       showToast({ ...about(part, news), ...extra, onUndo: () => void report(undo(movement)) });
     },
   };

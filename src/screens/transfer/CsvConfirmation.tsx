@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { LeftOut } from '@/core/csv/plan';
 import type { CsvPart } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
-import { describeProblem } from '@/i18n/format';
+import { describeProblem, inStock } from '@/i18n/format';
 import type { CsvPreview } from '@/services/transfer';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
@@ -26,9 +26,7 @@ function StoredRow({ part }: { part: CsvPart }): ReactElement {
     <View testID="preview-part" accessible>
       <AppText bold>{part.name}</AppText>
       <AppText size="detail" tone="secondary">
-        {[t('stock.inStock', { quantity: part.quantity }), ...labels, part.note]
-          .filter(Boolean)
-          .join(' · ')}
+        {[inStock(t, part), ...labels, part.note].filter(Boolean).join(' · ')}
       </AppText>
     </View>
   );

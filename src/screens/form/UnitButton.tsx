@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { UNITS, type Unit } from '@/core/types';
+import { unitWord } from '@/i18n/format';
+import { AppText } from '@/ui/components/AppText';
+import { Chip, ChipGroup } from '@/ui/components/Chip';
+import { Sheet } from '@/ui/components/Sheet';
+import { Touchable } from '@/ui/components/Touchable';
+import { space } from '@/ui/theme';
+
+interface Props {
+  unit: Unit | null;
+  /** The part has stock already, which another unit leaves as it is. */
+  hasStock: boolean;
+  onChange: (unit: Unit | null) => void;
+}
+
+/** Small, at the end of Quantity: someone who counts only pieces should hardly notice it. */
+export function UnitButton({ unit, hasStock, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isChoosing, setChoosing] = useState(false);
+  const nameOf = (one: Unit | null): string => t(`units.names.${one ?? 'pieces'}`);
+  return (
+    <>
+      <Touchable
+        testID="field-unit"
+        aria-label={`${t('fields.unit')}: ${nameOf(unit)}`}
+        onPress={() => setChoosing(true)}
+        style={styles.button}
+      >
+        <AppText tone={unit ? 'text' : 'secondary'} bold={unit !== null}>
+          {unit ? unitWord(t, unit, 2) : t('units.pieces')} ▾
+        </AppText>
+      </Touchable>
+      {isChoosing ? (
+        <Sheet title={t('fields.unit')} onClose={() => setChoosing(false)}>
+          <View role="radiogroup" aria-label={t('fields.unit')} style={styles.choices}>
+            <ChipGroup>
+              {[null, ...UNITS].map((one) => (
+                <Chip
+                  key={one}
+                  role="radio"
+                  testID={`unit-${one ?? 'pieces'}`}
+                  label={nameOf(one)}
+                  checked={one === unit}
+                  staysPut={false}
+                  onPress={() => {
+                    setChoosing(false);
+                    onChange(one);
+                  }}
+                />
+              ))}
+            </ChipGroup>
+            {hasStock ? (
+              <AppText size="detail" tone="secondary">
+                {t('units.unconverted')}
+              </AppText>
+            ) : null}
+          </View>
+        </Sheet>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingRight: space.sm },
+  choices: { gap: space.md, paddingBottom: space.sm },
+});
