@@ -56,6 +56,16 @@ export const optionActions = {
     const label = await tapInRow(walk, list, 'rename-option');
     replaceOption(walk.record, list.kind, label, await saveLabel(walk, list.kind));
   }),
+  mergeOption: onList(1, hasSpare, async (walk, list) => {
+    const label = await tapInRow(walk, list, 'rename-option');
+    const heir = walk.dice.pickOther(list.titles, label);
+    walk.say(`into ${heir}`);
+    await walk.app.id('option-label').fill(heir);
+    await walk.app.id('option-save').tap();
+    await finishSheet(walk, 'dialog-confirm');
+    list.titles.splice(list.titles.indexOf(label), 1);
+    replaceOption(walk.record, list.kind, label, heir);
+  }),
   deleteOption: onList(2, hasSpare, async (walk, list) => {
     const label = await tapInRow(walk, list, 'delete-option');
     await finishSheet(walk, 'dialog-confirm');

@@ -123,7 +123,8 @@ export function replaceOption(record, kind, label, next) {
   for (const part of record.parts) if (part[kind] === label) part[kind] = next;
   record.filter = record.filter.flatMap((chip) => {
     if (chip.kind !== kind || chip.label !== label) return chip;
-    return next ? { kind, label: next } : [];
+    const isChosen = record.filter.some((other) => other.kind === kind && other.label === next);
+    return next && !isChosen ? { kind, label: next } : [];
   });
 }
 

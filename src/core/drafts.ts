@@ -23,6 +23,8 @@ export interface PartDraft extends Attributes {
 export interface OptionDraft {
   label: string;
   hex: string;
+  /** The label of the option that is being edited. */
+  storedLabel?: string;
 }
 
 export interface DraftCheck<Field extends string, Input> {
@@ -129,8 +131,8 @@ export function checkPartDraft(
 export function checkOptionDraft(
   draft: OptionDraft,
   kind: OptionKind,
-): DraftCheck<keyof OptionDraft, OptionInput> {
-  const label = checkLabel(draft.label);
+): DraftCheck<keyof OptionInput, OptionInput> {
+  const label = checkLabel(draft.label, draft.storedLabel);
   const hex = checkHex(draft.hex, kind);
   return {
     problems: { label: label.problem, hex: hex.problem },

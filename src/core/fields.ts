@@ -58,7 +58,9 @@ export function checkName(typed: string): Checked<string> {
   return STORED_TEXT.name(isBlank(typed) ? '' : typed);
 }
 
-export function checkLabel(typed: string): Checked<string> {
+/** An option's `stored` label may stay, even if it could no longer be entered. */
+export function checkLabel(typed: string, stored?: string): Checked<string> {
+  if (typed === stored) return { value: stored };
   const checked = STORED_TEXT.label(isBlank(typed) ? '' : typed);
   return checked.value && isUnsetWord(checked.value) ? refused('labelReserved') : checked;
 }

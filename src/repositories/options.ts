@@ -24,7 +24,7 @@ export async function listKeyedLabels(sql: Sql): Promise<KeyedLabel[]> {
   );
 }
 
-function optionsOfKind(sql: Sql, kind: OptionKind): Promise<Option[]> {
+export function optionsOfKind(sql: Sql, kind: OptionKind): Promise<Option[]> {
   return sql.rows<Option>(`${SELECT} WHERE kind = ? ${IN_ORDER}`, [kind]);
 }
 
@@ -44,8 +44,15 @@ export async function countOptionUse(sql: Sql): Promise<Map<string, number>> {
   return new Map(rows.map(({ id, parts }) => [id, parts]));
 }
 
-function checkInput(kind: OptionKind, { label, hex }: OptionInput): OptionInput {
-  return { label: valueOrThrow(checkLabel(label)), hex: valueOrThrow(checkHex(hex, kind)) };
+function checkInput(
+  kind: OptionKind,
+  { label, hex }: OptionInput,
+  storedLabel?: string,
+): OptionInput {
+  return {
+    label: valueOrThrow(checkLabel(label, storedLabel)),
+    hex: valueOrThrow(checkHex(hex, kind)),
+  };
 }
 
 async function refuseTaken(sql: Sql, kind: OptionKind, label: string, id = ''): Promise<void> {
@@ -113,16 +120,31 @@ export async function createOption(
 
 export async function updateOption(sql: Sql, id: string, input: OptionInput): Promise<Option> {
   const stored = await requireOption(sql, id);
-  const option = { ...stored, ...checkInput(stored.kind, input) };
+  const option = { ...stored, ...checkInput(stored.kind, input, stored.label) };
   await refuseTaken(sql, option.kind, option.label, id);
   await OPTIONS.update(sql, option);
   return option;
 }
 
-export async function deleteOption(sql: Sql, id: string): Promise<void> {
+/** Its parts take the option `heirId`, or become Unset. */
+export async function deleteOption(
+  sql: Sql,
+  id: string,
+  heirId: string | null = null,
+): Promise<void> {
   const { kind } = await requireOption(sql, id);
-  await sql.change(`UPDATE parts SET ${kind}Id = NULL WHERE ${kind}Id = ?`, [id]);
+  await sql.change(`UPDATE parts SET ${kind}Id = ? WHERE ${kind}Id = ?`, [heirId, id]);
   await sql.change('DELETE FROM options WHERE id = ?', [id]);
+}
+
+/** The one that stays takes the other's swatch if it has none. */
+export async function mergeOption(sql: Sql, id: string, heirId: string): Promise<Option> {
+  const [merged, heir] = [await requireOption(sql, id), await requireOption(sql, heirId)];
+  if (merged.kind !== heir.kind || id === heirId) throw new ProblemError({ code: 'referenceKind' });
+  const option = { ...heir, hex: heir.hex ?? merged.hex };
+  await OPTIONS.update(sql, option);
+  await deleteOption(sql, id, heirId);
+  return option;
 }
 
 export async function reorderOption(sql: Sql, move: Move): Promise<void> {

@@ -114,12 +114,17 @@ export interface Repository extends Lookups {
   /** Like `createOption`, but gives the option that has this label already, if there is one. */
   ensureOption(kind: OptionKind, input: OptionInput): Promise<WithOptions<{ option: Option }>>;
   updateOption(optionId: string, input: OptionInput): Promise<WithOptions<{ option: Option }>>;
+  /** The parts of one option take another, and the first is deleted. */
+  mergeOption(optionId: string, heirId: string): Promise<WithOptions<{ option: Option }>>;
   deleteOption(optionId: string): Promise<void>;
   reorderOption(move: Move): Promise<void>;
 
   savePreferences(changes: Partial<Preferences>): Promise<void>;
   /** Notes that a backup was exported, and gives the time. */
   recordExport(): Promise<string>;
+  /** Whether there are changes that no backup holds, and it is time to say so. */
+  isBackupDue(): Promise<boolean>;
+  postponeBackup(): Promise<void>;
 
   /** Replaces everything. The backup must have passed `checkBackup`. */
   importAll(backup: Backup): Promise<Catalog>;

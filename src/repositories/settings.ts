@@ -30,8 +30,3 @@ export function savePreferences(sql: Sql, changes: Partial<Preferences>): Promis
     [changes.defaultSort ?? null, changes.language ?? null],
   );
 }
-
-export async function recordExport<At extends string | null>(sql: Sql, at: At): Promise<At> {
-  await sql.change('UPDATE settings SET lastExportAt = ?', [at]);
-  return at;
-}

@@ -7,6 +7,7 @@ import type { Connection, Sql } from '@/db/connection';
 import { openConnection } from '@/db/open';
 import { DatabaseQueue } from '@/db/queue';
 
+import * as backups from './backupDates';
 import { addCsvParts, listCsvParts } from './csvParts';
 import { reorderPart } from './customOrder';
 import { findMatches } from './matches';
@@ -16,7 +17,7 @@ import { findNamesakes, suggestNames } from './ownedNames';
 import * as parts from './partQueries';
 import type { Catalog, Matches, Repository, WithOptions } from './repository';
 import { savePart } from './savePart';
-import { ensureSettings, readCatalog, recordExport, savePreferences } from './settings';
+import { ensureSettings, readCatalog, savePreferences } from './settings';
 import * as wholeStore from './wholeStore';
 
 /** Connects on first use, and again after a failure. `firstLanguage` is for a new database. */
@@ -135,16 +136,20 @@ export function createRepository(
     ensureOption: (kind, input) =>
       changeOption((sql) => options.ensureOption(sql, environment, kind, input)),
     updateOption: (id, input) => changeOption((sql) => options.updateOption(sql, id, input)),
+    mergeOption: (id, heirId) => changeOption((sql) => options.mergeOption(sql, id, heirId)),
     deleteOption: (id) => write((sql) => options.deleteOption(sql, id)),
     reorderOption: (move) => write((sql) => options.reorderOption(sql, move)),
 
     savePreferences: (changes) => write((sql) => savePreferences(sql, changes)),
-    recordExport: () => write((sql) => recordExport(sql, environment.now())),
+    recordExport: () => write((sql) => backups.recordExport(sql, environment.now())),
+    isBackupDue: () => queue.run((sql) => backups.isBackupDue(sql, environment.now())),
+    postponeBackup: () => write((sql) => backups.postpone(sql, environment.now())),
 
     countRecords: () => queue.run(wholeStore.countRecords),
     exportAll: () => queue.run(wholeStore.exportAll),
     listCsvParts: () => queue.run(listCsvParts),
-    importAll: (backup) => write(andCatalog((sql) => wholeStore.importAll(sql, backup))),
+    importAll: (backup) =>
+      write(andCatalog((sql) => wholeStore.importAll(sql, backup, environment.now()))),
     addCsvParts: (rows, attemptId = makeUuid()) =>
       write(andCatalog((sql) => addCsvParts(sql, environment, rows, attemptId))),
     deleteAll: () => write(andCatalog(wholeStore.deleteAll)),

@@ -8,8 +8,9 @@ import {
 } from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
 
+import { forgetBackups, recordRestore } from './backupDates';
 import { ORDERS } from './partQueries';
-import { FIRST_SORT, readCatalog, recordExport, savePreferences } from './settings';
+import { FIRST_SORT, readCatalog, savePreferences } from './settings';
 import { MOVEMENTS, OPTIONS, PARTS } from './tables';
 
 const MOVEMENTS_PER_READ = 5000;
@@ -51,18 +52,19 @@ export async function exportAll(sql: Sql): Promise<Backup> {
   };
 }
 
-export async function importAll(sql: Sql, backup: Backup): Promise<void> {
+export async function importAll(sql: Sql, backup: Backup, at: string): Promise<void> {
   await sql.script(DELETE_RECORDS);
   await OPTIONS.insert(sql, backup.options);
   await PARTS.insert(sql, backup.parts);
   await MOVEMENTS.insert(sql, backup.movements);
   await savePreferences(sql, backup.settings);
+  await recordRestore(sql, at);
 }
 
 export async function deleteAll(sql: Sql): Promise<void> {
   await sql.script(`${DELETE_RECORDS}; UPDATE settings SET needsWipe = 1`);
   await savePreferences(sql, { defaultSort: FIRST_SORT });
-  await recordExport(sql, null);
+  await forgetBackups(sql);
 }
 
 /** Deleted text stays readable in free pages and in the log until both are rewritten. */

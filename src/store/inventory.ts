@@ -21,7 +21,14 @@ import type { Catalog, Lookups, Repository, WithOptions } from '@/repositories/r
 
 import { PartCache, type LivePart } from './partCache';
 import { PartListing, type ListState } from './partListing';
-import { createQueryStore, optionsKnown, restarted, sorted, type QueryState } from './querySlice';
+import {
+  choiceMerged,
+  createQueryStore,
+  optionsKnown,
+  restarted,
+  sorted,
+  type QueryState,
+} from './querySlice';
 import { Shown, type Watchable } from './shown';
 
 /** The one place that writes, and then updates what is on screen. Screens only watch it. */
@@ -38,6 +45,8 @@ export class Inventory {
     generation: Watchable<number>;
     /** Why no quantity can be trusted: a write may have landed, and nothing can be read. */
     doubt: Watchable<Problem | undefined>;
+    /** Becomes true only as the user comes back to the list, never while they are using it. */
+    isBackupDue: Watchable<boolean>;
   };
   lastUsed: Readonly<LastUsed> = NOTHING_USED;
 
@@ -47,6 +56,7 @@ export class Inventory {
   private readonly listing: PartListing;
   private readonly revision = new Shown(0);
   private readonly generation = new Shown(0);
+  private readonly isBackupDue = new Shown(false);
   private readonly doubt = new Shown<Problem | undefined>(undefined);
   /** A write is unconfirmed, and what it left in the database is yet to be read. */
   private isUnsure = false;
@@ -70,6 +80,7 @@ export class Inventory {
       revision: this.revision,
       generation: this.generation,
       doubt: this.doubt,
+      isBackupDue: this.isBackupDue,
     };
     let query = this.query.getState().list;
     this.query.subscribe(() => {
@@ -88,6 +99,9 @@ export class Inventory {
   async resume(): Promise<void> {
     await this.settleList();
     await this.finishWipe();
+    // If nothing can be read, the list is already saying so.
+    const isDue = await this.repository.isBackupDue().catch(() => false);
+    this.isBackupDue.update(() => isDue);
   }
 
   showRow(index: number): void {
@@ -185,14 +199,21 @@ export class Inventory {
     return this.writeOption(this.repository.updateOption(id, input));
   }
 
-  deleteOption({ id, kind }: Option): Promise<void> {
-    const field = `${kind}Id` as const;
-    return this.write(this.repository.deleteOption(id), () => {
-      this.cache.updateAll((part) => (part[field] === id ? { ...part, [field]: null } : part));
+  deleteOption(option: Option): Promise<void> {
+    return this.write(this.repository.deleteOption(option.id), () => {
+      this.replaceInParts(option, null);
       this.catalog.update((old) => ({
         ...old,
-        options: old.options.filter((one) => one.id !== id),
+        options: old.options.filter(({ id }) => id !== option.id),
       }));
+    });
+  }
+
+  async mergeOption(option: Option, heirId: string): Promise<void> {
+    await this.write(this.repository.mergeOption(option.id, heirId), ({ options }) => {
+      this.replaceInParts(option, heirId);
+      this.query.dispatch(choiceMerged({ id: option.id, kind: option.kind, heirId }));
+      this.setCatalog({ options });
     });
   }
 
@@ -215,9 +236,14 @@ export class Inventory {
   }
 
   async recordExport(): Promise<void> {
-    await this.write(this.repository.recordExport(), (lastExportAt) =>
-      this.setCatalog({ lastExportAt }),
-    );
+    await this.write(this.repository.recordExport(), (lastExportAt) => {
+      this.setCatalog({ lastExportAt });
+      this.isBackupDue.update(() => false);
+    });
+  }
+
+  postponeBackup(): Promise<void> {
+    return this.write(this.repository.postponeBackup(), () => this.isBackupDue.update(() => false));
   }
 
   importBackup(backup: Backup): Promise<void> {
@@ -290,6 +316,11 @@ export class Inventory {
       this.query.dispatch(restarted(sort ?? catalog.preferences.defaultSort));
       this.generation.update((count) => count + 1);
     });
+  }
+
+  private replaceInParts({ id, kind }: Option, heirId: string | null): void {
+    const field = `${kind}Id` as const;
+    this.cache.updateAll((part) => (part[field] === id ? { ...part, [field]: heirId } : part));
   }
 
   private receive(part: Part): void {

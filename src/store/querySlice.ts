@@ -28,6 +28,13 @@ const querySlice = createSlice({
       const ids = filter[`${payload.kind}Ids`];
       if (ids.includes(payload.id)) ids.splice(ids.indexOf(payload.id), 1);
     },
+    choiceMerged(
+      { list: { filter } },
+      { payload }: PayloadAction<Pick<Option, 'id' | 'kind'> & { heirId: string }>,
+    ) {
+      const ids = filter[`${payload.kind}Ids`];
+      if (ids.includes(payload.id) && !ids.includes(payload.heirId)) ids.push(payload.heirId);
+    },
     /** An option that is gone leaves the filter, or it would hide parts with no chip to show it. */
     optionsKnown({ list: { filter } }, { payload }: PayloadAction<Option[]>) {
       const exists = (id: string): boolean => id === UNSET || payload.some((one) => one.id === id);
@@ -51,6 +58,7 @@ export const {
   typingPaused,
   choicesApplied,
   choiceRemoved,
+  choiceMerged,
   optionsKnown,
   filtersCleared,
   sorted,

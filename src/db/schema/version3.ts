@@ -14,7 +14,9 @@ const BEFORE_KEYS = `
   ALTER TABLE parts ADD COLUMN noteKey TEXT NOT NULL DEFAULT '';
   ALTER TABLE settings ADD COLUMN lastWriteId TEXT;
   ALTER TABLE settings ADD COLUMN needsWipe INTEGER NOT NULL DEFAULT 0;
-  UPDATE settings SET schemaVersion = 2;
+  ALTER TABLE settings ADD COLUMN backedUpAt TEXT;
+  ALTER TABLE settings ADD COLUMN postponedAt TEXT;
+  UPDATE settings SET schemaVersion = 2, backedUpAt = lastExportAt;
 `;
 
 const AFTER_KEYS = `
@@ -24,7 +26,7 @@ const AFTER_KEYS = `
   CREATE INDEX parts_by_updated ON parts (updatedAt DESC, sortKey, createdAt, customIndex, id);
 `;
 
-/** Units, keys for whole words and notes, ties in Custom order, and the state of the last write. */
+/** Units, keys for whole words and notes, ties in Custom order, and the state of writes and backups. */
 export async function upgradeToVersion3(sql: Sql): Promise<void> {
   await sql.script(BEFORE_KEYS);
   await changeInBatches(

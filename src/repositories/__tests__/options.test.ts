@@ -91,3 +91,20 @@ test('a label that comes with a part is stored only if the part is', async () =>
   const { part, options } = await repository.savePart(input);
   expect(options).toMatchObject([{ id: part.colorId, label: 'Green' }]);
 });
+
+test('a merge moves the parts and passes on a swatch, or on a failure does nothing', async () => {
+  const [gold, heir] = [
+    await create('color', 'Gold', '#D4AF37'),
+    await create('color', 'ゴールド'),
+  ];
+  const { part } = await repository.savePart(partInput('Pin', 1, { colorId: gold.id }));
+  const before = await repository.exportAll();
+  storage.failOn(/^DELETE FROM options/);
+  await expect(repository.mergeOption(gold.id, heir.id)).rejects.toThrow('storageFailed');
+  storage.heal();
+  expect(await repository.exportAll()).toEqual(before);
+  storage.wait(1000);
+  const { options } = await repository.mergeOption(gold.id, heir.id);
+  expect(options).toEqual([{ ...heir, hex: '#D4AF37' }]);
+  expect(await repository.getParts([part.id])).toEqual([{ ...part, colorId: heir.id }]);
+});

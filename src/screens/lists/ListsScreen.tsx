@@ -123,6 +123,7 @@ export function ListsScreen(): ReactElement {
         <OptionSheet
           kind={kind}
           option={editing.option}
+          partCount={editing.option && partCount(editing.option)}
           onAdded={showAdded}
           onClose={() => setEditing(undefined)}
         />

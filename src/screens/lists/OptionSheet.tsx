@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { withCommonOption } from '@/core/drafts';
-import { codeOf, problemOf, type Problem } from '@/core/problem';
+import { withCommonOption, type OptionDraft } from '@/core/drafts';
+import { labelKey } from '@/core/folding';
 import type { Option, OptionInput, OptionKind } from '@/core/types';
-import { useInventory } from '@/hooks/useInventory';
+import { useCatalog, useInventory } from '@/hooks/useInventory';
+import { useOptionsByLabel } from '@/hooks/useOptions';
 import { useSubmit } from '@/hooks/useSubmit';
 import { Button } from '@/ui/components/Button';
+import { Live } from '@/ui/components/Live';
 import { Sheet } from '@/ui/components/Sheet';
 import { space, TARGET } from '@/ui/theme';
 
@@ -19,32 +21,54 @@ interface Props {
   kind: OptionKind;
   /** The option to edit. Without one, the sheet adds an option. */
   option?: Option;
+  /** How many parts use it. */
+  partCount?: number;
   onAdded: (option: Option) => void;
   onClose: () => void;
 }
 
-export function OptionSheet({ kind, option, onAdded, onClose }: Props): ReactElement {
+export function OptionSheet({
+  kind,
+  option,
+  partCount = 0,
+  onAdded,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const inventory = useInventory();
   const { submit, isBusy } = useSubmit();
-  const [initial] = useState({ label: option?.label ?? '', hex: option?.hex ?? '' });
+  // As it is stored: the list shows some old labels in quotation marks.
+  const storedLabel = useCatalog('options').find(({ id }) => id === option?.id)?.label;
+  const [initial] = useState<OptionDraft>({
+    label: storedLabel ?? '',
+    hex: option?.hex ?? '',
+    storedLabel,
+  });
   const [draft, setDraft] = useState(initial);
   const [hasTriedSave, setTriedSave] = useState(false);
-  const [taken, setTaken] = useState<Problem>();
+  /** The option that already has the label. */
+  const [rival, setRival] = useState<Option>();
+  const byLabel = useOptionsByLabel(kind);
   const { labelRef, hexRef, checkOrFocus } = useOptionInputs();
+  const merge = option &&
+    rival && {
+      from: option.label,
+      into: rival.label,
+      run: () => inventory.mergeOption(option, rival.id),
+    };
 
-  const store = (input: OptionInput): void =>
+  function store(input: OptionInput): void {
+    const taken = byLabel.get(labelKey(input.label));
+    if (taken && taken.id !== option?.id) {
+      setRival(taken);
+      return labelRef.current?.focus();
+    }
     submit(async () => {
-      try {
-        if (option) await inventory.updateOption(option.id, input);
-        else onAdded(await inventory.createOption(kind, input));
-        onClose();
-      } catch (error) {
-        if (codeOf(error) !== 'labelTaken') throw error;
-        setTaken(problemOf(error));
-        labelRef.current?.focus();
-      }
+      if (option) await inventory.updateOption(option.id, input);
+      else onAdded(await inventory.createOption(kind, input));
+      onClose();
     });
+  }
 
   function save(entered = draft): void {
     setDraft(entered);
@@ -70,26 +94,48 @@ export function OptionSheet({ kind, option, onAdded, onClose }: Props): ReactEle
             disabled={isBusy}
             onPress={onClose}
           />
-          <Button
-            label={t('common.save')}
-            testID="option-save"
-            isBusy={isBusy}
-            onPress={() => save()}
-          />
+          {merge ? (
+            <Button
+              label={t('lists.merge')}
+              testID="dialog-confirm"
+              isBusy={isBusy}
+              onPress={() => submit(() => merge.run().then(onClose))}
+            />
+          ) : (
+            <Button
+              label={t('common.save')}
+              testID="option-save"
+              isBusy={isBusy}
+              onPress={() => save()}
+            />
+          )}
         </>
       }
     >
       <OptionFields
         {...{ kind, draft, labelRef, hexRef }}
         showsProblems={hasTriedSave}
-        labelProblem={taken}
+        labelProblem={rival && !merge ? { code: 'labelTaken' } : undefined}
         onChange={(next) => {
           setDraft(next);
-          setTaken(undefined);
+          setRival(undefined);
         }}
         onSubmit={() => save()}
         hint={
-          option ? null : (
+          option ? (
+            merge && (
+              <Live
+                testID="merge-offer"
+                size="detail"
+                tone="warning"
+                text={t('lists.mergeOffer', {
+                  from: merge.from,
+                  into: merge.into,
+                  count: partCount,
+                })}
+              />
+            )
+          ) : (
             // Keeps its height as the labels narrow, or the field would move while it is typed in.
             <View style={styles.common}>
               <CommonOptions

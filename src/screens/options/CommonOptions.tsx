@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { commonOptions } from '@/core/commonOptions';
 import { labelKey } from '@/core/folding';
 import { searchLabels } from '@/core/search/labels';
 import type { OptionInput, OptionKind } from '@/core/types';
 import { useCatalog } from '@/hooks/useInventory';
 import { useOptionsByLabel } from '@/hooks/useOptions';
-import { commonOptions } from '@/i18n/commonOptions';
 import { Overline } from '@/ui/components/AppText';
 import { Chip, ChipGroup, ChipStrip } from '@/ui/components/Chip';
 import { space } from '@/ui/theme';

@@ -16,7 +16,7 @@ interface Props {
   onSubmit: () => void;
   /** False until the user has tried to save. */
   showsProblems: boolean;
-  /** A refusal from the repository. */
+  /** One that only the owner knows of. */
   labelProblem?: Problem;
   /** Stands under the label. */
   hint?: ReactNode;

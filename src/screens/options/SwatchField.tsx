@@ -2,9 +2,9 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { commonOptions } from '@/core/commonOptions';
 import { checkHex } from '@/core/fields';
 import { useCatalog } from '@/hooks/useInventory';
-import { commonOptions } from '@/i18n/commonOptions';
 import { GlyphButton } from '@/ui/components/Button';
 import { Field, type FieldHandle } from '@/ui/components/Field';
 import { Swatch } from '@/ui/components/Swatch';

@@ -14,7 +14,7 @@ export function ListHeading({ row }: { row: string }): ReactElement {
   if (row === NO_MATCHES) {
     return (
       <View style={styles.none}>
-        <AppText role="heading" size="heading" bold style={styles.title}>
+        <AppText role="heading" bold style={styles.title}>
           {t('parts.noMatches')}
         </AppText>
         <ClearFiltersButton kind="plain" style={styles.clear} />

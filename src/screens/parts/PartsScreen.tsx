@@ -19,6 +19,7 @@ import { ReadFailure } from '../messages/ReadFailure';
 import { AdjustSheet } from '../stock/AdjustSheet';
 import { TransferDialog } from '../transfer/TransferDialog';
 import { AddOverList, type ScrollFollower } from './AddOverList';
+import { BackupReminder } from './BackupReminder';
 import { ClearFiltersButton } from './ClearFiltersButton';
 import { ListStatus } from './ListStatus';
 import { NoParts } from './NoParts';
@@ -94,7 +95,11 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
     <>
       <Toolbar />
       {renderBody()}
-      <ListDock room={dockRoom} onNeedsRoom={setDockRoom}>
+      <ListDock
+        room={dockRoom}
+        onNeedsRoom={setDockRoom}
+        footer={<BackupReminder onExport={() => transfer.exportBackup('share')} />}
+      >
         {listing?.total && !problem ? <AddOverList ref={add} onPress={addPart} /> : null}
       </ListDock>
       {adjustedId ? (

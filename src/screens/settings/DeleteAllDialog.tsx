@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { plainCode } from '@/core/fields';
 import { useInventory } from '@/hooks/useInventory';
 import { removeCachedFiles } from '@/services/files';
+import { AppText } from '@/ui/components/AppText';
 import { Field, type FieldHandle } from '@/ui/components/Field';
 import { showToast } from '@/ui/toasts';
 
@@ -36,10 +37,12 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactElem
       onClose={onClose}
       onReady={() => field.current?.focus()}
     >
+      <AppText bold>{t('settings.typeDelete')}</AppText>
       <Field
         ref={field}
         testID="delete-all-text"
-        label={t('settings.typeDelete')}
+        label={t('settings.confirmation')}
+        accessibilityHint={t('settings.typeDelete')}
         autoCapitalize="characters"
         autoCorrect={false}
         value={typed}

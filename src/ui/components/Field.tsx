@@ -93,7 +93,7 @@ export function Field(props: Props): ReactElement {
           ref={input}
           aria-label={isRequired ? t('common.required', { label }) : label}
           aria-invalid={error !== undefined}
-          accessibilityHint={error}
+          accessibilityHint={error ?? props.accessibilityHint}
           placeholderTextColor={usePalette().secondary}
           selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
           onFocus={() => {

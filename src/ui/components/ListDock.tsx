@@ -9,6 +9,8 @@ export const FIRST_DOCK_ROOM = 132;
 interface Props {
   /** The floating button, which a toast lifts. */
   children: ReactNode;
+  /** A line that stays, under the toast. */
+  footer?: ReactNode;
   /** The room that the list leaves under its last row. */
   room: number;
   /** It is never given back, as that could move the rows under a finger. */
@@ -16,7 +18,7 @@ interface Props {
 }
 
 /** Floats on a list's bottom edge, where it covers a row's buttons before its words. */
-export function ListDock({ children, room, onNeedsRoom }: Props): ReactElement {
+export function ListDock({ children, footer, room, onNeedsRoom }: Props): ReactElement {
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) => layout.height > room && onNeedsRoom(layout.height)}
@@ -24,6 +26,7 @@ export function ListDock({ children, room, onNeedsRoom }: Props): ReactElement {
     >
       {children}
       <ToastHost />
+      {footer}
     </View>
   );
 }

@@ -1,0 +1,41 @@
+import { names, press, renderApp, type } from '@/testing/jest/renderApp';
+import { labelled, partInput } from '@/testing/sampleData';
+import { screen } from 'expo-router/testing-library';
+
+async function editColor(label) {
+  await press('tab-lists');
+  await press('segment-color');
+  await press(screen.getByLabelText(`Edit ${label}`));
+}
+
+test('renaming a label to one that exists offers a merge, and the filter follows', async () => {
+  await renderApp({}, async (_, repository) => {
+    for (const [name, color] of Object.entries({ A: 'Gold', B: 'Gold', C: 'ゴールド', D: 'Red' }))
+      await repository.savePart(partInput(name, 1, labelled({ color })));
+  });
+  await press('open-filter');
+  await press(screen.getByRole('checkbox', { name: 'Gold' }));
+  await press('filter-apply');
+  await editColor('Gold');
+  await type('option-label', 'ｺﾞｰﾙﾄﾞ');
+  await press('option-save');
+  expect(screen.getByTestId('merge-offer')).toHaveTextContent(/Merge “Gold” into it\? 2 parts/);
+  await press('dialog-confirm');
+  await press('tab-parts');
+  expect(screen.getByTestId('active-filter')).toHaveTextContent('ゴールド ✕');
+  expect(names()).toEqual(['C', 'B', 'A']);
+});
+
+test('an old colour called Unset takes a swatch and keeps its label', async () => {
+  const { repository } = await renderApp({}, (storage) =>
+    storage.database.exec(
+      "INSERT INTO options VALUES ('o', 'color', 'Unset', NULL, 1, '', 'unset', '')",
+    ),
+  );
+  await editColor('“Unset”');
+  await type('option-hex', '#112233');
+  await press('option-save');
+  expect((await repository.exportAll()).options).toMatchObject([
+    { label: 'Unset', hex: '#112233' },
+  ]);
+});
