@@ -68,6 +68,10 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await app.id('left-out').scrollIntoViewIfNeeded();
       await check('csv-rows');
       await app.finishSheet('dialog-cancel');
+      await app.pickCsv(Buffer.from('品名,数量,使用数,残り,購入先\n丸カン,100,30,70,店A\n'));
+      await app.id('column-choice').first().waitFor();
+      await check('csv-question');
+      await app.finishSheet('dialog-cancel');
       await visitSheet('delete-all', 'delete-all', 'dialog-cancel');
 
       await app.start();
@@ -130,7 +134,16 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await app.id('segment-color').click();
       await check('lists');
       await visitSheet('rename-option', 'rename', 'dialog-cancel');
+      await visitSheet('rename-option', 'merge', 'dialog-cancel', async () => {
+        await app.id('option-label').fill(backup.options.findLast(({ hex }) => hex).label);
+        await app.id('option-save').click();
+      });
       await visitSheet('delete-option', 'delete-option', 'dialog-cancel');
+
+      await page.clock.setSystemTime(Date.now() + 31 * 86_400_000);
+      await app.start();
+      await app.id('backup-reminder').waitFor();
+      await check('reminder');
     });
   });
 }

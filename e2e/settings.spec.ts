@@ -72,6 +72,8 @@ test('a new option in a long list is brought into view, with a word', async ({ a
   await app.addOption('color', 'Moss');
   await expect(app.id('option-row').filter({ hasText: 'Moss' })).toBeInViewport({ ratio: 1 });
   await expect(app.id('toast')).toHaveText('Added “Moss”');
+  const row = await app.id('option-row').filter({ hasText: 'Moss' }).boundingBox();
+  expect(row.y + row.height).toBeLessThanOrEqual((await app.id('add-option').boundingBox()).y);
 });
 
 test('the empty app restores a backup without a warning, and Settings dates each export', async ({
@@ -97,8 +99,8 @@ test('a spreadsheet with no header is mapped by hand, previewed, and exported ag
     'a.tsv',
   );
   for (const [field, column] of [
-    ['color', 'B: White'],
     ['quantity', 'C: 8.0'],
+    ['color', 'B: White'],
   ]) {
     await app.id(`column-${field}`).tap();
     await app.id('column-choice').filter({ hasText: column }).tap();
@@ -108,7 +110,9 @@ test('a spreadsheet with no header is mapped by hand, previewed, and exported ag
     'DB02008 in stock · White',
     '=A1+13 in stock · Black',
   ]);
-  await expect(app.id('left-out')).toHaveText([/^Row 3 “Chain” › Quantity\s+Enter a whole number/]);
+  await expect(app.id('left-out')).toHaveText([
+    /^Row 3 “Chain” › Quantity “1\.5”\s+This isn’t a whole number/,
+  ]);
   await app.finishSheet('dialog-confirm');
   await app.expectNames(['DB0200', '=A1+1']);
 
@@ -128,4 +132,60 @@ test('the file readers load only when they are needed', async ({ app, page }) =>
   await app.id('encoding-shift_jis').tap();
   await expect(app.id('preview-part')).toContainText(['丸カン', 'ｶﾆｶﾝ']);
   expect(await loaded()).toBe(true);
+});
+
+test('a doubtful quantity is asked for, and the preview accounts for every row and column', async ({
+  app,
+}) => {
+  await app.pickCsv(
+    Buffer.from('在庫表\n品名,数量,使用数,残り\n丸カン,100,30,70\n合計,100,30,70\n'),
+  );
+  await expect(app.id('column-choice')).toHaveText([
+    'None',
+    'B: 数量 (100 / 100)',
+    'C: 使用数 (30 / 30)',
+    'D: 残り (70 / 70)',
+  ]);
+  await expect(app.id('dialog-confirm')).toBeDisabled();
+  await app.id('column-choice').last().tap();
+  await expect(app.id('unused-columns')).toHaveText('Not imported: B: 数量, C: 使用数');
+  await expect(app.id('left-out')).toHaveText([/^Row 4 “合計”\s+This is a total/]);
+  await expect(app.id('above-header')).toHaveText(['Row 1 “在庫表”']);
+  await app.finishSheet('dialog-confirm');
+  expect((await app.exported()).parts).toMatchObject([{ name: '丸カン', quantity: 70 }]);
+});
+
+test('an encoding that fails says so', async ({ app }) => {
+  await app.pickCsv('src/testing/fixtures/spreadsheets/semicolons-windows-1252.csv');
+  await app.id('encoding-shift_jis').tap();
+  await expect(app.id('import-problem')).toContainText(
+    'can’t be read as Japanese (Shift_JIS) either',
+  );
+});
+
+test('an import says when it will change the language', async ({ app }) => {
+  await app.pickBackup(sampleBackup({ parts: 1, language: 'ja' }));
+  await expect(app.text('language will change to 日本語')).toBeVisible();
+});
+
+test('after 30 days a line offers a backup, moves no row, and can be put off', async ({
+  app,
+  page,
+}) => {
+  await app.addPart('Pin', 5);
+  const place = await app.row('Pin').boundingBox();
+  const startAfter = async (days) => {
+    await page.clock.setSystemTime(Date.now() + days * 86_400_000);
+    await app.start();
+  };
+  await startAfter(31);
+  await expect(app.id('backup-reminder')).toBeVisible();
+  expect(await app.row('Pin').boundingBox()).toEqual(place);
+  await app.id('reminder-dismiss').tap();
+  await expect(app.id('backup-reminder')).toHaveCount(0);
+  await startAfter(62);
+  const download = page.waitForEvent('download');
+  await app.id('reminder-export').tap();
+  expect((await download).suggestedFilename()).toMatch(/^parts-backup-/);
+  await expect(app.id('backup-reminder')).toHaveCount(0);
 });

@@ -76,8 +76,11 @@ export function backupFile({ parts, options, language, defaultSort }) {
   };
 }
 
-export function csvFile(parts) {
-  const rows = [FIELDS, ...parts.map((part) => FIELDS.map((field) => part[field]))];
+/** An untidy one has a title, a total, and a second column that could be the quantity. */
+export function csvFile(parts, isUntidy) {
+  const tidy = [FIELDS, ...parts.map((part) => FIELDS.map((field) => part[field]))];
+  const withAmount = tidy.map((cells, index) => [...cells, index === 0 ? 'Amount' : 350]);
+  const rows = isUntidy ? [['My stash'], ...withAmount, ['Total', '', '', '', 9]] : tidy;
   return Buffer.from(rows.map((cells) => cells.join(',')).join('\r\n'));
 }
 

@@ -66,7 +66,9 @@ export const settingsActions = {
         record.options[kind].push(parts[0][kind]);
       }
       say(parts.map(({ name }) => name).join(', '));
-      await app.pick('import-csv', csvFile(parts), 'stash.csv');
+      const isUntidy = dice.oneIn(2);
+      await app.pick('import-csv', csvFile(parts, isUntidy), 'stash.csv');
+      if (isUntidy) await app.id('column-choice').filter({ hasText: 'quantity' }).tap();
       await finishSheet(walk, 'dialog-confirm');
       addParts(record, parts);
       setQuery(record, NOT_NARROWED);

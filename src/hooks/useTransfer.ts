@@ -20,7 +20,7 @@ type Destination = 'share' | 'folder';
 export type Question =
   | { kind: 'backup'; preview: BackupPreview }
   | { kind: 'csv'; preview: CsvPreview }
-  | { kind: 'encoding'; choose(encoding: Encoding): void }
+  | { kind: 'encoding'; failed: Encoding; choose(encoding: Encoding): void }
   | { kind: 'shortened'; keptPerPart: number; proceed(): void }
   | { kind: 'refused'; problem: Problem };
 
@@ -79,7 +79,7 @@ export function useTransfer(): Transfer {
     } catch (error) {
       if (codeOf(error) !== 'csvEncoding') throw error;
       const choose = (next: Encoding): void => afterAnswer(checking, () => previewCsv(file, next));
-      ask({ kind: 'encoding', choose });
+      ask({ kind: 'encoding', failed: encoding, choose });
     }
   }
 

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
+import truncate from 'lodash/truncate';
 
 import type { CsvWords } from '@/core/csv/write';
 import type { FilePlace, Problem } from '@/core/problem';
@@ -41,6 +42,11 @@ export function csvWords(t: TFunction): CsvWords {
     headingOf: (field) => t(`fields.${field}`),
     unitOf: memoize((unit) => unitWord(t, unit, 1)),
   };
+}
+
+/** The start of a file's cell, which can be of any length. */
+export function excerpt(cell: string, length = 30): string {
+  return truncate(cell.slice(0, length * 2).replace(/\s+/g, ' '), { length, omission: '…' });
 }
 
 /** A day in local time, without the year when it is this one. */

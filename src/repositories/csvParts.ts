@@ -1,13 +1,15 @@
 // Parts as a spreadsheet holds them, with labels in place of ids.
 import uniq from 'lodash/uniq';
 
+import { commonSwatches } from '@/core/commonOptions';
 import { CSV_FIELDS } from '@/core/csv/columns';
+import { labelKey } from '@/core/folding';
 import { OPTION_KINDS } from '@/core/types';
 import type { Environment, Movement, OptionKind, Part, CsvPart } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
 import { topIndex } from './customOrder';
-import { ensureOptions } from './options';
+import { ensureOptions, optionsOfKind } from './options';
 import { getParts, ORDERS } from './partQueries';
 import { MOVEMENTS, PARTS } from './tables';
 
@@ -30,9 +32,15 @@ export async function addCsvParts(
   // The first part takes the attempt's id, by which a second try knows that it has nothing to do.
   if ((await getParts(sql, [attemptId])).length > 0) return;
 
+  const swatchOf = commonSwatches();
+  const ownedColors = new Set(
+    (await optionsOfKind(sql, 'color')).map(({ label }) => labelKey(label)),
+  );
+
   async function idsByLabel(kind: OptionKind): Promise<Map<string | null, string | undefined>> {
     const labels = uniq(rows.flatMap((row) => row[kind] ?? []));
-    const inputs = labels.map((label) => ({ label, hex: null }));
+    const isNew = (label: string): boolean => kind === 'color' && !ownedColors.has(labelKey(label));
+    const inputs = labels.map((label) => ({ label, hex: isNew(label) ? swatchOf(label) : null }));
     const ids = await ensureOptions(sql, environment, kind, inputs);
     return new Map(labels.map((label, index) => [label, ids[index]]));
   }

@@ -1,10 +1,17 @@
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 
-import { fileKindOf } from '../fileKind';
-import { ProblemError } from '../problem';
+import { fileKindOf, type FileKind } from '../fileKind';
+import { ProblemError, type ProblemCode } from '../problem';
 import type { PickedFile } from '../types';
 
 export const BACKUP_SIZE_LIMIT = 100 * 1024 * 1024;
+
+const WRONG_KINDS: Partial<Record<FileKind, ProblemCode>> = {
+  table: 'fileIsCsv',
+  workbook: 'csvIsWorkbook',
+  text: 'fileNotBackup',
+  other: 'fileNeither',
+};
 
 /** Whether the text opens an object that it never closes. */
 function isCutShort(text: string): boolean {
@@ -34,9 +41,8 @@ function decodeUtf8(bytes: Uint8Array): string {
 export async function decodeBackupFile(file: PickedFile): Promise<unknown> {
   if (file.size > BACKUP_SIZE_LIMIT) throw new ProblemError({ code: 'fileTooLarge' });
   const bytes = await file.read();
-  const kind = fileKindOf(bytes);
-  if (kind === 'table' || kind === 'workbook') throw new ProblemError({ code: 'fileIsCsv' });
-  if (kind !== 'json' && kind !== 'empty') throw new ProblemError({ code: 'fileNotBackup' });
+  const wrongKind = WRONG_KINDS[fileKindOf(bytes)];
+  if (wrongKind) throw new ProblemError({ code: wrongKind });
   const text = decodeUtf8(bytes);
   try {
     return JSON.parse(text);

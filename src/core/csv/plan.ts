@@ -1,32 +1,32 @@
 // Works out what importing a spreadsheet would add, and what it would leave out.
 import memoize from 'lodash/memoize';
 
-import { checkLabel, checkName, checkNote, checkTypedCount, isBlank, isUnsetWord } from '../fields';
 import { labelKey } from '../folding';
-import { refused, type Checked, type Problem } from '../problem';
 import { nameKey } from '../search/spelling';
-import { OPTION_KINDS, type Option, type CsvPart, type Unit } from '../types';
-import { checkUnitWord, splitUnit } from '../units';
-import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
-import { withoutApostrophe } from './formulas';
+import { OPTION_KINDS, type CsvPart, type Option } from '../types';
+import type { CsvLayout, CsvRow } from './columns';
+import { rowSorter } from './rowKinds';
+import { partReader, type RowFault } from './rowParts';
 
-const TITLE_LENGTH = 30;
-
-export interface LeftOut {
+export interface LeftOut extends RowFault {
   row: number;
-  /** The start of the row's name. */
+  /** The row's name, or else its first cell. */
   title: string;
-  field?: CsvField;
-  problem: Problem;
 }
 
+/** Every row that isn't empty is the header, or is in one of the four lists. */
 export interface CsvPlan {
   parts: CsvPart[];
-  newOptions: number;
-  /** Rows that break a rule. */
+  /** Rows that break a rule, or are no parts. */
   faulty: LeftOut[];
   /** Rows that match a part that is already owned. */
   owned: LeftOut[];
+  aboveHeader: CsvRow[];
+  newOptions: number;
+  /** Parts to add that share their name with an owned one. */
+  namesakes: number;
+  /** Parts to add that are the same as an earlier row. */
+  repeats: number;
 }
 
 export interface Owned {
@@ -34,71 +34,35 @@ export interface Owned {
   options: Option[];
 }
 
-function checkCsvQuantity(cell: string): Checked<number> {
-  if (isBlank(cell)) return { value: 0 };
-  // Not ".000", which is a thousand in much of Europe.
-  return checkTypedCount(splitUnit(cell).number.replace(/(?<=\d)\.00?$/, ''), 0);
-}
-
-/** From its own column, or from after the quantity. */
-function checkCsvUnit(cell: string, quantityCell: string): Checked<Unit | null> {
-  const { unit } = splitUnit(quantityCell);
-  if (isBlank(cell)) return { value: unit ?? null };
-  const checked = checkUnitWord(cell);
-  return checked.problem || unit === undefined || unit === checked.value
-    ? checked
-    : refused('unitsDiffer');
-}
-
-function checkCsvLabel(cell: string): Checked<string | null> {
-  return isBlank(cell) || isUnsetWord(cell.trim()) ? { value: null } : checkLabel(cell);
-}
-
-export function planCsv(rows: CsvRow[], { header, columns }: CsvLayout, owned: Owned): CsvPlan {
-  // A few labels fill thousands of cells.
-  const [label, keyOf] = [memoize(checkCsvLabel), memoize(labelKey)];
-  const rules: {
-    [Field in CsvField]: (cell: string, quantityCell: string) => Checked<CsvPart[Field]>;
-  } = {
-    name: checkName,
-    category: label,
-    color: label,
-    size: label,
-    quantity: checkCsvQuantity,
-    unit: checkCsvUnit,
-    note: checkNote,
-  };
+export function planCsv(rows: CsvRow[], layout: CsvLayout, owned: Owned): CsvPlan {
+  const [keyOfLabel, keyOfName] = [memoize(labelKey), memoize(nameKey)];
   const identity = (part: CsvPart): string =>
-    [nameKey(part.name), ...OPTION_KINDS.map((kind) => keyOf(part[kind] ?? ''))].join('\n');
+    [keyOfName(part.name), ...OPTION_KINDS.map((kind) => keyOfLabel(part[kind] ?? ''))].join('\n');
   const ownedParts = new Set(owned.parts.map(identity));
-  const width = rows[header]?.cells.length ?? Infinity;
-  const plan: CsvPlan = { parts: [], newOptions: 0, faulty: [], owned: [] };
+  const ownedNames = new Set(owned.parts.map(({ name }) => keyOfName(name)));
+  const [whyNoPart, read] = [rowSorter(rows, layout), partReader(rows, layout)];
+  const plan: Pick<CsvPlan, 'parts' | 'faulty' | 'owned'> = { parts: [], faulty: [], owned: [] };
 
-  for (const { number, cells } of rows.slice(header + 1)) {
-    const cell = (field: CsvField): string =>
-      withoutApostrophe(cells[columns[field] ?? -1]?.trim() ?? '');
-    const place = { row: number, title: cell('name').slice(0, TITLE_LENGTH) };
-    const checked = CSV_FIELDS.map((field) => ({
-      field,
-      ...rules[field](cell(field), cell('quantity')),
-    }));
-    // An unquoted comma, as in 1,200, has moved every cell after it.
-    const fault = cells.slice(width).every(isBlank)
-      ? checked.find(({ problem }) => problem)
-      : { field: undefined, ...refused('extraCells') };
-    if (fault?.problem) {
-      plan.faulty.push({ ...place, field: fault.field, problem: fault.problem });
-      continue;
-    }
-    const part = Object.fromEntries(checked.map(({ field, value }) => [field, value])) as CsvPart;
-    const isOwned = ownedParts.size > 0 && ownedParts.has(identity(part));
-    if (isOwned) plan.owned.push({ ...place, ...refused('alreadyOwned') });
-    else plan.parts.push(part);
+  for (const row of rows.slice(layout.header + 1)) {
+    const title = row.cells[layout.columns.name[0] ?? -1] || (row.cells.find(Boolean) ?? '');
+    const place = { row: row.number, title };
+    const code = whyNoPart(row);
+    const found = code ? { problem: { code } } : read(row);
+    if (!('part' in found)) plan.faulty.push({ ...place, ...found });
+    else if (!ownedParts.has(identity(found.part))) plan.parts.push(found.part);
+    else plan.owned.push({ ...place, problem: { code: 'alreadyOwned' } });
   }
 
-  const labels = new Set(owned.options.map((option) => option.kind + keyOf(option.label)));
+  const labels = new Set(owned.options.map(({ kind, label }) => kind + keyOfLabel(label)));
   for (const part of plan.parts) {
-    for (const kind of OPTION_KINDS) if (part[kind] !== null) labels.add(kind + keyOf(part[kind]));
+    for (const kind of OPTION_KINDS)
+      if (part[kind] !== null) labels.add(kind + keyOfLabel(part[kind]));
   }
-  return { ...plan, newOptions: labels.size - owned.options.length };
+  return {
+    ...plan,
+    aboveHeader: rows.slice(0, Math.max(0, layout.header)),
+    newOptions: labels.size - owned.options.length,
+    namesakes: plan.parts.filter(({ name }) => ownedNames.has(keyOfName(name))).length,
+    repeats: plan.parts.length - new Set(plan.parts.map(identity)).size,
+  };
 }

@@ -1,5 +1,7 @@
 // Turns a CSV or TSV file into rows of cells.
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
+import findLastIndex from 'lodash/findLastIndex';
+import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
 import { parse } from 'papaparse';
 
@@ -7,10 +9,14 @@ import { isBlank } from '../fields';
 import { fileKindOf, type FileKind } from '../fileKind';
 import { ProblemError, type ProblemCode } from '../problem';
 import type { PickedFile } from '../types';
-import { findLayout, HEADER_DEPTH, type Encoding, type CsvLayout, type CsvRow } from './columns';
+import type { CsvLayout, CsvRow, Encoding } from './columns';
+import { findLayout, HEADER_DEPTH, headerScore } from './layout';
 
 const SIZE_LIMIT = 10 * 1024 * 1024;
 const ROW_LIMIT = 50_000;
+/** Room for a row of Excel's 16,384 cells, most of them empty. */
+const ROW_LENGTH_LIMIT = 20_000;
+const COLUMN_LIMIT = 200;
 const SEPARATORS = [',', '\t', ';', '|'];
 const SAMPLE_LENGTH = 65_536;
 /** Comes along when a table is copied from a chat or a web page. */
@@ -18,8 +24,9 @@ const CODE_FENCE = /^```\w*\s*$/;
 
 const WRONG_KINDS: Partial<Record<FileKind, ProblemCode>> = {
   workbook: 'csvIsWorkbook',
-  binary: 'csvNotText',
-  json: 'csvIsBackup',
+  backup: 'csvIsBackup',
+  json: 'fileNeither',
+  other: 'fileNeither',
 };
 
 export interface Csv {
@@ -36,6 +43,26 @@ function decode(bytes: Uint8Array, encoding: Encoding): string {
   throw new ProblemError({ code: 'csvEncoding' });
 }
 
+function rowOf(number: number, cells: string[]): CsvRow {
+  const isFilled = (cell: string): boolean =>
+    cell !== '' && !isBlank(cell) && !CODE_FENCE.test(cell);
+  const filled = cells.slice(0, findLastIndex(cells, isFilled) + 1);
+  return { number, cells: filled.map((cell) => cell.trim()), width: cells.length };
+}
+
+function rowTooLong(row: number): ProblemError {
+  return new ProblemError({ code: 'csvRowTooLong', values: { row } });
+}
+
+/** Before any parsing, which takes many seconds on a line of millions of cells. */
+function refuseLongLine(text: string, newline: string): void {
+  for (let start = 0, line = 1; start < text.length; line++) {
+    const end = text.indexOf(newline, start) + 1 || text.length;
+    if (end - start > ROW_LENGTH_LIMIT) throw rowTooLong(line);
+    start = end;
+  }
+}
+
 /** The one under which a header appears. Title rows mislead the library's own choice. */
 function dialectOf(text: string): { delimiter: string; newline: '\r' | '\n' } {
   const sample = text.slice(0, SAMPLE_LENGTH);
@@ -45,29 +72,32 @@ function dialectOf(text: string): { delimiter: string; newline: '\r' | '\n' } {
   const newline = guess.linebreak === '\r' ? '\r' : '\n';
   const delimiter = maxBy([guess.delimiter, ...SEPARATORS], (candidate) => {
     const { data } = parse<string[]>(sample, { ...options, delimiter: candidate, newline });
-    const { header, columns } = findLayout(data.map((cells) => ({ number: 0, cells })));
-    return header < 0 ? 0 : Object.keys(columns).length;
+    return max(data.map((cells) => headerScore(rowOf(0, cells.slice(0, COLUMN_LIMIT)))));
   });
   return { delimiter: delimiter ?? guess.delimiter, newline };
 }
 
 function rowsOf(text: string): CsvRow[] {
   const dialect = dialectOf(text);
+  refuseLongLine(text, dialect.newline);
   // Typed by hand, a quoted cell often has a space before it, and would be split.
   const quotedCell = new RegExp(
-    `(^|[\\r\\n${dialect.delimiter}])[ \u3000]*("[^"]*(?:""[^"]*)*")`,
+    `(^|[\\r\\n${dialect.delimiter}])[ \u3000]*("[^"]*(?:""[^"]*){0,1000}")`,
     'g',
   );
   const rows: CsvRow[] = [];
-  let number = 0;
+  let [number, start] = [0, 0];
   parse<string[]>(text.replace(quotedCell, '$1$2').trimEnd(), {
     ...dialect,
-    step({ data: cells, errors }) {
+    step({ data, errors, meta }) {
       number++;
       // An open quote swallows the rows after it, so none of them can be trusted.
       if (errors.length > 0) throw new ProblemError({ code: 'csvQuotes', values: { row: number } });
-      if (!cells.every((cell) => isBlank(cell) || CODE_FENCE.test(cell)))
-        rows.push({ number, cells });
+      const row = rowOf(number, data);
+      if (meta.cursor - start > ROW_LENGTH_LIMIT || row.cells.length > COLUMN_LIMIT)
+        throw rowTooLong(number);
+      start = meta.cursor;
+      if (row.cells.length > 0) rows.push(row);
       if (rows.length > ROW_LIMIT + HEADER_DEPTH) throw new ProblemError({ code: 'csvTooLarge' });
     },
   });

@@ -1,8 +1,8 @@
 import { unparse } from 'papaparse';
 
 import type { CsvPart, Unit } from '../types';
+import { NEEDS_APOSTROPHE } from './apostrophes';
 import { CSV_FIELDS, type CsvField } from './columns';
-import { NEEDS_APOSTROPHE } from './formulas';
 
 /** Without it, Excel reads the file in the system's own encoding. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -79,8 +79,10 @@ describe('a refused file changes nothing', () => {
       ['fileNotUtf8', Buffer.from(`\ufeff${clean}`, 'utf16le')],
       ['fileNotJson', `// Mine, edited\n${clean}`],
       ['fileIsCsv', 'name,quantity\nPin,3'],
-      ['fileNotBackup', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x2c])],
-      ['fileNotBackup', '%PDF-1.7\n1 0 obj, \xe2'],
+      ['fileNeither', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x2c])],
+      ['fileNeither', '%PDF-1.7\n1 0 obj, \xe2'],
+      ['fileNeither', 'PK\x03\x04 photos/a.jpg'],
+      ['fileNeither', '<html><p>a, b</p>'],
       ['fileNotBackup', '{"schemaVersion":2,"layers":[]}'],
       ['fileNotJson', clean.replace('"quantity":143,', '"quantity":143,,')],
       ['fileCutShort', ''],
@@ -228,6 +230,26 @@ test('a backup of several batches comes back whole', async () => {
   const { parts, movements } = await repository.exportAll();
   expect(JSON.stringify(parts)).toBe(JSON.stringify(backup.parts));
   expect(movements).toEqual(backup.movements);
+});
+
+test('a backup is due 30 days after the first part, a backup or a dismissal, if anything has changed', async () => {
+  const dueAfter = (days) => (storage.wait(days * 86_400_000), repository.isBackupDue());
+  const change = async () => (
+    storage.wait(1),
+    repository.tapQuantity((await repository.exportAll()).parts[0].id, 1)
+  );
+  expect([await dueAfter(29), await dueAfter(1)]).toEqual([false, true]);
+  await repository.postponeBackup();
+  expect([await dueAfter(29), await dueAfter(1)]).toEqual([false, true]);
+  for (const backUp of [() => repository.recordExport(), () => importFile(clean)]) {
+    await backUp();
+    expect(await dueAfter(40)).toBe(false);
+    await backUp();
+    await change();
+    expect([await dueAfter(29), await dueAfter(1)]).toEqual([false, true]);
+  }
+  await repository.deleteAll();
+  expect(await dueAfter(40)).toBe(false);
 });
 
 test('deleting all data keeps the language', async () => {

@@ -2,12 +2,14 @@ import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
+import { withColumn } from '@/core/csv/columns';
 import { checkName } from '@/core/fields';
 import { planCsv, readCsv, writeCsv } from '@/core/fileFormats';
 import { UNITS } from '@/core/types';
 import { createI18n } from '@/i18n/createI18n';
 import { csvWords } from '@/i18n/format';
 import expected from '@/testing/fixtures/spreadsheets/expected.json';
+import short from '@/testing/fixtures/spreadsheets/short.json';
 import { ledgerFaults } from '@/testing/ledgerFaults';
 import { MemoryStorage } from '@/testing/memoryStorage';
 import { partInput } from '@/testing/sampleData';
@@ -23,15 +25,25 @@ const fixture = (name) => readFileSync(`src/testing/fixtures/spreadsheets/${name
 const withoutNulls = (part) =>
   Object.fromEntries(Object.entries(part).filter(([, value]) => value !== null));
 
-async function plan(content, { encoding = 'utf-8', columns } = {}) {
+/** `columns` are the user's choices, in order. */
+async function plan(content, { encoding = 'utf-8', columns = {} } = {}) {
   const bytes = Buffer.from(content);
-  const { rows, layout } = await readCsv({ size: bytes.length, read: async () => bytes }, encoding);
+  const { rows, layout: found } = await readCsv(
+    { size: bytes.length, read: async () => bytes },
+    encoding,
+  );
+  const layout = Object.entries(columns).reduce(
+    (old, [role, column]) => withColumn(old, role, column),
+    found,
+  );
   const owned = {
     parts: await repository.listCsvParts(),
     options: (await repository.readCatalog()).options,
   };
-  return planCsv(rows, { ...layout, columns: columns ?? layout.columns }, owned);
+  return { ...planCsv(rows, layout, owned), layout, rows };
 }
+
+const brief = ({ name, quantity, unit }) => [name, quantity, ...(unit ? [unit] : [])];
 
 const importFile = async (...args) => repository.addCsvParts((await plan(...args)).parts);
 
@@ -49,6 +61,170 @@ test.each([
 
   const again = await plan(fixture(name), choices);
   expect([again.parts, again.newOptions, again.owned.length]).toEqual([[], 0, parts.length]);
+});
+
+const MORE_FILES = [
+  {
+    csv: 'Name,Qty\nPin,5,\nRing,3',
+    adds: [
+      ['Pin', 5],
+      ['Ring', 3],
+    ],
+  },
+  {
+    csv: 'Name,Qty,Price\nPin,5,100,\nRing,3,20,',
+    adds: [
+      ['Pin', 5],
+      ['Ring', 3],
+    ],
+  },
+  { csv: 'Name,Qty,Note\nPin,1,200,\nRing,2,500,', adds: [], rowsLeftOut: [2, 3] },
+  { csv: 'Name,Qty,Note\nPin,1,200\nRing,2', adds: [['Ring', 2]], rowsLeftOut: [2] },
+  { csv: 'Name,Size,Qty,Note\nCord, waxed,4,10,\nPin,4,5,', adds: [['Pin', 5]], rowsLeftOut: [2] },
+  {
+    csv: 'Bead name,Stock no.,Stock location,Stock value,On hand\nPin,A7,Box 2,900,5',
+    adds: [['Pin A7', 5]],
+  },
+  { csv: 'Item #,Description,In stock?,QTY.\n5328,Bicone,yes,12', adds: [['Bicone 5328', 12]] },
+  {
+    csv: 'Name,Qty (g)\nSeed,20\nClasp,3 pcs',
+    adds: [
+      ['Seed', 20, 'g'],
+      ['Clasp', 3],
+    ],
+  },
+  { csv: 'Name,Qty,Units\nSeed,20,g', adds: [['Seed', 20, 'g']] },
+  {
+    csv: 'Name;Qty\nPin;120,0\nRing;12\u202f000\nCord;3 yd',
+    adds: [
+      ['Pin', 120],
+      ['Ring', 12_000],
+    ],
+    rowsLeftOut: [4],
+  },
+  {
+    csv: 'Name,Qty,Unit\nSeed,1,kg\nCord,5m,cm\nChain,5cm,cm',
+    adds: [['Chain', 5, 'cm']],
+    rowsLeftOut: [2, 3],
+  },
+  { csv: 'Name,Color\nPin,Gold', adds: [['Pin', 0]] },
+  {
+    csv: 'Pin\nRing',
+    adds: [
+      ['Pin', 0],
+      ['Ring', 0],
+    ],
+  },
+  {
+    csv: '在庫\n作成日,2026\n【パーツ名】,現在の在庫数,在庫金額\n丸カン,10,500',
+    adds: [['丸カン', 10]],
+  },
+  {
+    csv: 'Name,Qty\nPin,5\nName,Qty\nRing,3\nGrand total:,8',
+    adds: [
+      ['Pin', 5],
+      ['Ring', 3],
+    ],
+    rowsLeftOut: [3, 5],
+  },
+  {
+    csv: 'No,品名,残数\n1,時計チャーム,4\n,ビーズ 小計,4\n【合　計】,1点,4',
+    adds: [['時計チャーム', 4]],
+    rowsLeftOut: [3, 4],
+  },
+  {
+    csv: 'Name,Category,Qty\nTotal eclipse,Beads,2\nMix,Beads,',
+    adds: [
+      ['Total eclipse', 2],
+      ['Mix', 0],
+    ],
+  },
+  { csv: 'Name,Qty (min)\nPin,10', asksForQuantity: true },
+  { csv: 'Item,Amount\nPin,350', asksForQuantity: true },
+  { csv: '品名,購入数\n丸カン,100', asksForQuantity: true },
+  { csv: 'Name,Qty,Qty used\nPin,100,30', asksForQuantity: true },
+  { csv: 'Name,Qty,Weight (g)\nSeed,2,20', asksForQuantity: true },
+  { csv: 'Czech 4mm,Beads,Red,120', asksForQuantity: true, afterChoosingNone: [['Czech 4mm', 0]] },
+];
+
+test.each([...short.files, ...MORE_FILES])(
+  '$csv',
+  async ({ csv, asksForQuantity = false, ...right }) => {
+    const { layout, parts, faulty } = await plan(csv);
+    expect(layout.asksForQuantity).toBe(asksForQuantity);
+    if (right.adds) {
+      expect(parts.map(brief)).toEqual(right.adds);
+      expect(faulty.map(({ row }) => row)).toEqual(right.rowsLeftOut ?? []);
+    }
+    if (right.afterChoosingNone) {
+      const chosen = await plan(csv, { columns: { quantity: undefined } });
+      expect([chosen.layout.asksForQuantity, chosen.parts.map(brief)]).toEqual([
+        false,
+        right.afterChoosingNone,
+      ]);
+    }
+  },
+);
+
+test('a place goes into the note, and any other column that is added to it keeps its heading', async () => {
+  const csv = '品名,在庫数,保管場所,備考,単価\n丸カン,1,A-1,予備,120';
+  expect((await plan(csv)).parts[0].note).toBe('A-1\n予備');
+  expect((await plan(csv, { columns: { note: 4 } })).parts[0].note).toBe('A-1\n予備\n単価: 120');
+});
+
+test('a new colour gets its common swatch, and one that is owned stays as it is', async () => {
+  await repository.createOption('color', { label: 'Gold', hex: null });
+  await importFile('Name,Color,Qty\nA,ｼﾙﾊﾞｰ,1\nB,gold,1\nC,Moss,1');
+  const { options } = await repository.readCatalog();
+  expect(options.map(({ hex }) => hex)).toEqual([null, '#C0C0C0', null]);
+});
+
+test('the plan counts namesakes of owned parts, and repeated rows', async () => {
+  await repository.savePart(partInput('Pin'));
+  expect(await plan('Name,Color,Qty\nPin,Red,1\nRing,,1\nring,,2')).toMatchObject({
+    namesakes: 1,
+    repeats: 1,
+  });
+});
+
+test('every row of any file is the header, is added, or is shown as left out', async () => {
+  await repository.savePart(partInput('Pin'));
+  const words =
+    'Name Qty Color Note Amount 品名 在庫数 品番 単位 Total 合計 Beads Pin Ring 丸カン 1 200 1.5 10g -3 約9';
+  const cell = fc.constantFrom(...words.split(' '), '', '', ' ', 'x'.repeat(61));
+  const table = fc.array(fc.array(cell, { minLength: 1, maxLength: 5 }), {
+    minLength: 1,
+    maxLength: 12,
+    size: 'max',
+  });
+  const causes = new Set();
+  await fc.assert(
+    fc.asyncProperty(table, fc.constantFrom(',', ';', '\t'), async (lines, separator) => {
+      const found = await plan(lines.map((cells) => cells.join(separator)).join('\n')).catch(
+        (error) => {
+          expect(error.message).toBe('csvEmpty');
+        },
+      );
+      if (!found) return;
+      const { parts, faulty, owned, aboveHeader, layout, rows } = found;
+      const listed = [
+        ...[...faulty, ...owned].map(({ row }) => row),
+        ...aboveHeader.map(({ number }) => number),
+      ];
+      const filled = lines.flatMap((cells, index) => (cells.join('').trim() ? index + 1 : []));
+      // A row of separators alone is empty only when they are the ones that the file is read by.
+      const rest = rows
+        .map(({ number }) => number)
+        .filter((row) => !listed.includes(row) && row !== rows[layout.header]?.number);
+      expect(rows.map(({ number }) => number)).toEqual(expect.arrayContaining(filled));
+      expect([new Set(listed).size, parts.length]).toEqual([listed.length, rest.length]);
+      faulty.forEach(({ problem }) => causes.add(problem.code));
+    }),
+    { seed: 20270106, numRuns: 600 },
+  );
+  expect([...causes]).toEqual(
+    expect.arrayContaining(['secondHeader', 'underSecondHeader', 'totalRow', 'extraCells']),
+  );
 });
 
 describe('files as people save them', () => {
@@ -82,8 +258,8 @@ describe('files as people save them', () => {
     ['units and zero decimals', csv().replace('"1,200"', '1200.0').replace(',5', ',５個')],
     ['UTF-16', Buffer.from(`\ufeff${csv(table, '\t')}`, 'utf16le'), 'utf-16'],
   ])('%s', async (_, content, encoding = 'utf-8') => {
-    const { parts, faulty } = await plan(content, { encoding });
-    expect(faulty).toEqual([]);
+    const { parts, faulty, layout } = await plan(content, { encoding });
+    expect([faulty, layout.asksForQuantity]).toEqual([[], false]);
     expect(parts.map(withoutNulls)).toEqual([
       { name: 'Cord, waxed', color: 'Black', size: '1/16"', quantity: 1200 },
       { name: '丸カン', color: 'ゴールド', quantity: 5 },
@@ -118,9 +294,17 @@ test('a row that breaks a rule is listed with its cause, unchanged, and stops no
 test.each([
   ['csvEncoding', fixture('ja-excel-shift_jis.csv')],
   ['csvEncoding', Buffer.from('Name\nPin', 'utf16le')],
-  ['csvIsWorkbook', 'PK\x03\x04\x14\0'],
-  ['csvNotText', '%PDF-1.7'],
-  ['csvIsBackup', '{"schemaVersion":1}'],
+  ['csvIsWorkbook', 'PK\x03\x04\x14\0 xl/workbook.xml'],
+  ['fileNeither', 'PK\x03\x04\x14\0 word/document.xml'],
+  ['fileNeither', '%PDF-1.7'],
+  ['fileNeither', '<!DOCTYPE html><p>a, b</p>'],
+  ['fileNeither', '{"schemaVersion":1,"layers":[1,2]}'],
+  ['fileNeither', '[{"name":"Pin","qty":1}]'],
+  ['csvIsBackup', '{"schemaVersion":1,"parts":[]}'],
+  ['csvRowTooLong', `Name,Qty\n"${'""'.repeat(5_000_000)}",1`],
+  ['csvRowTooLong', `Name,Qty\n"${'""\n'.repeat(1_000_000)}",1`],
+  ['csvRowTooLong', `Name,Qty\nPin${','.repeat(10_000_000)}`],
+  ['csvRowTooLong', `Name,Qty\n${'a,'.repeat(201)}`],
   ['csvEmpty', 'Name,Qty\n,\n'],
   ['csvQuotes', 'Name,Qty\n"Rose pin,1\nRing,2'],
   ['csvTooLarge', `Name\n${'a\n'.repeat(50_001)}`],
@@ -197,6 +381,8 @@ test('an export imports into an empty app as the same parts, for any names and n
     ' ',
     '|',
     'Name',
+    'Total',
+    '合計',
     'カン',
     '\ufeff',
     '{',
@@ -230,7 +416,9 @@ test('an export imports into an empty app as the same parts, for any names and n
         const parts = await source.listCsvParts();
         const { t } = createI18n(language);
         repository = new MemoryStorage().open();
-        await importFile(writeCsv(parts, csvWords(t)));
+        const file = writeCsv(parts, csvWords(t));
+        expect((await plan(file)).layout.asksForQuantity).toBe(false);
+        await importFile(file);
         expect(await repository.listCsvParts()).toEqual(parts);
         compared += parts.length - 1;
       },

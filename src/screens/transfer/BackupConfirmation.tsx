@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useInventory } from '@/hooks/useInventory';
+import { useCatalog, useInventory } from '@/hooks/useInventory';
 import { formatMoment } from '@/i18n/format';
 import type { BackupPreview } from '@/services/transfer';
 import { AppText, Overline } from '@/ui/components/AppText';
@@ -31,6 +31,8 @@ export function BackupConfirmation({
   const { t } = useTranslation();
   const inventory = useInventory();
   const { backup, current, reconciledParts, newestChange } = preview;
+  const { language } = backup.settings;
+  const spoken = useCatalog('preferences').language;
   const isEmpty = current.parts + current.options === 0;
   const inFile = {
     parts: backup.parts.length,
@@ -44,9 +46,7 @@ export function BackupConfirmation({
       confirmLabel={t(isEmpty ? 'transfer.import' : 'transfer.replace')}
       isHarmless={isEmpty}
       onConfirm={() => inventory.importBackup(backup)}
-      onConfirmed={() =>
-        showToast({ message: t('transfer.imported', { lng: backup.settings.language }) })
-      }
+      onConfirmed={() => showToast({ message: t('transfer.imported', { lng: language }) })}
       onClose={onClose}
     >
       <Entry title={t('transfer.file')} text={preview.fileName} />
@@ -55,6 +55,11 @@ export function BackupConfirmation({
       ) : null}
       {isEmpty ? null : <Entry title={t('transfer.now')} text={t('transfer.counts', current)} />}
       <Entry title={t('transfer.inFile')} text={t('transfer.counts', inFile)} />
+      {language === spoken ? null : (
+        <AppText size="detail" tone="warning">
+          {t('transfer.changesLanguage', { language: t(`settings.languages.${language}`) })}
+        </AppText>
+      )}
       {reconciledParts > 0 ? (
         <AppText size="detail" tone="warning">
           {t('transfer.reconciled', { count: reconciledParts })}

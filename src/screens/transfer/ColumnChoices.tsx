@@ -1,16 +1,17 @@
-import omitBy from 'lodash/omitBy';
-import truncate from 'lodash/truncate';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from '@/core/csv/columns';
+import { filledColumns, ROLES, takesSeveral, unusedColumns, withColumn } from '@/core/csv/columns';
+import type { CsvLayout, CsvRow, Role } from '@/core/csv/columns';
+import { excerpt } from '@/i18n/format';
 import { ActionRow } from '@/ui/components/ActionRow';
+import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
 import { Chip, ChipGroup } from '@/ui/components/Chip';
 import { ShowMore } from '@/ui/components/ShowMore';
 
-const SAMPLE_LENGTH = 20;
 const SAMPLE_ROWS = 20;
+const SAMPLE_VALUES = 3;
 
 /** A, B … Z, AA, as a spreadsheet names its columns. */
 function letterOf(column: number): string {
@@ -29,60 +30,84 @@ interface Props {
 /** Which column feeds which field. */
 export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<CsvField>();
-  const top = rows.slice(Math.max(0, layout.header)).slice(0, SAMPLE_ROWS);
-  const width = Math.max(...top.map(({ cells }) => cells.length));
-  const choices = [undefined, ...Array.from({ length: width }, (_, column) => column)];
+  const [open, setOpen] = useState<Role>();
+  const { header, columns, asksForQuantity } = layout;
+  const filled = useMemo(() => filledColumns(rows, header), [rows, header]);
+  const unused = unusedColumns(filled, columns);
+  const sample = rows.slice(header + 1, header + 1 + SAMPLE_ROWS);
 
-  function labelOf(column: number | undefined): string {
-    if (column === undefined) return t('csv.noColumn');
-    const sample = top.map(({ cells }) => cells[column]?.trim()).find(Boolean) ?? '';
-    return `${letterOf(column)}: ${truncate(sample, { length: SAMPLE_LENGTH, omission: '…' })}`;
+  const valuesOf = (column: number): string[] =>
+    sample
+      .flatMap(({ cells }) => cells[column] || [])
+      .slice(0, SAMPLE_VALUES)
+      .map((cell) => excerpt(cell, 12));
+  const titleOf = (column: number): string =>
+    `${letterOf(column)}: ${excerpt(rows[header]?.cells[column] || (valuesOf(column)[0] ?? ''))}`;
+  /** With its first values, which tell a stock from a price better than a heading does. */
+  function choiceOf(column: number): string {
+    const values = valuesOf(column).slice(rows[header]?.cells[column] ? 0 : 1);
+    return values.length > 0 ? `${titleOf(column)} (${values.join(' / ')})` : titleOf(column);
   }
 
-  function choose(field: CsvField, column: number | undefined): void {
-    const others = omitBy(layout.columns, (used) => used === column);
-    onChange({ ...layout, columns: { ...others, [field]: column } });
-    setOpen(undefined);
+  function renderRole(role: Role): ReactElement {
+    const isAsked = role === 'quantity' && asksForQuantity;
+    const isOpen = open === role || (isAsked && !open);
+    const chosen = columns[role];
+    return (
+      <Fragment key={role}>
+        <ActionRow
+          testID={`column-${role}`}
+          label={t(role === 'code' ? 'csv.code' : `fields.${role}`)}
+          value={isAsked ? t('csv.choose') : chosen.map(titleOf).join(', ') || t('csv.noColumn')}
+          aria-expanded={isOpen}
+          onPress={() => setOpen(open === role ? undefined : role)}
+        />
+        {isOpen ? (
+          <ChipGroup>
+            <ShowMore items={[undefined, ...(isAsked ? unused : filled)]} first={SAMPLE_ROWS}>
+              {(shown) =>
+                shown.map((column) => {
+                  const staysOpen = takesSeveral(role) && column !== undefined;
+                  return (
+                    <Chip
+                      key={column ?? -1}
+                      testID="column-choice"
+                      label={column === undefined ? t('csv.noColumn') : choiceOf(column)}
+                      checked={
+                        column === undefined
+                          ? !isAsked && chosen.length === 0
+                          : chosen.includes(column)
+                      }
+                      staysPut={staysOpen}
+                      onPress={() => {
+                        onChange(withColumn(layout, role, column));
+                        if (!staysOpen) setOpen(undefined);
+                      }}
+                    />
+                  );
+                })
+              }
+            </ShowMore>
+          </ChipGroup>
+        ) : null}
+      </Fragment>
+    );
   }
 
   return (
     <Card title={t('csv.columns')}>
-      {CSV_FIELDS.map((field) => (
-        <Fragment key={field}>
-          <ActionRow
-            testID={`column-${field}`}
-            label={t(`fields.${field}`)}
-            value={labelOf(layout.columns[field])}
-            aria-expanded={open === field}
-            onPress={() => setOpen(open === field ? undefined : field)}
-          />
-          {open === field ? (
-            <ChipGroup>
-              <ShowMore items={choices} first={SAMPLE_ROWS}>
-                {(shown) =>
-                  shown.map((column) => (
-                    <Chip
-                      key={column ?? -1}
-                      testID="column-choice"
-                      label={labelOf(column)}
-                      checked={column === layout.columns[field]}
-                      staysPut={false}
-                      onPress={() => choose(field, column)}
-                    />
-                  ))
-                }
-              </ShowMore>
-            </ChipGroup>
-          ) : null}
-        </Fragment>
-      ))}
+      {ROLES.map(renderRole)}
+      {unused.length > 0 ? (
+        <AppText testID="unused-columns" size="detail" tone="warning">
+          {t('csv.unused', { columns: unused.map(titleOf).join(', ') })}
+        </AppText>
+      ) : null}
       <ChipGroup>
         <Chip
           testID="has-header"
           label={t('csv.hasHeader', { row: rows[headerRow]?.number })}
-          checked={layout.header >= 0}
-          onPress={() => onChange({ ...layout, header: layout.header < 0 ? headerRow : -1 })}
+          checked={header >= 0}
+          onPress={() => onChange({ ...layout, header: header < 0 ? headerRow : -1 })}
         />
       </ChipGroup>
     </Card>

@@ -1,11 +1,13 @@
+import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LeftOut } from '@/core/csv/plan';
+import type { CsvLayout } from '@/core/csv/columns';
+import type { CsvPlan, LeftOut } from '@/core/csv/plan';
 import type { CsvPart } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
-import { describeProblem, inStock } from '@/i18n/format';
+import { describeProblem, excerpt, inStock } from '@/i18n/format';
 import type { CsvPreview } from '@/services/transfer';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
@@ -32,16 +34,41 @@ function StoredRow({ part }: { part: CsvPart }): ReactElement {
   );
 }
 
-function LeftOutRow({ row, title, field, problem }: LeftOut): ReactElement {
+/** These are worded for a form elsewhere, where the user can type again. */
+const isAboutCell = (code: string): code is 'wholeNumber' | 'fraction' | 'nameBlank' =>
+  ['wholeNumber', 'fraction', 'nameBlank'].includes(code);
+
+function LeftOutRow({ row, title, field, cell, problem }: LeftOut): ReactElement {
   const { t } = useTranslation();
-  const place = t('csv.row', { row });
-  const record = title ? t('places.titled', { place, title }) : place;
+  const record = t('places.titled', { place: t('csv.row', { row }), title: excerpt(title) });
+  const place = field && t(`fields.${field}`);
+  const quoted =
+    place && cell?.trim() ? t('places.titled', { place, title: excerpt(cell) }) : place;
+  const cause = isAboutCell(problem.code)
+    ? t(`csv.causes.${problem.code}`)
+    : describeProblem(t, problem);
   return (
     <AppText testID="left-out" size="detail">
-      {field ? `${record} › ${t(`fields.${field}`)}` : record}
-      <AppText size="detail" tone="secondary">{`\n${describeProblem(t, problem)}`}</AppText>
+      {quoted ? `${record} › ${quoted}` : record}
+      <AppText size="detail" tone="secondary">{`\n${cause}`}</AppText>
     </AppText>
   );
+}
+
+function summaryOf(t: TFunction, { columns, asksForQuantity }: CsvLayout, plan: CsvPlan): string {
+  if (columns.name.length + columns.code.length === 0) return t('csv.chooseName');
+  if (asksForQuantity) return t('csv.chooseQuantity');
+  const { parts, newOptions, faulty, owned, namesakes, repeats } = plan;
+  return [
+    t('csv.adds', { parts: parts.length, options: newOptions }),
+    faulty.length + owned.length > 0 &&
+      t('csv.leavesOut', { faulty: faulty.length, owned: owned.length }),
+    columns.quantity.length === 0 && t('csv.noQuantity'),
+    namesakes > 0 && t('csv.namesakes', { count: namesakes }),
+    repeats > 0 && t('csv.repeats', { count: repeats }),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** What a spreadsheet would add. Nothing is written until it is confirmed. */
@@ -55,24 +82,17 @@ export function CsvConfirmation({
   const { t } = useTranslation();
   const inventory = useInventory();
   const [layout, setLayout] = useState(preview.layout);
-  const { parts, newOptions, faulty, owned } = useMemo(
-    () => preview.plan(layout),
-    [preview, layout],
-  );
-  const hasNames = layout.columns.name !== undefined;
-  const leftOut = hasNames ? [...faulty, ...owned] : [];
-  const summary = [
-    hasNames ? t('csv.adds', { parts: parts.length, options: newOptions }) : t('csv.chooseName'),
-    leftOut.length > 0 && t('csv.leavesOut', { faulty: faulty.length, owned: owned.length }),
-    // Without it every part would come in at 0, which is easy to miss.
-    hasNames && layout.columns.quantity === undefined && t('csv.noQuantity'),
-  ];
+  const plan = useMemo(() => preview.plan(layout), [preview, layout]);
+  const { name, code } = layout.columns;
+  const isDecided = name.length + code.length > 0 && !layout.asksForQuantity;
+  const parts = isDecided ? plan.parts : [];
+  const leftOut = isDecided ? [...plan.faulty, ...plan.owned] : [];
 
   return (
     <ConfirmDialog
       isHarmless
       title={t('csv.title', { name: preview.fileName })}
-      header={<Live testID="csv-summary" size="detail" text={summary.filter(Boolean).join('\n')} />}
+      header={<Live testID="csv-summary" size="detail" text={summaryOf(t, layout, plan)} />}
       confirmLabel={t('transfer.import')}
       canConfirm={parts.length > 0}
       onConfirm={(attemptId) => inventory.addCsvParts(parts, attemptId)}
@@ -97,6 +117,18 @@ export function CsvConfirmation({
           <ShowMore items={leftOut} first={FIRST_LEFT_OUT}>
             {(shown) => shown.map((one) => <LeftOutRow key={one.row} {...one} />)}
           </ShowMore>
+        </Card>
+      ) : null}
+      {plan.aboveHeader.length > 0 ? (
+        <Card title={t('csv.aboveHeader')}>
+          {plan.aboveHeader.map(({ number, cells }) => (
+            <AppText key={number} testID="above-header" size="detail">
+              {t('places.titled', {
+                place: t('csv.row', { row: number }),
+                title: excerpt(cells.filter(Boolean).join(', ')),
+              })}
+            </AppText>
+          ))}
         </Card>
       ) : null}
     </ConfirmDialog>

@@ -40,7 +40,11 @@ export function TransferDialog({
       return (
         <ImportRefusal
           title={t('csv.encodingTitle')}
-          cause={t('problems.csvEncoding')}
+          cause={
+            question.failed === 'utf-8'
+              ? t('problems.csvEncoding')
+              : t('csv.wrongEncoding', { encoding: t(`csv.encodings.${question.failed}`) })
+          }
           onClose={dismiss}
         >
           {ENCODINGS.map((encoding) => (

@@ -1,11 +1,13 @@
 // Labels that many crafters use, offered for one tap. The swatches are model-made.
-import type { Language, OptionInput, OptionKind } from '@/core/types';
+import { nameKey } from './search/spelling';
+import type { Language, OptionInput, OptionKind } from './types';
 
 type Entry = readonly [ja: string, en: string, hex?: string];
 
 const COLORS: Entry[] = [
   ['ゴールド', 'Gold', '#D4AF37'],
   ['シルバー', 'Silver', '#C0C0C0'],
+  ['ロジウム', 'Rhodium', '#B8BCC2'],
   ['ピンクゴールド', 'Rose gold', '#D9A08B'],
   ['金古美', 'Antique gold', '#8C7040'],
   ['銀古美', 'Antique silver', '#8A8C88'],
@@ -36,6 +38,7 @@ const ENTRIES: Record<OptionKind, Entry[]> = {
     ['基礎金具', 'Findings'],
     ['留め具', 'Clasps'],
     ['ピアス金具', 'Earring findings'],
+    ['イヤリング金具', 'Clip-on findings'],
     ['チェーン', 'Chain'],
     ['チャーム', 'Charms'],
     ['テグス・ワイヤー', 'Thread & wire'],
@@ -51,4 +54,12 @@ const ENTRIES: Record<OptionKind, Entry[]> = {
 
 export function commonOptions(kind: OptionKind, language: Language): OptionInput[] {
   return ENTRIES[kind].map(([ja, en, hex = null]) => ({ label: { ja, en }[language], hex }));
+}
+
+/** The swatch of a common colour, named in either language. */
+export function commonSwatches(): (label: string) => string | null {
+  const byName = new Map(
+    COLORS.flatMap(([ja, en, hex]) => [ja, en].map((name) => [nameKey(name), hex])),
+  );
+  return (label) => byName.get(nameKey(label)) ?? null;
 }

@@ -1,0 +1,101 @@
+// Reads one row of a spreadsheet as a part, by the app's field rules.
+import memoize from 'lodash/memoize';
+
+import { checkLabel, checkName, checkNote, checkTypedCount, isBlank, isUnsetWord } from '../fields';
+import { fold } from '../folding';
+import { refused, type Checked, type Problem } from '../problem';
+import type { CsvPart, Unit } from '../types';
+import { checkUnitWord, splitUnit } from '../units';
+import { withoutApostrophe } from './apostrophes';
+import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
+import { headingOf } from './headings';
+
+export interface RowFault {
+  field?: CsvField;
+  /** What the field held. */
+  cell?: string;
+  problem: Problem;
+}
+
+function checkQuantity(cell: string): Checked<number> {
+  if (isBlank(cell)) return { value: 0 };
+  const text = splitUnit(cell).number;
+  if (/^\d+ ?[a-zぁ-ヿ一-鿿]+\.?$/i.test(text)) return refused('unitUnknown');
+  // Not ".000", which is a thousand in much of Europe.
+  const number = text.replace(/(?<=\d)[.,]00?$/, '');
+  return checkTypedCount(
+    /^\d{1,3}(\s\d{3})+$/.test(number) ? number.replace(/\s/g, ',') : number,
+    0,
+  );
+}
+
+/** From its own column, from after the quantity, or else from the quantity's heading. */
+function checkUnit(
+  cell: string,
+  quantityCell: string,
+  ofHeading: Unit | null,
+): Checked<Unit | null> {
+  const { unit } = splitUnit(quantityCell);
+  if (isBlank(cell)) return { value: unit === undefined ? ofHeading : unit };
+  const checked = checkUnitWord(cell);
+  return checked.problem || unit === undefined || unit === checked.value
+    ? checked
+    : refused('unitsDiffer');
+}
+
+function checkOption(cell: string): Checked<string | null> {
+  return isBlank(cell) || isUnsetWord(cell) ? { value: null } : checkLabel(cell);
+}
+
+export function partReader(
+  rows: CsvRow[],
+  { header, columns }: CsvLayout,
+): (row: CsvRow) => { part: CsvPart } | RowFault {
+  const titles = rows[header]?.cells ?? [];
+  const headings = titles.map(headingOf);
+  const unitOfHeading = headings[columns.quantity[0] ?? -1]?.unit ?? null;
+  // A few labels fill thousands of cells.
+  const option = memoize(checkOption);
+
+  /** Among several, a price would mean nothing without its heading. */
+  const needsTitle = (column: number): boolean =>
+    columns.note.length > 1 &&
+    Boolean(titles[column]) &&
+    headings[column]?.ranks.note === undefined;
+
+  return ({ cells }) => {
+    const at = (column = -1): string => withoutApostrophe(cells[column] ?? '');
+    const name = at(columns.name[0]);
+    const codes = columns.code
+      .map(at)
+      .filter((code) => code && !` ${fold(name)} `.includes(` ${fold(code)} `));
+    const notes = columns.note
+      .filter((column) => at(column) !== '')
+      .map((column) => (needsTitle(column) ? `${titles[column]}: ${at(column)}` : at(column)));
+    const texts: Record<CsvField, string> = {
+      name: [name, ...codes].join(' '),
+      category: at(columns.category[0]),
+      color: at(columns.color[0]),
+      size: at(columns.size[0]),
+      quantity: at(columns.quantity[0]),
+      note: notes.join('\n'),
+      unit: at(columns.unit[0]),
+    };
+    const checked: { [Field in CsvField]: Checked<CsvPart[Field]> } = {
+      name: checkName(texts.name),
+      category: option(texts.category),
+      color: option(texts.color),
+      size: option(texts.size),
+      quantity: checkQuantity(texts.quantity),
+      note: checkNote(texts.note),
+      unit: checkUnit(texts.unit, texts.quantity, unitOfHeading),
+    };
+    for (const field of CSV_FIELDS) {
+      const { problem } = checked[field];
+      if (problem) return { field, cell: texts[field], problem };
+    }
+    return {
+      part: Object.fromEntries(CSV_FIELDS.map((field) => [field, checked[field].value])) as CsvPart,
+    };
+  };
+}
