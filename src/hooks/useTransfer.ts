@@ -66,7 +66,7 @@ export function useTransfer(): Transfer {
       showToast({ message: t('transfer.savedAs', { name: file.name }) });
     else return;
     // The backup is out, even if a full disk has no room for its date.
-    await inventory.recordExport().catch(() => undefined);
+    await inventory.all.recordExport().catch(() => undefined);
   }
 
   async function previewCsv(file: PickedFile, encoding: Encoding): Promise<void> {

@@ -55,7 +55,7 @@ export function useAttributes(form: PartFormState): AttributeActions {
     create: useLatest((kind: OptionKind, input: OptionInput) => {
       // Typed meanwhile, so that a Save which overtakes the write, or follows its failure, has it.
       type(kind, { label: input.label, hex: input.hex ?? '' });
-      submit(async () => choose(kind, (await inventory.ensureOption(kind, input)).id));
+      submit(async () => choose(kind, (await inventory.options.ensure(kind, input)).id));
     }),
     startTyping: useLatest((kind: OptionKind, label: string) => {
       type(kind, {

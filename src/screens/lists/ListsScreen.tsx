@@ -44,7 +44,7 @@ export function ListsScreen(): ReactElement {
 
   function move(id: string, to: number): void {
     const step = moveBetween(ids, ids.indexOf(id), to);
-    if (step) void report(inventory.moveOption(step));
+    if (step) void report(inventory.options.move(step));
   }
 
   function showAdded({ id, label }: Option): void {
@@ -133,7 +133,7 @@ export function ListsScreen(): ReactElement {
           title={t('lists.deleteTitle', { label: deleting.label })}
           message={usedBy > 0 ? t('lists.used', { count: usedBy }) : t('lists.unused')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => inventory.deleteOption(deleting)}
+          onConfirm={() => inventory.options.delete(deleting)}
           onClose={() => setDeleting(undefined)}
         />
       ) : null}

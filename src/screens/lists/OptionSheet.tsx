@@ -54,7 +54,7 @@ export function OptionSheet({
     rival && {
       from: option.label,
       into: rival.label,
-      run: () => inventory.mergeOption(option, rival.id),
+      run: () => inventory.options.merge(option, rival.id),
     };
 
   function store(input: OptionInput): void {
@@ -64,8 +64,8 @@ export function OptionSheet({
       return labelRef.current?.focus();
     }
     submit(async () => {
-      if (option) await inventory.updateOption(option.id, input);
-      else onAdded(await inventory.createOption(kind, input));
+      if (option) await inventory.options.update(option.id, input);
+      else onAdded(await inventory.options.create(kind, input));
       onClose();
     });
   }

@@ -29,7 +29,7 @@ export function BackupReminder({ onExport }: { onExport: () => void }): ReactEle
         glyph="✕"
         label={t('transfer.postpone')}
         testID="reminder-dismiss"
-        onPress={() => void report(inventory.postponeBackup())}
+        onPress={() => void report(inventory.all.postponeBackup())}
       />
     </View>
   );

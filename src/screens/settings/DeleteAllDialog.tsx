@@ -18,7 +18,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactElem
 
   async function deleteAll(): Promise<void> {
     await removeCachedFiles();
-    await inventory.deleteAll();
+    await inventory.all.deleteAll();
     const { needsWipe } = inventory.watch.catalog.get();
     showToast(
       needsWipe

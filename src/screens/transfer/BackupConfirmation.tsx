@@ -45,7 +45,7 @@ export function BackupConfirmation({
       message={isEmpty ? undefined : t('transfer.replaceMessage')}
       confirmLabel={t(isEmpty ? 'transfer.import' : 'transfer.replace')}
       isHarmless={isEmpty}
-      onConfirm={() => inventory.importBackup(backup)}
+      onConfirm={() => inventory.all.importBackup(backup)}
       onConfirmed={() => showToast({ message: t('transfer.imported', { lng: language }) })}
       onClose={onClose}
     >

@@ -40,7 +40,7 @@ test('adding to an owned part adds the amount, on screen and in the database', a
 test('a deleted option leaves the filter and its parts', async () => {
   await narrow(onlyRed());
   expect(shown()).toEqual(['Clasp', 'Pin']);
-  await inventory.deleteOption(red);
+  await inventory.options.delete(red);
   await idle();
   expect(inventory.query.getState().list.filter).toEqual(NO_FILTER);
   expect(shown()).toEqual(['Ring', 'Clasp', 'Pin']);
@@ -56,9 +56,9 @@ test('the default sort applies at once, and at the next start', async () => {
 });
 
 test.each([
-  ['a backup', 'custom', () => inventory.importBackup(sampleBackup({ parts: 2 }))],
-  ['Delete all data', 'custom', () => inventory.deleteAll()],
-  ['a CSV', 'name', () => inventory.addCsvParts([csvPart('Chain')])],
+  ['a backup', 'custom', () => inventory.all.importBackup(sampleBackup({ parts: 2 }))],
+  ['Delete all data', 'custom', () => inventory.all.deleteAll()],
+  ['a CSV', 'name', () => inventory.all.addCsvParts([csvPart('Chain')])],
 ])('%s clears the search and filter, and leaves the sort at %s', async (_, sort, replace) => {
   await narrow(onlyRed(), searchTyped('pin'), typingPaused(), sorted('name'));
   await replace();
@@ -85,7 +85,7 @@ test('a deleted part leaves the cache', async () => {
 test('a wipe that finds no room leaves the data deleted, and is finished after a later start', async () => {
   await narrow(onlyRed());
   storage.failOn(/^VACUUM/);
-  await inventory.deleteAll();
+  await inventory.all.deleteAll();
   expect(inventory.query.getState().list.filter).toEqual(NO_FILTER);
   expect(inventory.watch.catalog.get()).toMatchObject({ options: [], needsWipe: true });
   storage.heal();

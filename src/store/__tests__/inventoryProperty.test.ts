@@ -30,8 +30,8 @@ const ACTIONS = {
   move: (inventory, { id, other }) =>
     inventory.movePart({ id, afterId: id === other ? null : other }),
   moveOption: (inventory, { option, otherOption }) =>
-    inventory.moveOption({ id: option, afterId: option === otherOption ? null : otherOption }),
-  deleteOption: (inventory, { option }) => inventory.deleteOption({ id: option, kind: 'color' }),
+    inventory.options.move({ id: option, afterId: option === otherOption ? null : otherOption }),
+  deleteOption: (inventory, { option }) => inventory.options.delete({ id: option, kind: 'color' }),
   settle: (inventory) => inventory.settleList(),
 };
 
@@ -138,7 +138,7 @@ const RETRIED = {
     2,
     8,
     (inventory, _, attempt) =>
-      inventory.addCsvParts([csvPart('Chain', 4), csvPart('Cord', 4)], attempt),
+      inventory.all.addCsvParts([csvPart('Chain', 4), csvPart('Cord', 4)], attempt),
   ],
   tap: [0, 1, (inventory, id) => inventory.tap(id, 1)],
 };
