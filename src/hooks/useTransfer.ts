@@ -61,10 +61,13 @@ export function useTransfer(): Transfer {
 
   async function deliverBackup(file: OutgoingFile, destination: Destination): Promise<void> {
     // No "saved" after sharing: the share sheet doesn't say whether the user cancelled.
-    if (destination === 'share') await transfer.share(file);
-    else if (await transfer.save(file))
-      showToast({ message: t('transfer.savedAs', { name: file.name }) });
-    else return;
+    if (destination === 'share') {
+      await transfer.share(file);
+    } else {
+      const name = await transfer.save(file);
+      if (name === null) return;
+      showToast({ message: t('transfer.savedAs', { name }) });
+    }
     // The backup is out, even if a full disk has no room for its date.
     await inventory.all.recordExport().catch(() => undefined);
   }

@@ -317,6 +317,8 @@ export const en = {
   transfer: {
     exportBackup: 'Export backup',
     saveToFolder: 'Save to a folder',
+    folderHint:
+      'Android doesn’t allow Download itself. Choose Documents, or a folder inside Download.',
     importBackup: 'Import backup',
     restore: 'Restore a backup',
     exportCsv: 'Export parts as CSV',

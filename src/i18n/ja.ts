@@ -311,6 +311,8 @@ export const ja: Translated<Messages> = {
   transfer: {
     exportBackup: 'バックアップを書き出す',
     saveToFolder: 'フォルダに保存',
+    folderHint:
+      '「Download」そのものは選べません。「Documents」か、「Download」の中のフォルダを選んでください。',
     importBackup: 'バックアップを読み込む',
     restore: 'バックアップから復元',
     exportCsv: 'パーツをCSVで書き出す',

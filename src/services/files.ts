@@ -10,6 +10,7 @@ import { FILE_TYPES, type OutgoingFile } from './outgoingFile';
 const EXPORTS = 'exports';
 /** Where expo-document-picker puts its copy of a picked file. */
 const PICKED = 'DocumentPicker';
+const MOST_COPIES = 20;
 const PICKER_CLOSE_MS = 500;
 /** On Android, whatever one call carries passes through a Java heap of about 200 MB. */
 const PIECE_BYTES = 1024 * 1024;
@@ -47,21 +48,31 @@ export async function shareFile(file: OutgoingFile): Promise<void> {
   await shareAsync(writeToCache(file).uri, FILE_TYPES[file.type]);
 }
 
-/** False when the user cancels. */
-export async function saveToFolder(file: OutgoingFile): Promise<boolean> {
+/** Gives the name that the file got, or null when the user cancels. It never replaces a file. */
+export async function saveToFolder(file: OutgoingFile): Promise<string | null> {
   const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
     if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
   });
-  if (folder) await writeToCache(file).copy(folder);
-  return folder !== undefined;
+  if (!folder) return null;
+  for (let copy = 1; ; copy++) {
+    const name = copy === 1 ? file.name : file.name.replace(/(?=\.\w+$)/, `-${copy}`);
+    try {
+      await writeToCache({ ...file, name }).copy(folder);
+      return name;
+    } catch (error) {
+      // A folder's listing gives addresses, from which a name can't be told.
+      if (!/already exists/.test(String(error)) || copy === MOST_COPIES) throw error;
+    }
+  }
 }
 
-/** A handle on a content:// address can lose its descriptor to the garbage collector. */
-async function localCopy(picked: File): Promise<File> {
+/** Through a copy: a handle on a content:// address can lose its descriptor to the collector. */
+async function readFromProvider(picked: File): Promise<Uint8Array> {
   new Directory(Paths.cache, PICKED).create({ idempotent: true });
   const copy = new File(Paths.cache, PICKED, 'picked');
   await picked.copy(copy, { overwrite: true });
-  return copy;
+  // A provider that streams has no size, and its file is copied as empty.
+  return copy.size > 0 ? readInPieces(copy) : picked.bytes();
 }
 
 export async function pickFile(): Promise<PickedFile | null> {
@@ -76,7 +87,7 @@ export async function pickFile(): Promise<PickedFile | null> {
   return {
     name: asset.name,
     size: asset.size ?? file.size,
-    read: async () => readInPieces(isAndroid ? await localCopy(file) : file),
+    read: async () => (isAndroid ? readFromProvider(file) : readInPieces(file)),
   };
 }
 

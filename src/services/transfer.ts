@@ -28,7 +28,8 @@ export async function pick(): Promise<PickedFile | null> {
 }
 
 export const share = (file: OutgoingFile): Promise<void> => shareFile(file).catch(fileFailure);
-export const save = (file: OutgoingFile): Promise<boolean> => saveToFolder(file).catch(fileFailure);
+export const save = (file: OutgoingFile): Promise<string | null> =>
+  saveToFolder(file).catch(fileFailure);
 
 function dated(stem: string, type: OutgoingFile['type'], pieces: Uint8Array[]): OutgoingFile {
   return { name: `${stem}-${format(new Date(), 'yyyy-MM-dd-HHmm')}.${type}`, type, pieces };

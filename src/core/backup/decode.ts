@@ -1,6 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 
 import { fileKindOf, type FileKind } from '../fileKind';
+import { readUpTo } from '../pickedFile';
 import { ProblemError, type ProblemCode } from '../problem';
 import type { PickedFile } from '../types';
 
@@ -39,8 +40,7 @@ function decodeUtf8(bytes: Uint8Array): string {
 }
 
 export async function decodeBackupFile(file: PickedFile): Promise<unknown> {
-  if (file.size > BACKUP_SIZE_LIMIT) throw new ProblemError({ code: 'fileTooLarge' });
-  const bytes = await file.read();
+  const bytes = await readUpTo(file, BACKUP_SIZE_LIMIT, 'fileTooLarge');
   const wrongKind = WRONG_KINDS[fileKindOf(bytes)];
   if (wrongKind) throw new ProblemError({ code: wrongKind });
   const text = decodeUtf8(bytes);

@@ -7,6 +7,7 @@ import { parse } from 'papaparse';
 
 import { isBlank } from '../fields';
 import { fileKindOf, type FileKind } from '../fileKind';
+import { readUpTo } from '../pickedFile';
 import { ProblemError, type ProblemCode } from '../problem';
 import type { PickedFile } from '../types';
 import type { CsvLayout, CsvRow, Encoding } from './columns';
@@ -105,8 +106,7 @@ function rowsOf(text: string): CsvRow[] {
 }
 
 export async function readCsv(file: PickedFile, encoding: Encoding): Promise<Csv> {
-  if (file.size > SIZE_LIMIT) throw new ProblemError({ code: 'csvTooLarge' });
-  const bytes = await file.read();
+  const bytes = await readUpTo(file, SIZE_LIMIT, 'csvTooLarge');
   const wrongKind = WRONG_KINDS[fileKindOf(bytes)];
   if (wrongKind) throw new ProblemError({ code: wrongKind });
   const rows = rowsOf(decode(bytes, encoding));

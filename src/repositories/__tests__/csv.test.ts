@@ -316,6 +316,8 @@ test('a file over 10 MB is not even read', async () => {
   const read = jest.fn();
   await expect(readCsv({ size: 10 * 2 ** 20 + 1, read }, 'utf-8')).rejects.toThrow('csvTooLarge');
   expect(read).not.toHaveBeenCalled();
+  const streamed = { size: 0, read: async () => Buffer.alloc(10 * 2 ** 20 + 1, 'a') };
+  await expect(readCsv(streamed, 'utf-8')).rejects.toThrow('csvTooLarge');
 });
 
 test('an import uses the options that exist, goes on top, and changes no part', async () => {

@@ -3,7 +3,7 @@ import { names, press, renderApp, settle, type } from '@/testing/jest/renderApp'
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
@@ -77,6 +77,7 @@ test('a history that would not fit is summed only after the user is told', async
 onAndroid('Save to a folder writes the backup there, and cancelling is no error', async () => {
   await renderApp({}, (_, repository) => repository.importAll(sample));
   await press('tab-settings');
+  jest.setSystemTime(new Date(2027, 0, 6, 12));
   const folder = new Directory(Paths.document, 'chosen');
   folder.create({ intermediates: true });
   jest
@@ -89,6 +90,56 @@ onAndroid('Save to a folder writes the backup there, and cancelling is no error'
   await press('save-backup');
   expect(JSON.parse(await folder.list()[0].text())).toEqual(sample);
   expect(screen.getByTestId('toast')).toHaveTextContent(/^Saved parts-backup-/);
+  expect(screen.getByTestId('save-backup')).toHaveTextContent(/doesn’t allow Download itself/);
+
+  await press('save-backup');
+  expect(folder.list().map(({ name }) => name)).toEqual([
+    'parts-backup-2027-01-06-1200.json',
+    'parts-backup-2027-01-06-1200-2.json',
+  ]);
+  expect(screen.getByTestId('toast')).toHaveTextContent(
+    'Saved parts-backup-2027-01-06-1200-2.json',
+  );
+});
+
+onAndroid('a backup from a provider that streams is read whole', async () => {
+  await renderApp();
+  // As the native copy does when the source reports no size.
+  jest
+    .spyOn(File.prototype, 'copy')
+    .mockImplementation(async (copy) => copy.create({ overwrite: true }));
+  await pick('empty-restore', JSON.stringify(sample));
+  await press('dialog-confirm');
+  expect(names()).toEqual(sample.parts.map(({ name }) => name));
+});
+
+test('a cancelled share sheet frees the screen, and is never called saved', async () => {
+  await renderApp({ Pin: 1 });
+  await press('tab-settings');
+  let cancel;
+  shareAsync.mockReturnValueOnce(new Promise((resolve) => (cancel = resolve)));
+  await press('export-backup');
+  expect(screen.getByTestId('screen-hold')).toBeOnTheScreen();
+  cancel();
+  await settle();
+  expect(screen.queryByTestId('screen-hold')).toBeNull();
+  expect(screen.queryByText(/saved|exported/i)).toBeNull();
+  expect(screen.getByText('Backup file last made')).toBeOnTheScreen();
+});
+
+test('on a slow database every tap shows at once, and a save behind them lands after them', async () => {
+  const { storage, repository } = await renderApp({ Pin: 100 });
+  storage.delay = () => new Promise((resolve) => setTimeout(resolve, 700));
+  for (let tap = 0; tap < 4; tap++) fireEvent.press(screen.getByTestId('minus'));
+  expect(screen.getByTestId('quantity')).toHaveTextContent('96');
+  await press('quantity');
+  await type('adjust-amount', '6');
+  await press('adjust-save');
+  expect(screen.getByTestId('adjust-save')).toBeBusy();
+  await settle(10_000);
+  storage.delay = undefined;
+  expect(screen.getByTestId('quantity')).toHaveTextContent('90');
+  expect((await repository.exportAll()).movements.map(({ delta }) => delta)).toEqual([100, -4, -6]);
 });
 
 test('a Shift_JIS spreadsheet comes in after its encoding is chosen, and goes out as UTF-8', async () => {

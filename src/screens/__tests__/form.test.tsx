@@ -1,4 +1,5 @@
 import { openInventory } from '@/startup/openInventory';
+import { answerDiscard, isAskedToDiscard } from '@/testing/jest/discardQuestion';
 import { press, renderApp, settle, type } from '@/testing/jest/renderApp';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -11,8 +12,7 @@ test('going back asks first, also for a half-typed option', async () => {
   await type('option-label', '4mm');
   act(() => router.back());
   await settle();
-  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
-  await press('dialog-confirm');
+  await answerDiscard('Discard');
   expect(screen).toHavePathname('/');
 });
 
@@ -72,7 +72,7 @@ test('a label that was never confirmed is stored only with the part', async () =
   await startOption('size', '4mm');
   expect(screen.getByTestId('field-color')).toHaveTextContent(/Gre/);
   await press('form-cancel');
-  await press('dialog-confirm');
+  await answerDiscard('Discard');
   expect((await repository.countRecords()).options).toBe(0);
 });
 
@@ -103,7 +103,8 @@ test('during a slow Save & next the form is busy, cannot be discarded, and keeps
   expect(screen.getByTestId('form-save')).toBeDisabled();
   act(() => router.back());
   await settle();
-  expect(screen.queryByText('Discard changes?')).toBeNull();
+  expect(isAskedToDiscard()).toBe(false);
+  expect(screen).toHavePathname('/add-part');
   expect(screen.getByTestId('field-name')).toHaveDisplayValue('');
   fireEvent.changeText(screen.getByTestId('field-name'), 'Ring');
   release();

@@ -1,14 +1,19 @@
 // Focus, the keyboard and leaving a form, on the phone's own code.
 import { emitAppState } from '@/testing/jest/appState';
+import { answerDiscard } from '@/testing/jest/discardQuestion';
 import { press, renderApp, settle, type } from '@/testing/jest/renderApp';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { partInput } from '@/testing/sampleData';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import {
   AccessibilityInfo,
   DeviceEventEmitter,
   Keyboard,
+  KeyboardAvoidingView,
   Modal,
   Platform,
   ScrollView,
+  StyleSheet,
+  Text,
   TextInput,
   View,
 } from 'react-native';
@@ -35,11 +40,13 @@ test("Android's back button and the iOS swipe ask before discarding", async () =
   await type('field-name', 'Pin');
   act(goBack);
   await settle();
-  await press('dialog-cancel');
+  // iOS would never show one while it is undoing the swipe.
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(isAndroid ? 1 : 0);
+  await answerDiscard('Keep editing');
   expect(screen.getByTestId('field-name')).toHaveDisplayValue('Pin');
   act(goBack);
   await settle();
-  await press('dialog-confirm');
+  await answerDiscard('Discard');
   expect(screen).toHavePathname('/');
 });
 
@@ -128,4 +135,61 @@ test('the second half of a double tap is ignored, but not a tap elsewhere or on 
   tap('plus', 350, 400);
   await settle();
   expect(screen.getByTestId('quantity')).toHaveTextContent('13');
+});
+
+/** Raises a keyboard of 300 px under the open sheet, and gives the room that the sheet leaves it. */
+async function raiseKeyboard() {
+  const avoider = within(screen.UNSAFE_getByType(Modal)).UNSAFE_getByType(KeyboardAvoidingView);
+  const host = () => avoider.findAll(({ type }) => type === 'View')[0];
+  const layout = { x: 0, y: 0, width: 390, height: 800 };
+  fireEvent(host(), 'layout', { persist() {}, nativeEvent: { layout } });
+  act(() =>
+    DeviceEventEmitter.emit(isAndroid ? 'keyboardDidShow' : 'keyboardWillShow', {
+      endCoordinates: { screenY: 500, height: 300 },
+    }),
+  );
+  await settle();
+  return { room: StyleSheet.flatten(host().props.style).paddingBottom, above: within(host()) };
+}
+
+const keepsTaps = (inside) =>
+  inside
+    .UNSAFE_getAllByType(ScrollView)
+    .every(({ props }) => props.keyboardShouldPersistTaps === 'handled');
+
+test('with the keyboard up, Adjust stands above it, and one tap chooses and one saves', async () => {
+  await renderApp({ Pin: 12 });
+  await press('quantity');
+  await type('adjust-amount', '5');
+  const { room, above } = await raiseKeyboard();
+  expect([room, keepsTaps(above)]).toEqual([300, true]);
+  await press(above.getByTestId('adjust-replenish'));
+  await press(above.getByTestId('adjust-save'));
+  expect(screen.getByTestId('quantity')).toHaveTextContent('17');
+});
+
+test('with the keyboard up, a drop-down stands above it, and one tap takes a match', async () => {
+  await renderApp({}, async (_, repository) => {
+    for (let size = 1; size <= 12; size++)
+      await repository.createOption('size', { label: `${size}mm`, hex: null });
+  });
+  await press('add-part');
+  await press('field-size');
+  await type('option-search', '11');
+  const { room, above } = await raiseKeyboard();
+  expect([room, keepsTaps(above)]).toEqual([300, true]);
+  await press(above.getByTestId('select-choice'));
+  expect(screen.getByTestId('field-size')).toHaveTextContent(/11mm/);
+});
+
+test('no text counts on pointerEvents, which Android ignores there, and a toast takes its own taps', async () => {
+  await renderApp({}, (_, repository) => repository.savePart(partInput('Pin', 12, { unit: 'g' })));
+  await type('search', 'pin');
+  await press('quantity');
+  await type('adjust-amount', '5');
+  await press('adjust-save');
+  const eventsOf = ({ props }) =>
+    props.pointerEvents ?? StyleSheet.flatten(props.style)?.pointerEvents;
+  expect(screen.UNSAFE_getAllByType(Text).filter(eventsOf)).toHaveLength(0);
+  expect(eventsOf(screen.getByTestId('toast'))).toBe('auto');
 });

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Alert, Platform } from 'react-native';
 
 import { interceptBrowserBack } from '@/ui/browserBack';
 
@@ -23,7 +24,18 @@ export function LeaveGuard({ isDirty, isBusy, leave }: Props): ReactElement | nu
   const isGuarded = isDirty && !leave;
 
   usePreventRemove(isGuarded, ({ data }) => {
-    if (!isBusy) setBlocked(data.action);
+    if (isBusy) return;
+    if (Platform.OS !== 'ios') return setBlocked(data.action);
+    // iOS is still undoing the Back or the swipe, and would never show a sheet. An alert has a
+    // window of its own.
+    Alert.alert(t('form.discardTitle'), t('form.discardMessage'), [
+      { text: t('form.keepEditing'), style: 'cancel' },
+      {
+        text: t('form.discard'),
+        style: 'destructive',
+        onPress: () => navigation.dispatch(data.action),
+      },
+    ]);
   });
 
   useEffect(() => (isGuarded ? interceptBrowserBack(router.back) : undefined), [isGuarded]);

@@ -21,7 +21,7 @@ export function BackupReminder({ onExport }: { onExport: () => void }): ReactEle
         <AppText size="caption" tone="secondary">
           {t('transfer.reminder')}{' '}
           <AppText size="caption" tone="link" bold>
-            {t('transfer.exportBackup')}
+            {t('transfer.export')}
           </AppText>
         </AppText>
       </Touchable>

@@ -35,9 +35,11 @@ export function ListStatus({ listing }: { listing: Listing }): ReactElement {
         <SortButton />
       </View>
       {narrowed && query.sort === 'custom' ? (
-        <AppText size="fine" tone="secondary" style={styles.note}>
-          {t('parts.reorderBlocked')}
-        </AppText>
+        <View style={styles.note}>
+          <AppText size="fine" tone="secondary">
+            {t('parts.reorderBlocked')}
+          </AppText>
+        </View>
       ) : null}
       <ActiveFilters />
       {hidden > 0 ? (

@@ -76,6 +76,7 @@ export function SettingsScreen(): ReactElement {
             <ActionRow
               testID="save-backup"
               label={t('transfer.saveToFolder')}
+              hint={t('transfer.folderHint')}
               onPress={() => transfer.exportBackup('folder')}
             />
           ) : null}

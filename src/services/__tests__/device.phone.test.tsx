@@ -2,15 +2,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 
+import { NO_FILTER } from '@/core/filter';
+import { SORTS } from '@/core/types';
 import { connect } from '@/db/expoConnection';
 import { createRepository } from '@/repositories/sqlRepository';
-import { opened, serveFrom } from '@/testing/jest/nativeSqlite';
+import nativeSqlite, { opened, serveFrom } from '@/testing/jest/nativeSqlite';
 import { ledgerFaults } from '@/testing/ledgerFaults';
 import { MemoryStorage } from '@/testing/memoryStorage';
 import { partInput } from '@/testing/sampleData';
 
 import { deviceLanguage, environment } from '../device';
 import { cachePreferences, readCachedPreferences } from '../preferenceCache';
+
+test('searches of many shapes are not kept for ever, and a tap still works after them', async () => {
+  const storage = serveFrom(new MemoryStorage());
+  const repository = createRepository(connect, environment, 'en');
+  const { id } = (await repository.savePart(partInput('Pin', 1))).part;
+  const finalize = jest.spyOn(nativeSqlite.NativeStatement.prototype, 'finalizeAsync');
+  for (let words = 1; words <= 20; words++)
+    for (const sort of SORTS)
+      for (const outOfStockOnly of [false, true])
+        await repository.findMatches(
+          { ...NO_FILTER, outOfStockOnly, search: 'pin '.repeat(words) },
+          sort,
+        );
+  expect(finalize).toHaveBeenCalled();
+  await repository.tapQuantity(id, 1);
+  expect(storage.database.prepare('SELECT quantity FROM parts').pluck().get()).toBe(2);
+});
 
 test('SQLite opens once, on a new connection, and overlapping writes all land', async () => {
   serveFrom(new MemoryStorage());

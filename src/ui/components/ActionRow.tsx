@@ -7,17 +7,19 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
   label: string;
+  hint?: string;
   /** What is chosen now, for a row that changes it. */
   value?: string;
   tone?: Tone;
 }
 
 /** A line of a card that leads somewhere. */
-export function ActionRow({ label, value, tone = 'text', ...rest }: Props): ReactElement {
+export function ActionRow({ label, hint, value, tone = 'text', ...rest }: Props): ReactElement {
   return (
     <Touchable {...rest} style={styles.row}>
       <AppText tone={tone} style={styles.label}>
         {label}
+        {hint ? <AppText size="caption" tone="secondary">{`\n${hint}`}</AppText> : null}
       </AppText>
       {value ? (
         <AppText tone="link" bold style={styles.value}>
