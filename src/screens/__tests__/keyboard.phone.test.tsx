@@ -65,6 +65,29 @@ test('a low field is scrolled into view again once the keyboard has arrived', as
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 278, animated: false });
 });
 
+test('in little room a field is never limited to less than its text needs', async () => {
+  await renderApp();
+  await press('add-part');
+  const scroller = screen.UNSAFE_getAllByType(ScrollView).find(({ props }) => props.tabIndex === 0);
+  fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 80 } } });
+  const limits = ['field-quantity', 'field-note'].map((id) => {
+    fireEvent(screen.getByTestId(id), 'focus');
+    return StyleSheet.flatten(screen.getByTestId(id).props.style).maxHeight;
+  });
+  expect(limits).toEqual([undefined, 72]);
+});
+
+test('a failed Save & next puts the keyboard away, as its name comes back', async () => {
+  const { storage } = await renderApp();
+  await press('add-part');
+  await type('field-name', 'Pin');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  storage.failOn(/^INSERT INTO parts/);
+  await press('form-save-next');
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Pin');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
 test('a tap on Quantity selects its text', async () => {
   await renderApp({ Pin: 12 });
   await press('part-name');

@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import {
   checkPartDraft,
@@ -120,6 +121,8 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
           typed: {},
         };
         if (kept) setBaseline(kept);
+        // Keys that are meant for the next bag would land in the name that comes back.
+        else Keyboard.dismiss();
         setDraft(kept ? (now) => ({ ...kept, ...enteredSince(next, now) }) : draft);
       }
     },

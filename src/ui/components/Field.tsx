@@ -17,6 +17,8 @@ const WRAPPING = {
   ...(Platform.OS === 'web' && { blurOnSubmit: true, rows: 1 }),
 } as const;
 
+const LINES_HEIGHT = TARGET * 1.5;
+
 export type FieldHandle = Pick<TextInput, 'focus' | 'isFocused'>;
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -49,7 +51,11 @@ export function Field(props: Props): ReactElement {
   }, [keepInView]);
   // While it is typed in, long text scrolls inside, so that its line and its error stay in view.
   const labelAndError = (TYPE.caption[1] + TYPE.detail[1] * 2) * useTextScale() + space.sm;
-  const maxHeight = isFocused && room < Infinity ? room - labelAndError : undefined;
+  // Unlike a browser, a phone lets a maximum win over a minimum.
+  const maxHeight =
+    isFocused && (wraps || props.multiline) && room < Infinity
+      ? Math.max(LINES_HEIGHT, room - labelAndError)
+      : undefined;
 
   useImperativeHandle(
     ref,
@@ -133,7 +139,7 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: TARGET * 1.5, textAlignVertical: 'top' },
+  multiline: { minHeight: LINES_HEIGHT, textAlignVertical: 'top' },
   closed: { backgroundColor: palette.inset },
   focused: { borderColor: palette.action, outlineColor: palette.action, outlineWidth: 1 },
   invalid: { borderColor: palette.danger, outlineColor: palette.danger },
