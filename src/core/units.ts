@@ -40,3 +40,16 @@ export function checkAmountIn(unit: Unit | null, typed: string, min: 0 | 1): Che
   const split = splitUnit(typed);
   return checkTypedCount(split.unit === unit ? split.number : typed, min);
 }
+
+const OTHER_MEASURES =
+  /\b(?:kg|mg|oz|ounce|lb|pound|carat|yd|yard|ft|feet|inch|inche|mm|ml|dozen)s?\b|\(in\)|キロ|ヤード|ダース/i;
+/** "Pieces per bag" counts no bags. */
+const CONTAINER = /(?:\bper\b|\/|\bin (?:bag|pack|packet)\b).*/i;
+
+/** What a quantity column counts in, as in "Qty (g)", "Packs left" or 在庫袋数. */
+export function checkHeadingUnit(heading: string): Checked<Unit | null> {
+  const text = plainCode(heading).replace(CONTAINER, '');
+  if (OTHER_MEASURES.test(text)) return refused('unitUnknown');
+  const words = text.match(/[a-z]+|[ァ-ー]+|[一-鿿](?=の?数|[)】]|$)/gi) ?? [];
+  return { value: words.map((word) => checkUnitWord(word).value).find(Boolean) ?? null };
+}

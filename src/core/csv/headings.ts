@@ -1,6 +1,5 @@
 // What the words of a header cell say about its column.
 import { fold } from '../folding';
-import type { Unit } from '../types';
 import { checkUnitWord } from '../units';
 import type { Role } from './columns';
 
@@ -65,8 +64,6 @@ export interface Heading {
   isKnown: boolean;
   /** It counts something, which may or may not be the stock. */
   mayBeQuantity: boolean;
-  /** As in "Qty (g)". */
-  unit?: Unit | null;
 }
 
 /** Ranks below every whole match, for a heading that only holds a word, as "Size / length" does. */
@@ -93,7 +90,7 @@ export function headingOf(cell: string): Heading {
   }
   const isPlain = unit !== undefined || IS_STOCK.test(key + keyOf(remark));
   if (IS_STOCK.test(key) && isPlain)
-    return { ranks: { quantity: 0 }, isKnown: true, mayBeQuantity: true, unit };
+    return { ranks: { quantity: 0 }, isKnown: true, mayBeQuantity: true };
 
   const isKnown = Object.keys(ranks).length > 0;
   const isCounting = MAY_BE_STOCK.test(key) || (unit !== undefined && !remark);
@@ -102,5 +99,5 @@ export function headingOf(cell: string): Heading {
     HEADINGS[role].slice(0, LOOSE_WORDS).some((word) => key.includes(word)),
   );
   if (!isKnown && loose) ranks[loose] = LOOSE;
-  return { ranks, isKnown, mayBeQuantity: mayBeQuantity && !loose, unit };
+  return { ranks, isKnown, mayBeQuantity: mayBeQuantity && !loose };
 }

@@ -28,11 +28,19 @@ export function headerScore(row: CsvRow): number {
 }
 
 /** Further down more is asked, since a part's own cells can read "Beads" or "Stock". */
-export function isLaterHeader(row: CsvRow, read: (cell: string) => Heading): boolean {
+export function isLaterHeader(
+  row: CsvRow,
+  nameColumn: number,
+  read: (cell: string) => Heading,
+): boolean {
   if (hasNumber(row) || countFilled(row) < 2) return false;
   const known = row.cells.map(read).filter(({ isKnown }) => isKnown);
   const roles = new Set(known.map(({ ranks }) => Object.keys(ranks)[0]));
-  return roles.size > 1 || known.some(({ ranks }) => (ranks.name ?? Infinity) < 2);
+  const name = row.cells[nameColumn];
+  const couldBePart = name && !read(name).isKnown && !roles.has('quantity');
+  return (
+    (roles.size > 1 && !couldBePart) || known.some(({ ranks }) => (ranks.name ?? Infinity) < 2)
+  );
 }
 
 /** The first row that reads as a header, unless it turns out to be a title over a better one. */

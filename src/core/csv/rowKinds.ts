@@ -56,7 +56,7 @@ export function rowSorter(
       isOtherTable = false;
       return 'secondHeader';
     }
-    if (header && isLaterHeader(row, readHeading)) {
+    if (header && isLaterHeader(row, name, readHeading)) {
       isOtherTable = true;
       return 'secondHeader';
     }

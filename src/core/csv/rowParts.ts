@@ -5,7 +5,7 @@ import { checkLabel, checkName, checkNote, checkTypedCount, isBlank, isUnsetWord
 import { fold } from '../folding';
 import { refused, type Checked, type Problem } from '../problem';
 import type { CsvPart, Unit } from '../types';
-import { checkUnitWord, splitUnit } from '../units';
+import { checkHeadingUnit, checkUnitWord, splitUnit } from '../units';
 import { withoutApostrophe } from './apostrophes';
 import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
 import { headingOf } from './headings';
@@ -33,10 +33,10 @@ function checkQuantity(cell: string): Checked<number> {
 function checkUnit(
   cell: string,
   quantityCell: string,
-  ofHeading: Unit | null,
+  ofHeading: Checked<Unit | null>,
 ): Checked<Unit | null> {
   const { unit } = splitUnit(quantityCell);
-  if (isBlank(cell)) return { value: unit === undefined ? ofHeading : unit };
+  if (isBlank(cell)) return unit === undefined ? ofHeading : { value: unit };
   const checked = checkUnitWord(cell);
   return checked.problem || unit === undefined || unit === checked.value
     ? checked
@@ -53,7 +53,7 @@ export function partReader(
 ): (row: CsvRow) => { part: CsvPart } | RowFault {
   const titles = rows[header]?.cells ?? [];
   const headings = titles.map(headingOf);
-  const unitOfHeading = headings[columns.quantity[0] ?? -1]?.unit ?? null;
+  const unitOfHeading = checkHeadingUnit(titles[columns.quantity[0] ?? -1] ?? '');
   // A few labels fill thousands of cells.
   const option = memoize(checkOption);
 

@@ -139,6 +139,15 @@ const MORE_FILES = [
       ['Mix', 0],
     ],
   },
+  {
+    csv: 'Name,Category,Qty,Location\nMixed lot,Beads,,Drawer\n福袋,パーツ,,引き出し\nPin,,2,',
+    adds: [
+      ['Mixed lot', 0],
+      ['福袋', 0],
+      ['Pin', 2],
+    ],
+  },
+  { csv: 'Name,Qty\nPin,2\nShop,Item,Qty\nMall,Ring,3', adds: [['Pin', 2]], rowsLeftOut: [3, 4] },
   { csv: 'Name,Qty (min)\nPin,10', asksForQuantity: true },
   { csv: 'Item,Amount\nPin,350', asksForQuantity: true },
   { csv: '品名,購入数\n丸カン,100', asksForQuantity: true },
@@ -165,6 +174,28 @@ test.each([...short.files, ...MORE_FILES])(
     }
   },
 );
+
+test.each([
+  ['Qty in grams', 'g'],
+  ['在庫g', 'g'],
+  ['在庫（袋数）', 'pack'],
+  ['残りメートル', 'm'],
+  ['Packs left', 'pack'],
+  ['Pieces per bag', null],
+  ['Qty in bag', null],
+  ['対象の個数', null],
+  ['Qty (kg)', 'unitUnknown'],
+  ['Length (yd)', 'unitUnknown'],
+  ['在庫（ヤード）', 'unitUnknown'],
+])('a quantity under %s gives %s, unless the row has its own unit', async (heading, outcome) => {
+  const { parts, faulty } = await plan(`Name,${heading}\nCord,5cm\nSeed,2`, {
+    columns: { quantity: 1 },
+  });
+  expect([...parts.map(({ unit }) => unit), ...faulty.map(({ problem }) => problem.code)]).toEqual([
+    'cm',
+    outcome,
+  ]);
+});
 
 test('a place goes into the note, and any other column that is added to it keeps its heading', async () => {
   const csv = '品名,在庫数,保管場所,備考,単価\n丸カン,1,A-1,予備,120';
