@@ -6,7 +6,7 @@ import { isBlank } from '../fields';
 import { fold } from '../folding';
 import { OPTION_KINDS, type OptionKind } from '../types';
 import { asPart, asWhole, compoundsOf, joinedWords, type PartKey } from './keys';
-import { scriptOf } from './spelling';
+import { otherStemsOf, scriptOf } from './spelling';
 import { termsOf, type Term } from './terms';
 
 /** More than a row can show, so nothing past it could tell two parts apart. */
@@ -57,11 +57,13 @@ function isSomewhere(term: Term, isCutOut: boolean, labels: readonly KeyedLabel[
   // スペーサー finds スペーサ.
   const word = term.word.replace(/(?<=...)-$/, '');
   // The T of Tピン is not just any t.
-  const needles = isCutOut && /^[a-z]$/.test(word) ? asWhole(word) : asPart(word);
+  const own = isCutOut && /^[a-z]$/.test(word) ? asWhole(word) : asPart(word);
+  const stems = otherStemsOf(term.typed);
+  const needles = [...own, ...stems.flatMap(asWhole)];
   return {
     any: [
       // The short key first, which is all that most parts cost.
-      { all: [{ key: 'nameKey', holds: word }, inKey('searchKey', needles)] },
+      { all: [inKey('nameKey', [word, ...stems]), inKey('searchKey', needles)] },
       ...hasLabel(labels.filter(({ searchKey }) => holdsAny(searchKey, needles))),
       inKey('noteKey', needles),
     ],

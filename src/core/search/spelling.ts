@@ -70,6 +70,13 @@ export function wordsOf(text: string): string[] {
     );
 }
 
+/** The ending doesn't tell cookies from berries, or lenses from roses. */
+export function otherStemsOf(typed: string): string[] {
+  const word = fold(typed);
+  const stems = [word.replace(/(?<=ie)s$|(?<=s)es$/, ''), word.replace(/ie$/, 'y')];
+  return stems.filter((stem) => stem !== word).map((stem) => wordsOf(stem).join(''));
+}
+
 /** Equal for two names that a search can't tell apart. */
 export function nameKey(name: string): string {
   return wordsOf(name).join('') || fold(name);

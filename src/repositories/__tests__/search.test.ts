@@ -83,6 +83,12 @@ const MORE_SEARCHES = [
     finds: ['leaves', 'brooches', 'daisies', 'glasses', '('],
     misses: [],
   },
+  {
+    name: 'Cookie charm, iris lens on canvas',
+    finds: ['cookies', 'irises', 'lenses', 'canvases'],
+    misses: [],
+  },
+  { name: 'Beanies, cross', finds: ['cross beanie'], misses: ['roses'] },
   { name: 'スペーサ 3cm', finds: ['スペーサー', '3センチ'], misses: ['3ミリ'] },
   { name: '9ピン matte', finds: ['ピン'], misses: ['Tピン'] },
 ];
