@@ -66,7 +66,8 @@ export function withOptions(
   changes: Partial<Attributes & Pick<PartDraft, 'typed'>>,
 ): PartDraft {
   const next = { ...draft, ...changes };
-  const isSameCategory = next.categoryId === draft.categoryId && !next.typed.category;
+  const isSameCategory =
+    next.categoryId === draft.categoryId && !typedKinds(next).includes('category');
   return draft.isUnitKept && !isSameCategory ? { ...next, unit: null } : next;
 }
 

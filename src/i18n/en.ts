@@ -13,12 +13,12 @@ const problems = {
   wholeNumber: 'Enter a whole number from {{min}} to 99,999',
   fraction: 'Only whole numbers are kept. Enter a whole number from {{min}} to 99,999',
   unitUnknown: 'The unit must be pieces, g, cm, m, pairs, packs or strands',
-  unitsDiffer: 'The quantity has another unit',
+  unitsDiffer: 'The quantity has a different unit',
   notEnoughStock: 'Only {{stock}} in stock',
   notEnoughRoom: 'You can add up to {{room}} more (the limit is 99,999)',
   reasonMismatch: 'Replenish adds stock and Consume takes it away',
   undoTooLate: 'This can’t be undone, as the stock has changed since.',
-  undoInitial: 'The first stock can’t be undone. Use Count to correct it.',
+  undoInitial: 'The initial stock can’t be undone. Use Count to correct it.',
   partGone: 'This part no longer exists',
   optionGone: 'This option no longer exists',
   storageFailed: 'Couldn’t reach your data. Nothing was changed. Try again.',
@@ -26,9 +26,8 @@ const problems = {
   storageDamaged:
     'The data file is damaged. It has been left as it is. If trying again doesn’t help, reinstall the app and import your latest backup.',
   storageNewer: 'Your data comes from a newer version and is untouched. Update the app to open it.',
-  writeUnconfirmed:
-    'It isn’t certain that this was saved. Check the number. A second Save never counts it twice.',
-  programFault: 'The app ran into a fault of its own. What was already saved is safe.',
+  writeUnconfirmed: 'It isn’t certain that this was saved. Check the number before you try again.',
+  programFault: 'Something went wrong in the app. What was already saved is safe.',
   fileFailed: 'The file couldn’t be read or written. Check the free space and try again.',
   fileTooLarge: 'The file is over 100 MB, the limit for a backup.',
   fileNotUtf8: 'The file isn’t UTF-8 text. Save it as UTF-8, or use the file as it was exported.',
@@ -53,7 +52,7 @@ const problems = {
   extraCells:
     'It seems to have a cell too many. A comma in a cell, as in 1,200, needs quotation marks around the cell',
   secondHeader: 'This is another header',
-  underSecondHeader: 'It stands under another header. Import that table from a file of its own',
+  underSecondHeader: 'It is under a different header. Import that table from a file of its own',
   totalRow: 'This is a total, not a part',
   alreadyOwned: 'You already own this part',
   valueMissing: 'This value is missing',
@@ -96,7 +95,7 @@ export const en = {
     storageUnavailable: 'Storage unavailable',
     readFailed: 'Couldn’t read your data',
     fault: 'This screen couldn’t be shown',
-    faultHint: 'The app ran into a fault of its own. Your saved data is safe.',
+    faultHint: 'Something went wrong in the app. Your saved data is safe.',
     notFound: 'There is nothing here',
     notFoundHint: 'It may have been deleted.',
     backToParts: 'Back to parts',
@@ -225,7 +224,7 @@ export const en = {
     undoShort: 'Undo…',
     undoTitle: 'Undo “{{entry}}”?',
     undoMessage:
-      'The entry of {{moment}} will be removed, and the stock will go from {{before}} to {{after}}.',
+      'The entry from {{moment}} will be removed, and the stock will go from {{before}} to {{after}}.',
     movedToTop: 'Moved to the top of the Custom order',
     copy: 'Copy',
     edit: 'Edit',
@@ -242,6 +241,7 @@ export const en = {
     duplicate: 'A part with this name exists',
     twin: 'A part with this name exists, in the same color, size and category',
     twinTitle: 'You already own this part',
+    noteNotKept: 'With no quantity to add, your note is kept only if you save a separate part.',
     keepOwned: 'Keep the one you own',
     saveSeparate: 'Save as a separate part',
     owned: 'Already owned',
@@ -286,6 +286,8 @@ export const en = {
     delete: 'Delete {{label}}',
     deleteTitle: 'Delete “{{label}}”?',
     merge: 'Merge',
+    mergeOffer_zero:
+      '“{{into}}” already exists. Merge “{{from}}” into it? No parts use “{{from}}”.',
     mergeOffer_one:
       '“{{into}}” already exists. Merge “{{from}}” into it? {{count}} part will change to it. This can’t be undone.',
     mergeOffer_other:
@@ -318,7 +320,7 @@ export const en = {
     exportBackup: 'Export backup',
     saveToFolder: 'Save to a folder',
     folderHint:
-      'Android doesn’t allow Download itself. Choose Documents, or a folder inside Download.',
+      'Android doesn’t let you choose the Download folder itself. Choose Documents, or a folder inside Download.',
     importBackup: 'Import backup',
     restore: 'Restore a backup',
     exportCsv: 'Export parts as CSV',
@@ -364,8 +366,8 @@ export const en = {
     leavesOut: 'Left out: {{faulty}} with a problem, {{owned}} already owned',
     wrongEncoding:
       'The file can’t be read as {{encoding}} either. Choose another, or save it again as UTF-8.',
-    namesakes_one: '{{count}} of them has the name of a part that you own.',
-    namesakes_other: '{{count}} of them have the name of a part that you own.',
+    namesakes_one: '{{count}} of them has the same name as a part you own.',
+    namesakes_other: '{{count}} of them have the same name as a part you own.',
     repeats_one: '{{count}} of them is the same as another row.',
     repeats_other: '{{count}} of them are the same as another row.',
     chooseQuantity:

@@ -21,7 +21,7 @@ export const ja: Translated<Messages> = {
     wholeNumber: '{{min}}〜99,999の整数で入力してください',
     fraction: '小数は記録できません。{{min}}〜99,999の整数で入力してください',
     unitUnknown: '単位は個・g・cm・m・ペア・袋・連のいずれかにしてください',
-    unitsDiffer: '在庫数に別の単位が付いています',
+    unitsDiffer: '在庫数の単位と「単位」の列が一致しません',
     notEnoughStock: '在庫は{{stock}}しかありません',
     notEnoughRoom: '補充できるのはあと{{room}}までです（上限99,999）',
     reasonMismatch: '補充は在庫を増やし、使用は在庫を減らします',
@@ -37,8 +37,7 @@ export const ja: Translated<Messages> = {
       'データファイルが破損しています。ファイルは変更していません。再試行しても直らないときは、アプリを入れ直して最新のバックアップを読み込んでください。',
     storageNewer:
       '新しいバージョンで作られたデータです。アプリを更新してください。データは消えていません。',
-    writeUnconfirmed:
-      '保存できたか確認できません。在庫数を確かめてください。もう一度「保存」を押しても二重には記録されません。',
+    writeUnconfirmed: '保存できたか確認できません。やり直す前に在庫数を確かめてください。',
     programFault: 'アプリの不具合が起きました。保存済みのデータは無事です。',
     fileFailed: 'ファイルを読み書きできませんでした。空き容量を確認して、もう一度お試しください。',
     fileTooLarge: 'ファイルが上限の100 MBを超えています。',
@@ -239,6 +238,7 @@ export const ja: Translated<Messages> = {
     duplicate: '同じ名前のパーツがあります',
     twin: '名前・色・サイズ・カテゴリがすべて同じパーツがあります',
     twinTitle: '同じパーツが登録済みです',
+    noteNotKept: '追加する数がないため、メモは別のパーツとして保存したときだけ残ります。',
     keepOwned: '登録済みのパーツを使う',
     saveSeparate: '別のパーツとして保存',
     owned: '登録済み',
@@ -283,6 +283,8 @@ export const ja: Translated<Messages> = {
     delete: '{{label}}を削除',
     deleteTitle: '「{{label}}」を削除しますか？',
     merge: '統合する',
+    mergeOffer_zero:
+      '「{{into}}」はすでにあります。「{{from}}」をこれに統合しますか？「{{from}}」を使用しているパーツはありません。',
     mergeOffer_other:
       '「{{into}}」はすでにあります。「{{from}}」をこれに統合しますか？{{count}}件のパーツが変更されます。元には戻せません。',
     unused: '使用しているパーツはありません。',
@@ -295,7 +297,7 @@ export const ja: Translated<Messages> = {
     backup: 'バックアップ',
     backupHint:
       'データはこの端末にだけ保存されます。紛失や機種変更に備えて書き出しておきましょう。',
-    lastExport: '前回のファイル作成',
+    lastExport: '前回のバックアップ作成',
     never: 'まだありません',
     spreadsheets: '表計算（CSV）',
     data: 'データ',

@@ -3,10 +3,10 @@ import { labelled, partInput } from '@/testing/sampleData';
 import { currentToast } from '@/ui/toasts';
 import { screen } from 'expo-router/testing-library';
 
-let repository;
+let repository, storage;
 
 beforeEach(async () => {
-  ({ repository } = await renderApp({}, async (_, stored) => {
+  ({ repository, storage } = await renderApp({}, async (_, stored) => {
     await stored.createOption('color', { label: 'Black', hex: null });
     for (const color of ['Silver', 'Gold'])
       await stored.savePart(partInput('TOHO 0401', 100, labelled({ color })));
@@ -64,10 +64,27 @@ test('a bag with no quantity, or too large a one, adds nothing', async () => {
   expect(screen.getByTestId('add-to-owned')).toBeDisabled();
   await press('close-sheet');
   await type('field-quantity', '');
+  await type('field-note', 'Top drawer');
   await press('form-save');
+  expect(screen.getByText(/your note is kept only if/)).toBeOnTheScreen();
   await press('add-to-owned');
   expect(screen).toHavePathname('/');
   expect(await stock()).toEqual([100, 100]);
+});
+
+test('after an add in doubt, a second tap counts once, and a tap on another part adds to that one', async () => {
+  await enter('Unset');
+  const add = async (place) => {
+    storage.failsAfterRunning = true;
+    storage.failFrom(/^COMMIT/, 2);
+    await press(screen.getAllByTestId('add-to-namesake')[place]);
+    return stock();
+  };
+  expect([await add(0), await add(0), await add(1)]).toEqual([
+    [100, 150],
+    [100, 150],
+    [150, 150],
+  ]);
 });
 
 test('an edit that makes a part the same as another warns, and is saved', async () => {

@@ -211,7 +211,7 @@ describe('a fault in the program', () => {
     await consume('1');
     storage.delay = () => ((storage.delay = undefined), fail());
     await press('adjust-save');
-    expect(screen.getByTestId('toast')).toHaveTextContent(/^The app ran into a fault of its own/);
+    expect(screen.getByTestId('toast')).toHaveTextContent(/^Something went wrong in the app/);
     expect(log).toHaveBeenCalledWith(fault);
   });
 

@@ -90,7 +90,7 @@ onAndroid('Save to a folder writes the backup there, and cancelling is no error'
   await press('save-backup');
   expect(JSON.parse(await folder.list()[0].text())).toEqual(sample);
   expect(screen.getByTestId('toast')).toHaveTextContent(/^Saved parts-backup-/);
-  expect(screen.getByTestId('save-backup')).toHaveTextContent(/doesn’t allow Download itself/);
+  expect(screen.getByTestId('save-backup')).toHaveTextContent(/the Download folder itself/);
 
   await press('save-backup');
   expect(folder.list().map(({ name }) => name)).toEqual([
@@ -100,6 +100,17 @@ onAndroid('Save to a folder writes the backup there, and cancelling is no error'
   expect(screen.getByTestId('toast')).toHaveTextContent(
     'Saved parts-backup-2027-01-06-1200-2.json',
   );
+});
+
+onAndroid('the reminder saves to a folder, and stays when that is cancelled', async () => {
+  await renderApp({}, (_, repository) => repository.importAll(sample));
+  jest.setSystemTime(Date.now() + 31 * 86_400_000);
+  await press(screen.getAllByTestId('plus')[0]);
+  const picker = jest.spyOn(Directory, 'pickDirectoryAsync');
+  picker.mockRejectedValue({ code: 'ERR_PICKER_CANCELLED' });
+  await press('reminder-export');
+  expect(picker).toHaveBeenCalledTimes(1);
+  expect(screen.getByTestId('backup-reminder')).toBeOnTheScreen();
 });
 
 onAndroid('a backup from a provider that streams is read whole', async () => {

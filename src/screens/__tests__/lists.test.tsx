@@ -26,6 +26,17 @@ test('renaming a label to one that exists offers a merge, and the filter follows
   expect(names()).toEqual(['C', 'B', 'A']);
 });
 
+test('the offer to merge an unused label says that no parts change', async () => {
+  await renderApp({}, async (_, repository) => {
+    for (const label of ['Gold', 'Brass'])
+      await repository.createOption('color', { label, hex: null });
+  });
+  await editColor('Gold');
+  await type('option-label', 'Brass');
+  await press('option-save');
+  expect(screen.getByTestId('merge-offer')).toHaveTextContent(/into it\? No parts use “Gold”\.$/);
+});
+
 test('an old colour called Unset takes a swatch and keeps its label', async () => {
   const { repository } = await renderApp({}, (storage) =>
     storage.database.exec(

@@ -44,6 +44,9 @@ test('Copy keeps the unit, and Save & next keeps it only while the category stay
   await type('field-quantity', '10g');
   await press('form-save-next');
   expect(screen.getByTestId('toast')).toHaveTextContent(/10 g in stock/);
+  await press('field-category');
+  await press('add-new-option');
+  await press('option-cancel');
   expect(unitShown()).toHaveTextContent('g ▾');
   await press('field-category');
   await press(screen.getByRole('radio', { name: 'Clasps' }));

@@ -12,7 +12,7 @@ import type { TwinQuestion } from './usePartSaving';
 /** Two rows for one bag would each hold only some of its stock. */
 export function TwinSheet({ question }: { question: TwinQuestion }): ReactElement {
   const { t } = useTranslation();
-  const { twin, amount } = question;
+  const { twin, amount, hasNote } = question;
   const { label, stock } = useOffer(twin, amount);
   return (
     <Sheet
@@ -41,6 +41,7 @@ export function TwinSheet({ question }: { question: TwinQuestion }): ReactElemen
       <AppText size="detail" bold>
         {stock}
       </AppText>
+      {hasNote && amount === 0 ? <AppText size="detail">{t('form.noteNotKept')}</AppText> : null}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import memoize from 'lodash/memoize';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import type { Part, PartInput } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
 import { withUnit } from '@/i18n/format';
+import { environment } from '@/services/device';
 import { sheetGone } from '@/ui/sheetGone';
 import { showToast } from '@/ui/toasts';
 
@@ -19,6 +21,7 @@ type Afterwards = 'leave' | 'next';
 export interface TwinQuestion {
   twin: Part;
   amount: number;
+  hasNote: boolean;
   addToOwned(): void;
   saveSeparate(): void;
   close(): void;
@@ -52,6 +55,10 @@ export function usePartSaving(
   const stockToast = useStockToast();
   const checkOwned = useOwnedCheck(form.draft, original);
   const { submit, isBusy, attemptId } = useSubmit();
+  // Adding the bag to another part is another change, and no second try of this one.
+  const [idFor] = useState(() =>
+    memoize<(attempt: string) => string>(() => environment.makeUuid()),
+  );
   const [task, setTask] = useState<Saving['busyWith']>();
   const [asked, setAsked] = useState<{ twin: Part; input: PartInput; afterwards: Afterwards }>();
   const [isInRun, setInRun] = useState(false);
@@ -93,7 +100,12 @@ export function usePartSaving(
   function addToOwned(part: Part, { quantity, note }: PartInput, afterwards: Afterwards): void {
     store('addToOwned', afterwards, async (goesOn) => {
       if (!quantity) return part;
-      const change = await inventory.addToOwned(part.id, quantity, note, attemptId);
+      const change = await inventory.addToOwned(
+        part.id,
+        quantity,
+        note,
+        idFor(attemptId + part.id),
+      );
       stockToast.confirm(change, { isForNextScreen: !goesOn });
       return change.part;
     });
@@ -107,6 +119,7 @@ export function usePartSaving(
     question: asked && {
       twin: asked.twin,
       amount: asked.input.quantity ?? 0,
+      hasNote: Boolean(asked.input.note),
       addToOwned: () => addToOwned(asked.twin, asked.input, asked.afterwards),
       saveSeparate: () =>
         store(asked.afterwards, asked.afterwards, () =>

@@ -8,6 +8,7 @@ import { useGeneration, useInventory, useWatched } from '@/hooks/useInventory';
 import { useLatest } from '@/hooks/useLatest';
 import { usePartList } from '@/hooks/usePartList';
 import { useTransfer, type Transfer } from '@/hooks/useTransfer';
+import { CAN_SAVE_TO_FOLDER } from '@/services/files';
 import { EmptyView } from '@/ui/components/EmptyView';
 import { FIRST_DOCK_ROOM, ListDock } from '@/ui/components/ListDock';
 import { Spinner } from '@/ui/components/Spinner';
@@ -98,7 +99,11 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
       <ListDock
         room={dockRoom}
         onNeedsRoom={setDockRoom}
-        footer={<BackupReminder onExport={() => transfer.exportBackup('share')} />}
+        footer={
+          <BackupReminder
+            onExport={() => transfer.exportBackup(CAN_SAVE_TO_FOLDER ? 'folder' : 'share')}
+          />
+        }
       >
         {listing?.total && !problem ? <AddOverList ref={add} onPress={addPart} /> : null}
       </ListDock>
