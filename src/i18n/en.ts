@@ -385,7 +385,7 @@ export const en = {
     noQuantity: 'No quantity column is chosen, so every part starts at 0.',
     columns: 'Columns',
     noColumn: 'None',
-    hasHeader: 'Row {{row}} is the header',
+    hasHeader: 'Use row {{row}} as the header',
     firstRows: 'Preview',
     leftOut: 'Rows left out',
     row: 'Row {{row}}',

@@ -374,7 +374,7 @@ export const ja: Translated<Messages> = {
     noQuantity: '在庫数の列が選ばれていないため、すべて0になります。',
     columns: '列の対応',
     noColumn: 'なし',
-    hasHeader: '{{row}}行目は見出し',
+    hasHeader: '{{row}}行目を見出しにする',
     firstRows: 'プレビュー（先頭の数件）',
     leftOut: '読み込まない行',
     row: '{{row}}行目',

@@ -55,7 +55,16 @@ const IS_STOCK = new RegExp(
 const MAY_BE_STOCK = new RegExp(
   `${COUNT}|${HELD}|${anyOf('amount units weight length have 量 重さ 長さ')}`,
 );
-const IS_MONEY = new RegExp(anyOf('price cost value discount 金額 価格 単価 円 額'));
+const IS_MONEY = new RegExp(
+  anyOf('price cost value discount paid usd jpy yen eur gbp 金額 価 値 円 額 税 ¥ £ €'),
+);
+
+/** Numbers that are plainly no stock. */
+const IS_OTHER_NUMBER = new RegExp(
+  `^${CODE}$|${anyOf('date year month day page lot width height diameter dia gauge hole mm 日 年 径 幅 厚 番 ページ ミリ')}`,
+);
+/** The first words of `HEADINGS.name`, which no part is called. */
+const PLAIN_NAMES = 5;
 
 export interface Heading {
   /** Each role that it could have, with its rank among that role's words. */
@@ -64,6 +73,21 @@ export interface Heading {
   isKnown: boolean;
   /** It counts something, which may or may not be the stock. */
   mayBeQuantity: boolean;
+}
+
+export const isPlainName = ({ ranks }: Heading): boolean => (ranks.name ?? Infinity) < PLAIN_NAMES;
+
+/** Whether numbers under this heading are known to be something other than the stock. */
+export function explainsNumbers(cell: string): boolean {
+  const key = keyOf(cell.slice(0, LONGEST_HEADING));
+  return (
+    Object.keys(headingOf(cell).ranks).length > 0 || IS_MONEY.test(key) || IS_OTHER_NUMBER.test(key)
+  );
+}
+
+/** As in "Size (mm)". */
+export function lengthUnitOf(cell: string): string {
+  return /\b[cm]m\b/.exec(fold(cell.slice(0, LONGEST_HEADING)))?.[0] ?? '';
 }
 
 /** Ranks below every whole match, for a heading that only holds a word, as "Size / length" does. */

@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy';
 import { plainCode } from '../fields';
 import { filledColumns, ROLES, takesSeveral, unusedColumns } from './columns';
 import type { Columns, CsvLayout, CsvRow } from './columns';
-import { headingOf, type Heading } from './headings';
+import { explainsNumbers, headingOf, isPlainName, type Heading } from './headings';
 
 /** How far down a header is looked for. */
 export const HEADER_DEPTH = 30;
@@ -23,24 +23,26 @@ function weightOf({ isKnown, mayBeQuantity, ranks }: Heading): number {
 
 /** 0 for a row that is no header. Beside a number, a lone "Beads" is someone's category. */
 export function headerScore(row: CsvRow): number {
-  const score = sumBy(row.cells.map(headingOf), weightOf);
-  return score >= (hasNumber(row) ? 5 : 2) ? score : 0;
+  const headings = row.cells.map(headingOf);
+  const score = sumBy(headings, weightOf);
+  return score >= (hasNumber(row) && !headings.some(isPlainName) ? 5 : 2) ? score : 0;
 }
 
 /** Further down more is asked, since a part's own cells can read "Beads" or "Stock". */
 export function isLaterHeader(
   row: CsvRow,
-  nameColumn: number,
+  columns: Columns,
   read: (cell: string) => Heading,
 ): boolean {
   if (hasNumber(row) || countFilled(row) < 2) return false;
   const known = row.cells.map(read).filter(({ isKnown }) => isKnown);
   const roles = new Set(known.map(({ ranks }) => Object.keys(ranks)[0]));
-  const name = row.cells[nameColumn];
-  const couldBePart = name && !read(name).isKnown && !roles.has('quantity');
-  return (
-    (roles.size > 1 && !couldBePart) || known.some(({ ranks }) => (ranks.name ?? Infinity) < 2)
+  const [name, quantity] = [columns.name, columns.quantity].map(
+    ([column = -1]) => row.cells[column],
   );
+  const couldBePart = name && !read(name).isKnown && !roles.has('quantity');
+  const movesQuantity = Boolean(quantity && roles.has('quantity') && !read(quantity).mayBeQuantity);
+  return known.some(isPlainName) || (roles.size > 1 && !couldBePart) || movesQuantity;
 }
 
 /** The first row that reads as a header, unless it turns out to be a title over a better one. */
@@ -65,14 +67,26 @@ export function findLayout(rows: CsvRow[]): CsvLayout {
   const holdsOnlyWords = (column: number): boolean =>
     valuesOf(column).length > 0 && !valuesOf(column).some((cell) => /\d/.test(plainCode(cell)));
 
+  const numbersRows = (column: number): boolean =>
+    valuesOf(column).length > 1 &&
+    valuesOf(column).every((cell, place) => Number(cell) === place + 1);
+  /** Beside "Qty", a column of whole numbers under "Now" or "Used" may be the truer count. */
+  const isRival = (column: number): boolean =>
+    valuesOf(column).some((cell) => /^[\d,]+$/.test(plainCode(cell))) &&
+    !numbersRows(column) &&
+    !explainsNumbers(rows[header]?.cells[column] ?? '');
+
   const places = range(headings.length);
-  const counting = places.filter(
-    (column) => headings[column]?.mayBeQuantity && !holdsOnlyWords(column),
+  const counting = places.filter((column) =>
+    headings[column]?.mayBeQuantity ? !holdsOnlyWords(column) : isRival(column),
   );
   const isSure = counting.length === 1 && headings[counting[0] ?? -1]?.ranks.quantity === 0;
 
   const columns = {} as Columns;
-  let free = places.filter((column) => !counting.includes(column));
+  let free = places.filter(
+    (column) =>
+      !counting.includes(column) && !(headings[column]?.ranks.code === 0 && numbersRows(column)),
+  );
   for (const role of ROLES) {
     const rankOf = (column: number): number | undefined => headings[column]?.ranks[role];
     const fitting = free.filter((column) => role !== 'quantity' && rankOf(column) !== undefined);

@@ -5,7 +5,7 @@ import { labelKey } from '../folding';
 import { nameKey } from '../search/spelling';
 import { OPTION_KINDS, type CsvPart, type Option } from '../types';
 import type { CsvLayout, CsvRow } from './columns';
-import { rowSorter } from './rowKinds';
+import { rowSorter, sumCheck } from './rowKinds';
 import { partReader, type RowFault } from './rowParts';
 
 export interface LeftOut extends RowFault {
@@ -40,7 +40,7 @@ export function planCsv(rows: CsvRow[], layout: CsvLayout, owned: Owned): CsvPla
     [keyOfName(part.name), ...OPTION_KINDS.map((kind) => keyOfLabel(part[kind] ?? ''))].join('\n');
   const ownedParts = new Set(owned.parts.map(identity));
   const ownedNames = new Set(owned.parts.map(({ name }) => keyOfName(name)));
-  const [whyNoPart, read] = [rowSorter(rows, layout), partReader(rows, layout)];
+  const [whyNoPart, read, isSum] = [rowSorter(rows, layout), partReader(rows, layout), sumCheck()];
   const plan: Pick<CsvPlan, 'parts' | 'faulty' | 'owned'> = { parts: [], faulty: [], owned: [] };
 
   for (const row of rows.slice(layout.header + 1)) {
@@ -49,6 +49,8 @@ export function planCsv(rows: CsvRow[], layout: CsvLayout, owned: Owned): CsvPla
     const code = whyNoPart(row);
     const found = code ? { problem: { code } } : read(row);
     if (!('part' in found)) plan.faulty.push({ ...place, ...found });
+    else if (isSum(row, found.part.quantity))
+      plan.faulty.push({ ...place, problem: { code: 'totalRow' } });
     else if (!ownedParts.has(identity(found.part))) plan.parts.push(found.part);
     else plan.owned.push({ ...place, problem: { code: 'alreadyOwned' } });
   }

@@ -5,7 +5,7 @@ import minBy from 'lodash/minBy';
 
 import { plainCode } from '../fields';
 import type { ProblemCode } from '../problem';
-import { isTotalTitle } from './apostrophes';
+import { isTotalTitle, mayBeTotalTitle } from './apostrophes';
 import type { CsvLayout, CsvRow } from './columns';
 import { headingOf } from './headings';
 import { isLaterHeader } from './layout';
@@ -16,6 +16,23 @@ function isSplitNumber({ cells }: CsvRow, column: number): boolean {
     /^[1-9]\d{0,2}$/.test(cells[column] ?? '') &&
     /^\d{3}\D*$/.test(plainCode(cells[column + 1] ?? ''))
   );
+}
+
+const isSectionTitle = ({ cells }: CsvRow): boolean =>
+  cells.filter(Boolean).length === 1 && /^(【.*】$|[■◆●▼])/.test(cells.at(-1) ?? '');
+
+/** Gives a function that takes the parts' rows in order, and knows a doubtful total by its number. */
+export function sumCheck(): (row: CsvRow, quantity: number) => boolean {
+  // What the rows before each one add up to, since a subtotal can start anywhere.
+  const earlierSums = new Set<number>();
+  let sum = 0;
+  return (row, quantity) => {
+    if (quantity > 0 && earlierSums.has(sum - quantity) && row.cells.some(mayBeTotalTitle))
+      return true;
+    earlierSums.add(sum);
+    sum += quantity;
+    return false;
+  };
 }
 
 /** Whether an unquoted separator may have moved the row's cells, and with them its quantity. */
@@ -56,11 +73,12 @@ export function rowSorter(
       isOtherTable = false;
       return 'secondHeader';
     }
-    if (header && isLaterHeader(row, name, readHeading)) {
+    if (header && isLaterHeader(row, layout.columns, readHeading)) {
       isOtherTable = true;
       return 'secondHeader';
     }
     if (isOtherTable) return 'underSecondHeader';
+    if (layout.columns.quantity.length > 0 && isSectionTitle(row)) return 'secondHeader';
     if ([row.cells[name], row.cells.find(Boolean)].some((cell) => cell && isTotalTitle(cell)))
       return 'totalRow';
     return isShifted(row) ? 'extraCells' : undefined;

@@ -8,7 +8,7 @@ import type { CsvPart, Unit } from '../types';
 import { checkHeadingUnit, checkUnitWord, splitUnit } from '../units';
 import { withoutApostrophe } from './apostrophes';
 import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
-import { headingOf } from './headings';
+import { headingOf, lengthUnitOf } from './headings';
 
 export interface RowFault {
   field?: CsvField;
@@ -54,6 +54,7 @@ export function partReader(
   const titles = rows[header]?.cells ?? [];
   const headings = titles.map(headingOf);
   const unitOfHeading = checkHeadingUnit(titles[columns.quantity[0] ?? -1] ?? '');
+  const sizeUnit = lengthUnitOf(titles[columns.size[0] ?? -1] ?? '');
   // A few labels fill thousands of cells.
   const option = memoize(checkOption);
 
@@ -76,7 +77,7 @@ export function partReader(
       name: [name, ...codes].join(' '),
       category: at(columns.category[0]),
       color: at(columns.color[0]),
-      size: at(columns.size[0]),
+      size: at(columns.size[0]).replace(/^[\d.x×]*\d$/, `$&${sizeUnit}`),
       quantity: at(columns.quantity[0]),
       note: notes.join('\n'),
       unit: at(columns.unit[0]),

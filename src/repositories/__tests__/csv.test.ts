@@ -148,6 +148,34 @@ const MORE_FILES = [
     ],
   },
   { csv: 'Name,Qty\nPin,2\nShop,Item,Qty\nMall,Ring,3', adds: [['Pin', 2]], rowsLeftOut: [3, 4] },
+  {
+    csv: '品名,数量,単価\n丸カン,30,2\nビーズ,単価,数量\nパール,300,3',
+    adds: [['丸カン', 30]],
+    rowsLeftOut: [3, 4],
+  },
+  { csv: 'Name,Qty\nPin,In stock\nRing,3', adds: [['Ring', 3]], rowsLeftOut: [2] },
+  {
+    csv: 'Name,Color,Qty\nPin,Red,30\nPin,Jet,4\nPin,Total,34\n【金具】,,\nカン,,2\nフック,,3\n金具計,,5\n温度計,,1\nTotal beads,,40\n丸カン 集計,,9',
+    adds: [
+      ['Pin', 30],
+      ['Pin', 4],
+      ['カン', 2],
+      ['フック', 3],
+      ['温度計', 1],
+    ],
+    rowsLeftOut: [4, 5, 8, 10, 11],
+  },
+  {
+    csv: 'Item No,Description,Qty\n1,Ring,30\n2,Pin,4',
+    adds: [
+      ['Ring', 30],
+      ['Pin', 4],
+    ],
+  },
+  { csv: 'No,品名,線径,仕入値,購入日,在庫\n7,丸カン,1,120,20260105,30', adds: [['丸カン', 30]] },
+  { csv: '品名,4月,5月\n丸カン,10,20', asksForQuantity: true, afterChoosingNone: [['丸カン', 0]] },
+  { csv: '品名,個数,現在\n丸カン,100,25', asksForQuantity: true },
+  { csv: 'Name,Qty,Used,Rest\nRing,100,25,75', asksForQuantity: true },
   { csv: 'Name,Qty (min)\nPin,10', asksForQuantity: true },
   { csv: 'Item,Amount\nPin,350', asksForQuantity: true },
   { csv: '品名,購入数\n丸カン,100', asksForQuantity: true },
@@ -195,6 +223,13 @@ test.each([
     'cm',
     outcome,
   ]);
+});
+
+test('a bare size takes the unit of its heading', async () => {
+  const { parts } = await plan(
+    'Name,Size (mm),Qty\nPearl,6,1\nRing,0.7x4,1\nSeed,11/0,1\nCord,2cm,1',
+  );
+  expect(parts.map(({ size }) => size)).toEqual(['6mm', '0.7x4mm', '11/0', '2cm']);
 });
 
 test('a place goes into the note, and any other column that is added to it keeps its heading', async () => {
