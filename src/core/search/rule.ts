@@ -7,7 +7,7 @@ import { fold } from '../folding';
 import { OPTION_KINDS, type OptionKind } from '../types';
 import { asPart, asWhole, compoundsOf, joinedWords, type PartKey } from './keys';
 import { otherStemsOf, scriptOf } from './spelling';
-import { termsOf, type Term } from './terms';
+import { termsOf, withoutJoiningKana, type Term } from './terms';
 
 /** More than a row can show, so nothing past it could tell two parts apart. */
 const MAX_SEARCH = 200;
@@ -59,11 +59,13 @@ function isSomewhere(term: Term, isCutOut: boolean, labels: readonly KeyedLabel[
   // The T of Tピン is not just any t.
   const own = isCutOut && /^[a-z]$/.test(word) ? asWhole(word) : asPart(word);
   const stems = otherStemsOf(term.typed);
-  const needles = [...own, ...stems.flatMap(asWhole)];
+  // 0.6mm is in 0.6×20mm.
+  const side = /^ [\d.]+ (?=[cm]m$)/.exec(word)?.map((number) => `${number}x `) ?? [];
+  const needles = [...own, ...stems.flatMap(asWhole), ...side];
   return {
     any: [
       // The short key first, which is all that most parts cost.
-      { all: [inKey('nameKey', [word, ...stems]), inKey('searchKey', needles)] },
+      { all: [inKey('nameKey', [word, ...stems, ...side]), inKey('searchKey', needles)] },
       ...hasLabel(labels.filter(({ searchKey }) => holdsAny(searchKey, needles))),
       inKey('noteKey', needles),
     ],
@@ -130,17 +132,19 @@ export function searchFor(typed: string, labels: readonly KeyedLabel[]): Search 
   if (terms.length === 0) return { matches: inName, exact: { any: [] }, closest: [] };
 
   const isCutOut = (term: Term): boolean =>
-    terms.some((other) => other !== term && other.stretch === term.stretch);
+    terms.filter(({ stretch }) => stretch === term.stretch).length > 1;
   const [before, last] = [terms.at(-2), terms.at(-1)];
   const isPending =
     last &&
     before?.stretch === last.stretch &&
     scriptOf(before.word) !== 'other' &&
     PENDING_ROMAJI.test(last.typed);
-  const needed = (isPending ? terms.slice(0, -1) : terms).map((term) => ({
-    term,
-    test: isSomewhere(term, isCutOut(term), labels),
-  }));
+  const needed = (isPending ? terms.slice(0, -1) : terms)
+    .flatMap((term) => (isCutOut(term) ? withoutJoiningKana(term) : term))
+    .map((term) => ({
+      term,
+      test: isSomewhere(term, isCutOut(term), labels),
+    }));
 
   const omissions =
     terms.length > MOST_TERMS_FOR_CLOSEST ? [] : omissionsOf(needed.map(({ term }) => term));

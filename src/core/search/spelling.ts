@@ -21,14 +21,16 @@ export function scriptOf(text: string): 'kana' | 'kanji' | 'other' {
   return STARTS_WITH_KANA.test(text) ? 'kana' : STARTS_WITH_KANJI.test(text) ? 'kanji' : 'other';
 }
 
-/** Still as typed, but with each measurement in one piece: ０．７ × ４ミリ gives 0.7×4mm. */
+/** Still as typed, but with each measurement in one piece: ０．７ミリ × ４ミリ gives 0.7×4mm. */
 export function tidy(text: string): string {
   return foldWidth(text)
     .replace(/[®©™]/g, ' ')
     .replace(DASH_BEFORE_CODE, ' ')
     .replace(/(?<=\d)\s*(ミリ(メートル)?|みり)|(?<=\d)\s+mm\b/gi, 'mm')
     .replace(/(?<=\d)\s*(センチ(メートル)?|せんち)|(?<=\d)\s+cm\b/gi, 'cm')
+    .replace(/(?<=\d)([cm]m)(?=\s*[x×✕✖*〜~-][\d.\sx×✕✖*]{1,20}\1)/gi, '')
     .replace(/(?<=\d)\s*[x×✕✖*]\s*(?=\d)/gi, '×')
+    .replace(/(?<=\d)[〜~](?=\d)/g, '-')
     .replace(/(?<!\S)\.(?=\d)/g, '0.');
 }
 

@@ -7,6 +7,9 @@ const MAX_TERMS = 24;
 const UNCUTTABLE =
   /\d(?:[\d./×]*\d)?(?:mm|cm)?|[a-z]+|[^][ぁぃぅぇぉゃゅょァィゥェォャュョー\u3099-\u309c-]*/giu;
 
+/** As in ゴールドの丸カン and 白いパール. */
+const JOINING_KANA = /^[のい](?![ぁ-ゖー])|(?<=[ァ-ー])の$/;
+
 export interface Term {
   /** As it was typed. */
   typed: string;
@@ -40,6 +43,12 @@ function cut(stretch: string, labels: readonly string[]): string[] {
   if (scriptEnds.length === 1 && scriptOf(stretch) === 'other') return [stretch];
   const ends = [...new Set([...scriptEnds, ...labelEdges(stretch, labels)])].sort((a, b) => a - b);
   return ends.map((end, index) => stretch.slice(ends[index - 1], end));
+}
+
+/** Nothing, where the term only joins two others. */
+export function withoutJoiningKana(term: Term): Term[] {
+  const typed = term.typed.replace(JOINING_KANA, '');
+  return typed ? [{ ...term, typed, word: spelled(typed) }] : [];
 }
 
 /** `labels` are those that the user owns, as `nameKey` gives them. */

@@ -89,6 +89,13 @@ const MORE_SEARCHES = [
     misses: [],
   },
   { name: 'Beanies, cross', finds: ['cross beanie'], misses: ['roses'] },
+  { name: 'Tピン 0.6×20mm', finds: ['0.6mm×20mm', 'Tピン 0.6mm', '20mm'], misses: ['6mm', '2mm'] },
+  { name: '丸カン 0.7mm x 4mm', finds: ['0.7x4mm', '丸カン 0.7mm'], misses: ['0.7x5mm'] },
+  {
+    name: '白 パール 3-4mm',
+    finds: ['3〜4mm', '3mm～4mm', '白いパール', 'パールの白'],
+    misses: ['黒いパール', 'の'],
+  },
   { name: 'スペーサ 3cm', finds: ['スペーサー', '3センチ'], misses: ['3ミリ'] },
   { name: '9ピン matte', finds: ['ピン'], misses: ['Tピン'] },
 ];
