@@ -20,6 +20,7 @@ test('renaming a label to one that exists offers a merge, and the filter follows
   await type('option-label', 'ｺﾞｰﾙﾄﾞ');
   await press('option-save');
   expect(screen.getByTestId('merge-offer')).toHaveTextContent(/Merge “Gold” into it\? 2 parts/);
+  expect(screen.getByTestId('option-save')).toBeDisabled();
   await press('dialog-confirm');
   await press('tab-parts');
   expect(screen.getByTestId('active-filter')).toHaveTextContent('ゴールド ✕');

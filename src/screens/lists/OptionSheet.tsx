@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { withCommonOption, type OptionDraft } from '@/core/drafts';
 import { labelKey } from '@/core/folding';
@@ -61,7 +61,7 @@ export function OptionSheet({
     const taken = byLabel.get(labelKey(input.label));
     if (taken && taken.id !== option?.id) {
       setRival(taken);
-      return labelRef.current?.focus();
+      return option ? Keyboard.dismiss() : labelRef.current?.focus();
     }
     submit(async () => {
       if (option) await inventory.options.update(option.id, input);
@@ -94,21 +94,13 @@ export function OptionSheet({
             disabled={isBusy}
             onPress={onClose}
           />
-          {merge ? (
-            <Button
-              label={t('lists.merge')}
-              testID="dialog-confirm"
-              isBusy={isBusy}
-              onPress={() => submit(() => merge.run().then(onClose))}
-            />
-          ) : (
-            <Button
-              label={t('common.save')}
-              testID="option-save"
-              isBusy={isBusy}
-              onPress={() => save()}
-            />
-          )}
+          <Button
+            label={t('common.save')}
+            testID="option-save"
+            isBusy={isBusy && !merge}
+            disabled={Boolean(merge)}
+            onPress={() => save()}
+          />
         </>
       }
     >
@@ -124,16 +116,25 @@ export function OptionSheet({
         hint={
           option ? (
             merge && (
-              <Live
-                testID="merge-offer"
-                size="detail"
-                tone="warning"
-                text={t('lists.mergeOffer', {
-                  from: merge.from,
-                  into: merge.into,
-                  count: partCount,
-                })}
-              />
+              // Never in Save's place, where a slow double tap would merge for good.
+              <>
+                <Live
+                  testID="merge-offer"
+                  size="detail"
+                  tone="warning"
+                  text={t('lists.mergeOffer', {
+                    from: merge.from,
+                    into: merge.into,
+                    count: partCount,
+                  })}
+                />
+                <Button
+                  label={t('lists.merge')}
+                  testID="dialog-confirm"
+                  isBusy={isBusy}
+                  onPress={() => submit(() => merge.run().then(onClose))}
+                />
+              </>
             )
           ) : (
             // Keeps its height as the labels narrow, or the field would move while it is typed in.
