@@ -60,6 +60,19 @@ export function formatMoment(t: TFunction, iso: string): string {
   return format(new Date(iso), t('dates.moment'));
 }
 
+/** For a change of stock, whose limits are told in the part's unit. */
+export function describeRefusal(
+  t: TFunction,
+  problem: Problem | undefined,
+  unit: Unit | null,
+): string | undefined {
+  const { stock, room } = problem?.values ?? {};
+  const limit = stock ?? room;
+  if (!problem || typeof limit !== 'number') return describeProblem(t, problem);
+  const amount = withUnit(t, limit, unit);
+  return describeProblem(t, { ...problem, values: { stock: amount, room: amount } });
+}
+
 function describePlace(t: TFunction, { section, position, title, field }: FilePlace): string {
   const place = t(`places.${section}`, { position });
   const record = title ? t('places.titled', { place, title }) : place;

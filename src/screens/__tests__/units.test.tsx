@@ -27,6 +27,8 @@ test('the unit stands with the quantity everywhere but in the history', async ()
   );
 
   await press(screen.getByLabelText('1 pair in stock. Adjust Hook'));
+  await type('adjust-amount', '3');
+  expect(screen.getByText('Only 1 pair in stock')).toBeOnTheScreen();
   await press('adjust-replenish');
   await type('adjust-amount', '3');
   expect(screen.getByTestId('adjust-result')).toHaveTextContent('1 → 4 pairs (+3)');

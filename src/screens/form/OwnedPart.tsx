@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { quantityAfter } from '@/core/ledger';
 import type { Part } from '@/core/types';
-import { describeProblem, fromTo, inStock, withUnit } from '@/i18n/format';
+import { describeRefusal, fromTo, inStock, withUnit } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 
 import { PartLabels } from '../stock/PartLabels';
@@ -22,7 +22,7 @@ export function OwnedPart({ part }: { part: Part }): ReactElement {
 export function useOffer(part: Part, amount: number): { label?: string; stock: string } {
   const { t } = useTranslation();
   const after = amount > 0 ? quantityAfter(part.quantity, amount) : undefined;
-  const lines = [inStock(t, part), describeProblem(t, after?.problem)];
+  const lines = [inStock(t, part), describeRefusal(t, after?.problem, part.unit)];
   return {
     label: after?.value
       ? t('form.addToOwned', {

@@ -9,7 +9,7 @@ import { ADJUST_MODES } from '@/core/ledger';
 import type { Unit } from '@/core/types';
 import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
-import { describeProblem, fromTo, inStock, signed, withUnit } from '@/i18n/format';
+import { describeProblem, describeRefusal, fromTo, inStock, signed, withUnit } from '@/i18n/format';
 import type { LivePart } from '@/store/partCache';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
@@ -130,7 +130,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
         value={draft.amount}
         onChangeText={(amount) => change({ amount })}
         onSubmitEditing={save}
-        error={isBlank(draft.amount) ? undefined : describeProblem(t, problems.amount)}
+        error={isBlank(draft.amount) ? undefined : describeRefusal(t, problems.amount, part.unit)}
         beside={<Result stock={stock} unit={part.unit} result={result} />}
       />
       <Field
