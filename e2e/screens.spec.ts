@@ -41,7 +41,7 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
         expect.soft(await overflowing(page), name).toEqual([]);
       }
       async function visitSheet(opener, name, closer, act = async () => {}) {
-        await app.id(opener).first().click();
+        await (typeof opener === 'string' ? app.id(opener).first() : opener).click();
         await page.waitForTimeout(400);
         await act();
         await check(name);
@@ -89,8 +89,9 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await app.id('closest-parts').waitFor();
       await check('closest');
       await app.id('clear-filters').click();
-      await app.row(backup.parts[0].name).waitFor();
-      await visitSheet('quantity', 'adjust', 'adjust-save', async () => {
+      // Recycled rows are in the page in any order.
+      const topQuantity = app.row(backup.parts[0].name).getByTestId('quantity');
+      await visitSheet(topQuantity, 'adjust', 'adjust-save', async () => {
         await app.id('adjust-consume').click();
         await app.id('adjust-amount').fill('25');
       });
