@@ -57,6 +57,18 @@ test.each([
   await repository.close();
 });
 
+test('an export made before the upgrade still holds the reminder back', async () => {
+  copyFileSync('src/testing/fixtures/database-v2.db', path);
+  new Database(path)
+    .exec(
+      "UPDATE settings SET lastExportAt = '2999-01-01T00:00:00.000Z'; UPDATE parts SET createdAt = '2001-01-01T00:00:00.000Z'",
+    )
+    .close();
+  const repository = await open();
+  expect(await repository.isBackupDue()).toBe(false);
+  await repository.close();
+});
+
 test('an upgrade that fails half way leaves version 1 whole, and the next start finishes it', async () => {
   const dump = () => {
     const database = new Database(path);

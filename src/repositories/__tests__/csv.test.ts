@@ -371,6 +371,7 @@ test.each([
   ['csvRowTooLong', `Name,Qty\n"${'""\n'.repeat(1_000_000)}",1`],
   ['csvRowTooLong', `Name,Qty\nPin${','.repeat(10_000_000)}`],
   ['csvRowTooLong', `Name,Qty\n${'a,'.repeat(201)}`],
+  ['csvRowTooLong', `Name,Qty\n${'a'.repeat(20_001)}`],
   ['csvEmpty', 'Name,Qty\n,\n'],
   ['csvQuotes', 'Name,Qty\n"Rose pin,1\nRing,2'],
   ['csvTooLarge', `Name\n${'a\n'.repeat(50_001)}`],
@@ -432,6 +433,18 @@ test('the export has a byte order mark and CRLF, and no cell runs as a formula',
   expect(Buffer.from(writeCsv([part], { headingOf: String, unitOf: String })).toString()).toBe(
     `\ufeffname,category,color,size,quantity,note,unit\r\n"'=1+1","'@a","'-b",,3,"x;=2\n=3",g\r\n`,
   );
+});
+
+test('an exported part that reads like a sum comes back as a part', async () => {
+  for (const name of ['Total eclipse', '温度計', 'Pin'])
+    await repository.savePart(partInput(name, 5));
+  const file = writeCsv(await repository.listCsvParts(), csvWords(createI18n('en').t));
+  repository = new MemoryStorage().open();
+  expect((await plan(file)).parts.map(({ name }) => name)).toEqual([
+    'Pin',
+    '温度計',
+    'Total eclipse',
+  ]);
 });
 
 test('an export imports into an empty app as the same parts, for any names and notes', async () => {

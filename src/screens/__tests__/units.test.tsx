@@ -78,3 +78,15 @@ test('stock is offered to an owned part only in its own unit', async () => {
     'Add 3 pairs to this one: 2 → 5 pairs',
   );
 });
+
+test('the same name in another unit is not the same bag', async () => {
+  await press(row('Hook').getByTestId('part-name'));
+  await press('copy-part');
+  await type('field-quantity', '3 pcs');
+  await press('form-save');
+  const { parts } = await repository.exportAll();
+  expect(parts.slice(0, 2)).toMatchObject([
+    { quantity: 3, unit: null },
+    { quantity: 2, unit: 'pair' },
+  ]);
+});
