@@ -3,7 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DISMISS_ON_DRAG } from '../keyboard';
+import { LIST_PROPS } from '../list/listProps';
 import { scrollToRow } from '../list/scrollToRow';
 import { space, themedStyles } from '../theme';
 import { AppText, Glyph } from './AppText';
@@ -13,7 +13,6 @@ import { Touchable } from './Touchable';
 export const CHOICE_SWATCH = 24;
 /** These are in view as the list opens, even on a small phone. */
 const FIRST_ROWS = 5;
-const FOLLOW_THE_DATA = { disabled: true };
 
 export interface Choice {
   value: string;
@@ -66,14 +65,12 @@ export function ChoiceList({ choices, chosen, ...props }: Props): ReactElement {
 
   return (
     <FlashList
+      {...LIST_PROPS}
       ref={list}
       data={choices}
       keyExtractor={({ value }) => value}
       renderItem={renderChoice}
       onLoad={showChosen}
-      maintainVisibleContentPosition={FOLLOW_THE_DATA}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={DISMISS_ON_DRAG}
       ListEmptyComponent={
         <AppText tone="secondary" style={styles.nothing}>
           {t('common.nothingFound')}

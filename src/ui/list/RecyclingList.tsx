@@ -4,16 +4,9 @@ import type { ReactElement, RefObject } from 'react';
 import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { DISMISS_ON_DRAG } from '../keyboard';
 import type { Lift } from './drag';
+import { FIRST_DRAWN, LIST_PROPS } from './listProps';
 
-/** FlashList guesses the height of every row it is given before it has measured one. */
-const MEASURED_FIRST = 12;
-/** Left alone, it draws the first rows two at a time, with a layout for each pair. */
-const ONE_PASS = { initialDrawBatchSize: MEASURED_FIRST };
-const DRAW_DISTANCE = 160;
-// Left on, FlashList keeps the old rows in place and hides a new top row.
-const FOLLOW_THE_DATA = { disabled: true };
 // A phone's own scroll view would not let go of the finger for a drag.
 const SCROLLER = Platform.OS === 'web' ? undefined : ScrollView;
 const SLIDE = Platform.OS === 'web' ? ({ transition: 'top 120ms' } as ViewStyle) : null;
@@ -62,13 +55,12 @@ export function RecyclingList({ data, renderItem, scrollEnabled }: Props): React
   const { ref, onScroll, onReady, typeOf, footerHeight } = useContext(
     ScrollingContext,
   ) as Scrolling;
+  // FlashList guesses the height of every row it is given before it has measured one.
   const [isMeasured, setMeasured] = useState(false);
-  const rows = useMemo(
-    () => (isMeasured ? data : data.slice(0, MEASURED_FIRST)),
-    [data, isMeasured],
-  );
+  const rows = useMemo(() => (isMeasured ? data : data.slice(0, FIRST_DRAWN)), [data, isMeasured]);
   return (
     <FlashList
+      {...LIST_PROPS}
       ref={ref}
       data={rows}
       keyExtractor={keyOf}
@@ -77,12 +69,7 @@ export function RecyclingList({ data, renderItem, scrollEnabled }: Props): React
       CellRendererComponent={Cell}
       renderScrollComponent={SCROLLER}
       scrollEnabled={scrollEnabled}
-      overrideProps={ONE_PASS}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={FOLLOW_THE_DATA}
       contentContainerStyle={{ paddingBottom: footerHeight }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={DISMISS_ON_DRAG}
       onScroll={(event) =>
         onScroll?.(event.nativeEvent.contentOffset.y, ref.current?.getFirstVisibleIndex() ?? 0)
       }
