@@ -5,7 +5,7 @@ const FORMULA = '[=+\\-@＝＋－＠]';
 const TOTAL_WORD = '(?:grand |sub[ -]?)?totals?(?: (?:qty|quantity|stock|items|parts|count|pcs))?';
 const TOTAL = `(?:[[(【]?${TOTAL_WORD}|sum|計|総数|トータル|.{1,30} (?:sub)?total|.{0,30}[合小総累集 　]\\s?計(?:数量?|金額)?)[\\])】]?\\s?(?:[(（].{0,30}[)）])?[:：]?$`;
 /** Or a part, such as "Total eclipse" or 温度計. */
-const MAYBE_TOTAL = '(?:(?:sub)?total .{1,30}|.{1,30}計)$';
+const MAYBE_TOTAL = '(?:(?:sub)?total .{1,30}|.{1,30}(?<!時)計)$';
 const IS_TOTAL = new RegExp(`^${TOTAL}`, 'i');
 
 const MAY_BE_TOTAL = new RegExp(`^(?:${TOTAL}|${MAYBE_TOTAL})`, 'i');

@@ -61,7 +61,7 @@ const IS_MONEY = new RegExp(
 
 /** Numbers that are plainly no stock. */
 const IS_OTHER_NUMBER = new RegExp(
-  `^${CODE}$|${anyOf('date year month day page lot width height diameter dia gauge hole mm 日 年 径 幅 厚 番 ページ ミリ')}`,
+  `^${CODE}$|${anyOf('date page lot jan barcode width height diameter dia gauge hole mm 日付 購入日 径 幅 厚 番 ページ ミリ')}`,
 );
 /** The first words of `HEADINGS.name`, which no part is called. */
 const PLAIN_NAMES = 5;
@@ -83,6 +83,11 @@ export function explainsNumbers(cell: string): boolean {
   return (
     Object.keys(headingOf(cell).ranks).length > 0 || IS_MONEY.test(key) || IS_OTHER_NUMBER.test(key)
   );
+}
+
+/** "Item no." may only number the rows, where a colour's number is always its own. */
+export function mayNumberRows(cell: string): boolean {
+  return headingOf(cell).ranks.code === 0 && !new RegExp(COLOR).test(keyOf(cell));
 }
 
 /** As in "Size (mm)". */

@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy';
 import { plainCode } from '../fields';
 import { filledColumns, ROLES, takesSeveral, unusedColumns } from './columns';
 import type { Columns, CsvLayout, CsvRow } from './columns';
-import { explainsNumbers, headingOf, isPlainName, type Heading } from './headings';
+import { explainsNumbers, headingOf, isPlainName, mayNumberRows, type Heading } from './headings';
 
 /** How far down a header is looked for. */
 export const HEADER_DEPTH = 30;
@@ -61,7 +61,8 @@ function findHeader(rows: CsvRow[]): number {
 
 export function findLayout(rows: CsvRow[]): CsvLayout {
   const header = findHeader(rows);
-  const headings = rows[header]?.cells.map(headingOf) ?? [];
+  const titles = rows[header]?.cells ?? [];
+  const headings = titles.map(headingOf);
   const sample = rows.slice(header + 1, header + 1 + SAMPLE_ROWS);
   const valuesOf = (column: number): string[] => sample.flatMap(({ cells }) => cells[column] || []);
   const holdsOnlyWords = (column: number): boolean =>
@@ -74,7 +75,7 @@ export function findLayout(rows: CsvRow[]): CsvLayout {
   const isRival = (column: number): boolean =>
     valuesOf(column).some((cell) => /^[\d,]+$/.test(plainCode(cell))) &&
     !numbersRows(column) &&
-    !explainsNumbers(rows[header]?.cells[column] ?? '');
+    !explainsNumbers(titles[column] ?? '');
 
   const places = range(headings.length);
   const counting = places.filter((column) =>
@@ -85,7 +86,7 @@ export function findLayout(rows: CsvRow[]): CsvLayout {
   const columns = {} as Columns;
   let free = places.filter(
     (column) =>
-      !counting.includes(column) && !(headings[column]?.ranks.code === 0 && numbersRows(column)),
+      !counting.includes(column) && !(numbersRows(column) && mayNumberRows(titles[column] ?? '')),
   );
   for (const role of ROLES) {
     const rankOf = (column: number): number | undefined => headings[column]?.ranks[role];

@@ -40,7 +40,11 @@ export function planCsv(rows: CsvRow[], layout: CsvLayout, owned: Owned): CsvPla
     [keyOfName(part.name), ...OPTION_KINDS.map((kind) => keyOfLabel(part[kind] ?? ''))].join('\n');
   const ownedParts = new Set(owned.parts.map(identity));
   const ownedNames = new Set(owned.parts.map(({ name }) => keyOfName(name)));
-  const [whyNoPart, read, isSum] = [rowSorter(rows, layout), partReader(rows, layout), sumCheck()];
+  const [whyNoPart, read, isSum] = [
+    rowSorter(rows, layout),
+    partReader(rows, layout),
+    sumCheck(layout),
+  ];
   const plan: Pick<CsvPlan, 'parts' | 'faulty' | 'owned'> = { parts: [], faulty: [], owned: [] };
 
   for (const row of rows.slice(layout.header + 1)) {

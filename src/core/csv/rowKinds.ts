@@ -22,13 +22,14 @@ const isSectionTitle = ({ cells }: CsvRow): boolean =>
   cells.filter(Boolean).length === 1 && /^(【.*】$|[■◆●▼])/.test(cells.at(-1) ?? '');
 
 /** Gives a function that takes the parts' rows in order, and knows a doubtful total by its number. */
-export function sumCheck(): (row: CsvRow, quantity: number) => boolean {
+export function sumCheck({ columns }: CsvLayout): (row: CsvRow, quantity: number) => boolean {
   // What the rows before each one add up to, since a subtotal can start anywhere.
   const earlierSums = new Set<number>();
   let sum = 0;
+  const isTitle = (cell: string, column: number): boolean =>
+    !columns.note.includes(column) && mayBeTotalTitle(cell);
   return (row, quantity) => {
-    if (quantity > 0 && earlierSums.has(sum - quantity) && row.cells.some(mayBeTotalTitle))
-      return true;
+    if (quantity > 0 && earlierSums.has(sum - quantity) && row.cells.some(isTitle)) return true;
     earlierSums.add(sum);
     sum += quantity;
     return false;

@@ -174,6 +174,23 @@ const MORE_FILES = [
   },
   { csv: 'No,品名,線径,仕入値,購入日,在庫\n7,丸カン,1,120,20260105,30', adds: [['丸カン', 30]] },
   { csv: '品名,4月,5月\n丸カン,10,20', asksForQuantity: true, afterChoosingNone: [['丸カン', 0]] },
+  {
+    csv: '品名,色番,在庫\nデリカ,1,5\nデリカ,2,8',
+    adds: [
+      ['デリカ 1', 5],
+      ['デリカ 2', 8],
+    ],
+  },
+  {
+    csv: 'Name,Qty,Note\nPin,5,\nRing,5,Total 5 bags\n時計,5,',
+    adds: [
+      ['Pin', 5],
+      ['Ring', 5],
+      ['時計', 5],
+    ],
+  },
+  { csv: 'Name,Qty,Today\nPin,30,4', asksForQuantity: true },
+  { csv: '品名,数量,本日\n丸カン,30,4', asksForQuantity: true },
   { csv: '品名,個数,現在\n丸カン,100,25', asksForQuantity: true },
   { csv: 'Name,Qty,Used,Rest\nRing,100,25,75', asksForQuantity: true },
   { csv: 'Name,Qty (min)\nPin,10', asksForQuantity: true },
