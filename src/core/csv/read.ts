@@ -11,7 +11,8 @@ import { readUpTo } from '../pickedFile';
 import { ProblemError, type ProblemCode } from '../problem';
 import type { PickedFile } from '../types';
 import type { CsvLayout, CsvRow, Encoding } from './columns';
-import { findLayout, HEADER_DEPTH, headerScore } from './layout';
+import { HEADER_DEPTH, headerScore } from './headerRow';
+import { findLayout } from './layout';
 
 const SIZE_LIMIT = 10 * 1024 * 1024;
 const ROW_LIMIT = 50_000;

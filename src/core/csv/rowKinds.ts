@@ -7,8 +7,8 @@ import { plainCode } from '../fields';
 import type { ProblemCode } from '../problem';
 import { isTotalTitle, mayBeTotalTitle } from './apostrophes';
 import type { CsvLayout, CsvRow } from './columns';
+import { isLaterHeader } from './headerRow';
 import { headingOf } from './headings';
-import { isLaterHeader } from './layout';
 
 /** The cell and the next one could be 1,200 without its quotation marks. */
 function isSplitNumber({ cells }: CsvRow, column: number): boolean {

@@ -1,0 +1,56 @@
+// Tells a spreadsheet's header from its other rows.
+import sumBy from 'lodash/sumBy';
+
+import { plainCode } from '../fields';
+import type { Columns, CsvRow } from './columns';
+import { headingOf, isPlainName, type Heading } from './headings';
+
+/** How far down a header is looked for. */
+export const HEADER_DEPTH = 30;
+
+const isNumber = (cell: string): boolean => /^[\d,. ]*\d ?\D{0,3}$/.test(plainCode(cell));
+const hasNumber = ({ cells }: CsvRow): boolean => cells.some(isNumber);
+const countFilled = ({ cells }: CsvRow): number => cells.filter(Boolean).length;
+
+/** One known heading is worth 2, and one that only hints 1. */
+function weightOf({ isKnown, mayBeQuantity, ranks }: Heading): number {
+  return isKnown ? 2 : Number(mayBeQuantity || Object.keys(ranks).length > 0);
+}
+
+/** 0 for a row that is no header. Beside a number, a lone "Beads" is someone's category. */
+export function headerScore(row: CsvRow): number {
+  const headings = row.cells.map(headingOf);
+  const score = sumBy(headings, weightOf);
+  return score >= (hasNumber(row) && !headings.some(isPlainName) ? 5 : 2) ? score : 0;
+}
+
+/** Further down more is asked, since a part's own cells can read "Beads" or "Stock". */
+export function isLaterHeader(
+  row: CsvRow,
+  columns: Columns,
+  read: (cell: string) => Heading,
+): boolean {
+  if (hasNumber(row) || countFilled(row) < 2) return false;
+  const known = row.cells.map(read).filter(({ isKnown }) => isKnown);
+  const roles = new Set(known.map(({ ranks }) => Object.keys(ranks)[0]));
+  const [name, quantity] = [columns.name, columns.quantity].map(
+    ([column = -1]) => row.cells[column],
+  );
+  const couldBePart = name && !read(name).isKnown && !roles.has('quantity');
+  const movesQuantity = Boolean(quantity && roles.has('quantity') && !read(quantity).mayBeQuantity);
+  return known.some(isPlainName) || (roles.size > 1 && !couldBePart) || movesQuantity;
+}
+
+/** The first row that reads as a header, unless it turns out to be a title over a better one. */
+export function findHeader(rows: CsvRow[]): number {
+  let best: { row: CsvRow; place: number; score: number } | undefined;
+  for (const [place, row] of rows.slice(0, HEADER_DEPTH).entries()) {
+    const score = headerScore(row);
+    const isBetter =
+      !best || score > best.score || (countFilled(best.row) === 1 && countFilled(row) > 1);
+    if (score > 0 && isBetter) best = { row, place, score };
+    // Parts have begun.
+    else if (best && countFilled(best.row) > 1 && hasNumber(row)) break;
+  }
+  return best?.place ?? -1;
+}
