@@ -56,6 +56,8 @@ async function detail({ app, record }) {
 
 async function form({ app, record }) {
   const { draft } = record.form;
+  // Save & next clears the fields at once, but the form can't be left until the part is stored.
+  await expect(app.id('form-save')).toBeEnabled();
   const unit = messagesOf(record).units.names[draft.unit ?? 'pieces'];
   await expect(app.id('field-unit')).toHaveAccessibleName(new RegExp(`: ${unit}$`));
   for (const field of ['name', 'quantity', 'note']) {
