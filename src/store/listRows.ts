@@ -1,7 +1,7 @@
 // The rows of the list: parts' ids, with headings among them. No id can hold a bracket.
 import type { Matches } from '@/repositories/repository';
 
-export const PARTIAL_HEADING = '(partial)';
+const PARTIAL_HEADING = '(partial)';
 export const NO_MATCHES = '(none)';
 const CLOSEST_HEADING = '(closest)';
 

@@ -30,6 +30,8 @@ export interface CsvRow {
   width: number;
 }
 
+export const countFilled = ({ cells }: CsvRow): number => cells.filter(Boolean).length;
+
 /** What a column can feed. A code, such as a maker's number, is added to the name. */
 export type Role = CsvField | 'code';
 export const ROLES = [...new Set<Role>(['name', 'quantity', ...CSV_FIELDS, 'code'])];

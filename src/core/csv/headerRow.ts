@@ -2,7 +2,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { plainCode } from '../fields';
-import type { Columns, CsvRow } from './columns';
+import { countFilled, type Columns, type CsvRow } from './columns';
 import { headingOf, isPlainName, type Heading } from './headings';
 
 /** How far down a header is looked for. */
@@ -10,7 +10,6 @@ export const HEADER_DEPTH = 30;
 
 const isNumber = (cell: string): boolean => /^[\d,. ]*\d ?\D{0,3}$/.test(plainCode(cell));
 const hasNumber = ({ cells }: CsvRow): boolean => cells.some(isNumber);
-const countFilled = ({ cells }: CsvRow): number => cells.filter(Boolean).length;
 
 /** One known heading is worth 2, and one that only hints 1. */
 function weightOf({ isKnown, mayBeQuantity, ranks }: Heading): number {

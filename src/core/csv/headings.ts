@@ -38,6 +38,7 @@ const HEADINGS: Record<Exclude<Role, 'quantity' | 'code'>, string[]> = {
 const IS_CODE = new RegExp(
   `^(?:${THING}|${COLOR}|${anyOf('stock catalog catalogue model maker manufacturer メーカー')})+${CODE}$|^${anyOf('sku code コード 型番')}$`,
 );
+const HAS_COLOR = new RegExp(COLOR);
 const SUBJECT = new RegExp(`^${THING}s?の?(?=.)`);
 const SUFFIX = new RegExp(`(?<=.)${anyOf('name s 名 名称 欄')}$`);
 
@@ -87,7 +88,7 @@ export function explainsNumbers(cell: string): boolean {
 
 /** "Item no." may only number the rows, where a colour's number is always its own. */
 export function mayNumberRows(cell: string): boolean {
-  return headingOf(cell).ranks.code === 0 && !new RegExp(COLOR).test(keyOf(cell));
+  return headingOf(cell).ranks.code === 0 && !HAS_COLOR.test(keyOf(cell));
 }
 
 /** As in "Size (mm)". */

@@ -6,7 +6,7 @@ import minBy from 'lodash/minBy';
 import { plainCode } from '../fields';
 import type { ProblemCode } from '../problem';
 import { isTotalTitle, mayBeTotalTitle } from './apostrophes';
-import type { CsvLayout, CsvRow } from './columns';
+import { countFilled, type CsvLayout, type CsvRow } from './columns';
 import { isLaterHeader } from './headerRow';
 import { headingOf } from './headings';
 
@@ -18,8 +18,8 @@ function isSplitNumber({ cells }: CsvRow, column: number): boolean {
   );
 }
 
-const isSectionTitle = ({ cells }: CsvRow): boolean =>
-  cells.filter(Boolean).length === 1 && /^(【.*】$|[■◆●▼])/.test(cells.at(-1) ?? '');
+const isSectionTitle = (row: CsvRow): boolean =>
+  countFilled(row) === 1 && /^(【.*】$|[■◆●▼])/.test(row.cells.at(-1) ?? '');
 
 /** Gives a function that takes the parts' rows in order, and knows a doubtful total by its number. */
 export function sumCheck({ columns }: CsvLayout): (row: CsvRow, quantity: number) => boolean {
