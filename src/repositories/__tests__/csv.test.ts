@@ -525,3 +525,9 @@ test('an export imports into an empty app as the same parts, for any names and n
   );
   expect(compared).toBeGreaterThan(500);
 });
+
+test('a row in another category is not the part that is owned', async () => {
+  await importFile('Name,Category,Qty\nPin,Findings,5');
+  const { owned } = await plan('Name,Category,Qty\nPin,Tools,5\nPin,findings,5');
+  expect(owned.map(({ row }) => row)).toEqual([3]);
+});

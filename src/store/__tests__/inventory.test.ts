@@ -107,3 +107,22 @@ test('a search that was read early is not read again, unless something was writt
   await narrow(typingPaused());
   expect(shown()).toEqual(['Ring', 'Ring']);
 });
+
+test('a merge moves the parts on screen to the label that stays', async () => {
+  const crimson = await inventory.options.create('color', { label: 'Crimson', hex: null });
+  await inventory.options.merge(red, crimson.id);
+  expect(inventory.watch.part(parts.Pin.id).get().colorId).toBe(crimson.id);
+});
+
+test('an answer that comes after a later search is dropped', async () => {
+  const { findMatches } = repository;
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  jest
+    .spyOn(repository, 'findMatches')
+    .mockImplementationOnce((...query) => held.then(() => findMatches(...query)));
+  await narrow(searchTyped('pin'), typingPaused(), searchTyped('ring'), typingPaused());
+  answer();
+  await idle();
+  expect(shown()).toEqual(['Ring']);
+});
