@@ -1,6 +1,4 @@
 // What the forms hold while the user types, and the pure checks that turn it into input.
-import pickBy from 'lodash/pickBy';
-
 import { checkHex, checkLabel, checkName, checkNote, checkTypedCount, isBlank } from './fields';
 import { deltaOf, quantityAfter, type AdjustMode, type Adjustment } from './ledger';
 import { refused, type Checked, type Problem } from './problem';
@@ -83,9 +81,15 @@ export function draftForNextPart(saved: PartDraft): PartDraft {
   return { ...saved, name: '', quantity: '', note: '', unit: unitOf(saved), isUnitKept: true };
 }
 
-/** What has been entered since the draft was `before`. */
-export function enteredSince(before: PartDraft, now: PartDraft): Partial<PartDraft> {
-  return pickBy(now, (value, field) => value !== before[field as keyof PartDraft]);
+/** Labels that were only typed for `bag` have ids once its part is stored. */
+export function withStoredLabels(draft: PartDraft, bag: PartDraft, part: Attributes): PartDraft {
+  const next = { ...draft, typed: { ...draft.typed } };
+  for (const kind of OPTION_KINDS) {
+    if (!bag.typed[kind] || draft.typed[kind] !== bag.typed[kind]) continue;
+    next[`${kind}Id`] = part[`${kind}Id`];
+    delete next.typed[kind];
+  }
+  return next;
 }
 
 /** A common label, with the user's own swatch if they have set one. */

@@ -55,9 +55,9 @@ export interface TapRun {
   lastTapAt: number;
 }
 
-export function extendRun(run: TapRun | undefined, tap: Tap, makeUuid: () => string): TapRun {
+export function extendRun(run: TapRun | undefined, tap: Tap, freshId: string): TapRun {
   const lastTapAt = tap.tappedAt;
   return run && lastTapAt - run.lastTapAt <= TAP_WINDOW_MS
     ? { movementId: run.movementId, net: run.net + tap.step, lastTapAt }
-    : { movementId: makeUuid(), net: tap.step, lastTapAt };
+    : { movementId: freshId, net: tap.step, lastTapAt };
 }

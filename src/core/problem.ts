@@ -23,7 +23,6 @@ export type ProblemCode =
   | 'storageFull'
   | 'storageDamaged'
   | 'storageNewer'
-  | 'writeUnconfirmed'
   | 'programFault'
   | 'fileFailed'
   | 'fileTooLarge'

@@ -107,6 +107,9 @@ export interface PickedFile {
 
 export type RecordCounts = Record<'parts' | 'options' | 'movements', number>;
 
+/** What is known of a write whose outcome couldn't be read at once. */
+export type Doubt = 'unknown' | 'stored' | 'lost';
+
 /** What the rules need from the device. */
 export interface Environment {
   makeUuid(): string;
@@ -114,4 +117,5 @@ export interface Environment {
   now(): string;
   /** Milliseconds on a clock that only runs forward. */
   elapsed(): number;
+  pause(milliseconds: number): Promise<void>;
 }

@@ -1,14 +1,16 @@
-import { isStorageFailure, ProblemError } from '@/core/problem';
+import { isStorageFailure } from '@/core/problem';
+import type { Doubt, Environment } from '@/core/types';
 
 import { firstValue, type Connection, type Sql } from './connection';
 
+const ASK_AGAIN_MS = 500;
+
 type Job<T> = (sql: Sql) => Promise<T>;
 
-/** The statement that makes a write last. It can report a failure and yet have reached the file. */
-export interface Commit<T> {
+interface Commit<T> {
   result: T;
+  /** Makes the write last. It can report a failure and yet have reached the file. */
   send: Job<void>;
-  hasLanded: Job<boolean>;
 }
 
 /**
@@ -16,14 +18,15 @@ export interface Commit<T> {
  * transaction can undo another, and a read sees every write that was asked for before it.
  */
 export class DatabaseQueue {
+  onDoubt: (doubt: Doubt) => void = () => undefined;
   private readonly open: () => Promise<Connection>;
-  private readonly makeUuid: () => string;
+  private readonly environment: Environment;
   private connection: Connection | undefined;
   private tail: Promise<unknown> = Promise.resolve();
 
-  constructor(open: () => Promise<Connection>, makeUuid: () => string) {
+  constructor(open: () => Promise<Connection>, environment: Environment) {
     this.open = open;
-    this.makeUuid = makeUuid;
+    this.environment = environment;
   }
 
   /** For reads, and for upkeep that changes no data. */
@@ -31,20 +34,14 @@ export class DatabaseQueue {
     return this.inTurn(() => this.connected(job));
   }
 
-  /** Runs the job in one transaction, which leaves its id behind as proof that it landed. */
+  /** Runs the job in one transaction. */
   write<T>(job: Job<T>): Promise<T> {
-    return this.commit(async (sql) => {
-      const id = this.makeUuid();
+    return this.commit(async (sql, writeId) => {
       await sql.script('BEGIN IMMEDIATE');
       try {
         const result = await job(sql);
-        await sql.change('UPDATE settings SET lastWriteId = ?', [id]);
-        return {
-          result,
-          send: () => sql.script('COMMIT'),
-          hasLanded: async (anew) =>
-            (await firstValue(anew, 'SELECT lastWriteId FROM settings')) === id,
-        };
+        await sql.change('UPDATE settings SET lastWriteId = ?', [writeId]);
+        return { result, send: () => sql.script('COMMIT') };
       } catch (error) {
         // After a failure of the storage itself, closing the connection is what rolls back.
         if (!isStorageFailure(error)) await sql.script('ROLLBACK');
@@ -53,18 +50,18 @@ export class DatabaseQueue {
     });
   }
 
-  /** Succeeds if the write is stored. A storage failure means that it certainly isn't. */
-  commit<T>(prepare: Job<Commit<T>>): Promise<T> {
+  /**
+   * Succeeds if the write is stored and fails if it isn't, however long that takes to find out.
+   * The write must store `writeId` as `lastWriteId`, which is the proof.
+   */
+  commit<T>(prepare: (sql: Sql, writeId: string) => Promise<Commit<T>>): Promise<T> {
     return this.inTurn(async () => {
-      const { result, send, hasLanded } = await this.connected(prepare);
+      const writeId = this.environment.makeUuid();
+      const { result, send } = await this.connected((sql) => prepare(sql, writeId));
       try {
         await this.connected(send);
       } catch (error) {
-        if (!isStorageFailure(error)) throw error;
-        const isStored = await this.connected(hasLanded).catch(() => {
-          throw new ProblemError({ code: 'writeUnconfirmed' }, error);
-        });
-        if (!isStored) throw error;
+        if (!isStorageFailure(error) || !(await this.hasLanded(writeId))) throw error;
       }
       return result;
     });
@@ -72,6 +69,20 @@ export class DatabaseQueue {
 
   close(): Promise<void> {
     return this.inTurn(() => this.disconnect());
+  }
+
+  private async hasLanded(writeId: string): Promise<boolean> {
+    const ask = (): Promise<boolean | undefined> =>
+      this.connected((sql) => firstValue(sql, 'SELECT lastWriteId FROM settings')).then(
+        (lastId) => lastId === writeId,
+        () => undefined,
+      );
+    let answer = await ask();
+    if (answer !== undefined) return answer;
+    this.onDoubt('unknown');
+    while (answer === undefined) answer = await this.environment.pause(ASK_AGAIN_MS).then(ask);
+    this.onDoubt(answer ? 'stored' : 'lost');
+    return answer;
   }
 
   private inTurn<T>(task: () => Promise<T>): Promise<T> {

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { isStorageFailure, problemOf } from '@/core/problem';
 import { describeProblem } from '@/i18n/format';
-import { environment } from '@/services/device';
 import { dismissToast, showToast, shownFailure, withdrawUndo } from '@/ui/toasts';
 
-/** Says whether a write succeeded. A failure shows a toast, and a success takes an earlier one away. */
-export function useReport(): (write: Promise<unknown>) => Promise<boolean> {
+/** A write that fails shows a toast, and one that succeeds takes an earlier failure away. */
+export function useReport(): (write: Promise<unknown>) => Promise<void> {
   const { t } = useTranslation();
   return useCallback(
     async (write) => {
@@ -18,12 +17,10 @@ export function useReport(): (write: Promise<unknown>) => Promise<boolean> {
       try {
         await write;
         dismissToast(earlier);
-        return true;
       } catch (error) {
         const cause = describeProblem(t, problemOf(error));
         const message = isStorageFailure(error) ? t('common.notSaved', { cause }) : cause;
         showToast({ message, tone: 'danger' });
-        return false;
       }
     },
     [t],
@@ -33,8 +30,6 @@ export function useReport(): (write: Promise<unknown>) => Promise<boolean> {
 interface Submitter {
   submit(task: () => Promise<unknown>): void;
   isBusy: boolean;
-  /** The same for every try of one change, until a try succeeds. */
-  attemptId: string;
 }
 
 /** Runs one write at a time, and reports it. */
@@ -43,18 +38,17 @@ export function useSubmit(): Submitter {
   // State alone is too late: a key that repeats can arrive before the next render.
   const isLocked = useRef(false);
   const [isBusy, setBusy] = useState(false);
-  const [attemptId, setAttemptId] = useState(environment.makeUuid);
 
   const submit = useCallback(
     async (task: () => Promise<unknown>) => {
       if (isLocked.current) return;
       isLocked.current = true;
       setBusy(true);
-      if (await report(task())) setAttemptId(environment.makeUuid());
+      await report(task());
       isLocked.current = false;
       setBusy(false);
     },
     [report],
   );
-  return { submit, isBusy, attemptId };
+  return { submit, isBusy };
 }

@@ -26,7 +26,6 @@ const problems = {
   storageDamaged:
     'The data file is damaged. It has been left as it is. If trying again doesn’t help, reinstall the app and import your latest backup.',
   storageNewer: 'Your data comes from a newer version and is untouched. Update the app to open it.',
-  writeUnconfirmed: 'It isn’t certain that this was saved. Check the number before you try again.',
   programFault: 'Something went wrong in the app. What was already saved is safe.',
   fileFailed: 'The file couldn’t be read or written. Check the free space and try again.',
   fileTooLarge: 'The file is over 100 MB, the limit for a backup.',
@@ -92,6 +91,9 @@ export const en = {
     moveToTop: 'Move to top',
     moved: 'Moved to position {{position}}',
     notSaved: 'Couldn’t save. {{cause}}',
+    maybeNotSaved:
+      'This may not have been saved. Checking…\nIf this goes on, restart the app and look before you try again.',
+    savedAfterAll: 'Your change was saved.',
     storageUnavailable: 'Storage unavailable',
     readFailed: 'Couldn’t read your data',
     fault: 'This screen couldn’t be shown',
@@ -252,6 +254,8 @@ export const en = {
     saveNext: 'Save & next',
     done: 'Done',
     saved: 'Saved “{{name}}” ({{quantity}} in stock)',
+    unsavedTitle: '“{{name}}” isn’t saved yet',
+    unsavedMessage: 'What you have typed for the next part stays in the form.',
     discardTitle: 'Discard changes?',
     discardMessage: 'What you have entered hasn’t been saved.',
     discard: 'Discard',

@@ -37,7 +37,6 @@ export const ja: Translated<Messages> = {
       'データファイルが破損しています。ファイルは変更していません。再試行しても直らないときは、アプリを入れ直して最新のバックアップを読み込んでください。',
     storageNewer:
       '新しいバージョンで作られたデータです。アプリを更新してください。データは消えていません。',
-    writeUnconfirmed: '保存できたか確認できません。やり直す前に在庫数を確かめてください。',
     programFault: 'アプリの不具合が起きました。保存済みのデータは無事です。',
     fileFailed: 'ファイルを読み書きできませんでした。空き容量を確認して、もう一度お試しください。',
     fileTooLarge: 'ファイルが上限の100 MBを超えています。',
@@ -101,6 +100,9 @@ export const ja: Translated<Messages> = {
     moveToTop: '先頭へ移動',
     moved: '{{position}}番目に移動しました',
     notSaved: '保存できませんでした。{{cause}}',
+    maybeNotSaved:
+      '保存できていない可能性があります。確認中…\nこの表示が続くときは、アプリを起動し直し、内容を確かめてからやり直してください。',
+    savedAfterAll: '変更は保存されています。',
     storageUnavailable: 'データを開けません',
     readFailed: 'データを読み込めませんでした',
     fault: 'この画面を表示できません',
@@ -249,6 +251,8 @@ export const ja: Translated<Messages> = {
     saveNext: '保存して次へ',
     done: '完了',
     saved: '「{{name}}」を保存しました（在庫数 {{quantity}}）',
+    unsavedTitle: '「{{name}}」はまだ保存されていません',
+    unsavedMessage: '次のパーツの入力内容は、そのまま残ります。',
     discardTitle: '変更を破棄しますか？',
     discardMessage: '入力した内容はまだ保存されていません。',
     discard: '破棄',

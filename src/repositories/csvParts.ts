@@ -10,7 +10,7 @@ import type { Sql } from '@/db/connection';
 
 import { topIndex } from './customOrder';
 import { ensureOptions, optionsOfKind } from './options';
-import { getParts, ORDERS } from './partQueries';
+import { ORDERS } from './partQueries';
 import { MOVEMENTS, PARTS } from './tables';
 
 export function listCsvParts(sql: Sql): Promise<CsvPart[]> {
@@ -27,11 +27,7 @@ export async function addCsvParts(
   sql: Sql,
   environment: Environment,
   rows: readonly CsvPart[],
-  attemptId: string,
 ): Promise<void> {
-  // The first part takes the attempt's id, by which a second try knows that it has nothing to do.
-  if ((await getParts(sql, [attemptId])).length > 0) return;
-
   const swatchOf = commonSwatches();
   const ownedColors = new Set(
     (await optionsOfKind(sql, 'color')).map(({ label }) => labelKey(label)),
@@ -52,7 +48,7 @@ export async function addCsvParts(
 
   const parts = rows.map(({ category, color, size, ...row }, index): Part => ({
     ...row,
-    id: index === 0 ? attemptId : environment.makeUuid(),
+    id: environment.makeUuid(),
     categoryId: categories.get(category) ?? null,
     colorId: colors.get(color) ?? null,
     sizeId: sizes.get(size) ?? null,

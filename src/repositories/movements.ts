@@ -1,11 +1,10 @@
 // Every quantity change goes through this file, which writes the part and its movement together.
 import { checkCount, checkNote } from '@/core/fields';
-import { canUndo, directionOf, extendRun, quantityAfter } from '@/core/ledger';
+import { canUndo, directionOf, quantityAfter } from '@/core/ledger';
 import type { Tap, TapRun } from '@/core/ledger';
 import { isStorageFailure, ProblemError, valueOrThrow } from '@/core/problem';
 import type { Environment, Movement, Part, StockChange } from '@/core/types';
-import { firstValue, type Sql } from '@/db/connection';
-import type { Commit } from '@/db/queue';
+import type { Sql } from '@/db/connection';
 
 import { requirePart } from './partQueries';
 import type { History } from './repository';
@@ -16,11 +15,12 @@ const HISTORY_LENGTH = 50;
 /**
  * SQLite's form of a stored procedure. It makes a change one atomic statement, so a tap is handed
  * to the database in a single call, before the screen even paints. `shift` moves the quantity.
- * The movement replaces one with the same id, and is left out when its delta is 0.
+ * The movement replaces one with the same id, and is left out when its delta is 0. `writeId` is
+ * for a change that is a transaction by itself.
  */
 const STOCK_CHANGES = `
-  CREATE TEMP VIEW IF NOT EXISTS stock_changes (partId, shift, id, delta, reason, note, at) AS
-  SELECT NULL, NULL, NULL, NULL, NULL, NULL, NULL;
+  CREATE TEMP VIEW IF NOT EXISTS stock_changes (partId, shift, id, delta, reason, note, at, writeId) AS
+  SELECT NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL;
 
   CREATE TEMP TRIGGER IF NOT EXISTS change_stock INSTEAD OF INSERT ON stock_changes BEGIN
     SELECT RAISE(ABORT, 'constraint failed: no such part') WHERE NEW.partId NOT IN (SELECT id FROM parts);
@@ -29,9 +29,10 @@ const STOCK_CHANGES = `
     INSERT INTO movements (id, partId, delta, reason, note, at, quantityAfter)
     SELECT NEW.id, id, NEW.delta, NEW.reason, NEW.note, NEW.at, quantity
     FROM parts WHERE id = NEW.partId AND NEW.delta <> 0;
+    UPDATE settings SET lastWriteId = NEW.writeId WHERE NEW.writeId NOT NULL;
   END;
 `;
-const CHANGE_STOCK = 'INSERT INTO stock_changes VALUES (?, ?, ?, ?, ?, ?, ?)';
+const CHANGE_STOCK = 'INSERT INTO stock_changes VALUES (?, ?, ?, ?, ?, ?, ?, ?)';
 
 type Entry = Omit<Movement, 'quantityAfter'>;
 
@@ -41,9 +42,14 @@ export async function prepareStockChanges(sql: Sql): Promise<void> {
   await sql.prepare(CHANGE_STOCK);
 }
 
-function changeStock(sql: Sql, shift: number, entry: Entry): Promise<void> {
+function changeStock(
+  sql: Sql,
+  shift: number,
+  entry: Entry,
+  writeId: string | null = null,
+): Promise<void> {
   const { partId, id, delta, reason, note, at } = entry;
-  return sql.change(CHANGE_STOCK, [partId, shift, id, delta, reason, note, at]);
+  return sql.change(CHANGE_STOCK, [partId, shift, id, delta, reason, note, at, writeId]);
 }
 
 async function logMovement(
@@ -81,58 +87,32 @@ export async function setQuantity(
   return delta === 0 ? { part, movement: null } : logMovement(sql, part, { ...entry, delta });
 }
 
-async function takeBack(sql: Sql, movement: Movement, at: string): Promise<Part> {
-  await changeStock(sql, -movement.delta, { ...movement, delta: 0, at });
-  return requirePart(sql, movement.partId);
-}
+type Request = Pick<Movement, 'partId' | 'reason' | 'note'>;
 
-type Attempt = Omit<Entry, 'delta' | 'at'>;
-
-/**
- * Logs a change once, however often it is tried. What an earlier try has stored gives way to this
- * one, or stands if the part's history has moved on.
- */
-async function logOnce(
+export async function countStock(
   sql: Sql,
-  { id, partId }: Attempt,
-  at: string,
-  log: (part: Part) => Promise<StockChange>,
-): Promise<StockChange> {
-  const [movement] = await sql.rows<Movement>(
-    `SELECT ${MOVEMENTS.columns} FROM movements WHERE id = ?`,
-    [id],
-  );
-  if (!movement) return log(await requirePart(sql, partId));
-  const [newest] = await newestMovements(sql, partId, 1);
-  if (newest?.id === id) return log(await takeBack(sql, movement, at));
-  return { part: await requirePart(sql, movement.partId), movement };
-}
-
-export function countStock(
-  sql: Sql,
-  { now }: Environment,
-  attempt: Attempt,
+  { makeUuid, now }: Environment,
+  request: Request,
   quantity: number,
 ): Promise<StockChange> {
   const at = now();
-  return logOnce(sql, attempt, at, async (part) => {
-    // A count that agrees logs nothing, and the date is its only sign.
-    await sql.change('UPDATE parts SET updatedAt = ? WHERE id = ?', [at, part.id]);
-    return setQuantity(sql, { ...part, updatedAt: at }, quantity, { ...attempt, at });
-  });
+  // A count that agrees logs nothing, and the date is its only sign.
+  await sql.change('UPDATE parts SET updatedAt = ? WHERE id = ?', [at, request.partId]);
+  const part = await requirePart(sql, request.partId);
+  return setQuantity(sql, part, quantity, { ...request, id: makeUuid(), at });
 }
 
 export async function adjustQuantity(
   sql: Sql,
-  { now }: Environment,
-  attempt: Attempt,
+  { makeUuid, now }: Environment,
+  request: Request,
   delta: number,
 ): Promise<StockChange> {
-  if (delta !== 0 && attempt.reason !== 'correction' && attempt.reason !== directionOf(delta)) {
+  if (delta !== 0 && request.reason !== 'correction' && request.reason !== directionOf(delta)) {
     throw new ProblemError({ code: 'reasonMismatch' });
   }
-  const at = now();
-  return logOnce(sql, attempt, at, (part) => logMovement(sql, part, { ...attempt, delta, at }));
+  const part = await requirePart(sql, request.partId);
+  return logMovement(sql, part, { ...request, id: makeUuid(), delta, at: now() });
 }
 
 export async function undoMovement(
@@ -143,33 +123,26 @@ export async function undoMovement(
   const [newest] = await newestMovements(sql, partId, 1);
   if (newest?.id !== id) throw new ProblemError({ code: 'undoTooLate' });
   if (!canUndo(newest)) throw new ProblemError({ code: 'undoInitial' });
-  return takeBack(sql, newest, now());
+  await changeStock(sql, -newest.delta, { ...newest, delta: 0, at: now() });
+  return requirePart(sql, partId);
 }
 
-/** `open` is the run that the part's newest movement belongs to, if it came from taps. */
-export function tapCommit(
-  { makeUuid, now }: Environment,
-  tap: Tap,
-  open: TapRun | undefined,
-): Commit<{ run: TapRun; at: string }> {
-  const run = extendRun(open, tap, makeUuid);
-  const { partId, step } = tap;
-  const { movementId: id, net: delta } = run;
-  const entry = { partId, id, delta, reason: directionOf(delta), note: null, at: now() };
-  return {
-    result: { run, at: entry.at },
-    async send(sql) {
-      try {
-        await changeStock(sql, step, entry);
-      } catch (error) {
-        // The schema refuses a change that leaves the range. Say so in the rules' own terms.
-        if (!isStorageFailure(error)) {
-          valueOrThrow(quantityAfter((await requirePart(sql, partId)).quantity, step));
-        }
-        throw error;
-      }
-    },
-    hasLanded: async (sql) =>
-      delta === ((await firstValue(sql, 'SELECT delta FROM movements WHERE id = ?', [id])) ?? 0),
-  };
+/** `run` holds this tap already. */
+export async function writeTap(
+  sql: Sql,
+  { partId, step }: Tap,
+  { movementId: id, net: delta }: TapRun,
+  at: string,
+  writeId: string,
+): Promise<void> {
+  const entry = { partId, id, delta, reason: directionOf(delta), note: null, at };
+  try {
+    await changeStock(sql, step, entry, writeId);
+  } catch (error) {
+    // The schema refuses a change that leaves the range. Say so in the rules' own terms.
+    if (!isStorageFailure(error)) {
+      valueOrThrow(quantityAfter((await requirePart(sql, partId)).quantity, step));
+    }
+    throw error;
+  }
 }

@@ -4,6 +4,7 @@ import type { Move } from '@/core/ordering';
 import type { Identity } from '@/core/sameness';
 import type {
   Backup,
+  Doubt,
   Movement,
   Option,
   OptionInput,
@@ -78,15 +79,15 @@ export interface Lookups {
 
 /**
  * Everything that the app stores. Calls take effect in the order in which they are made, each
- * write in one transaction. A failure rejects with a ProblemError, and has changed nothing unless
- * it is 'writeUnconfirmed'. Calls that share an `attemptId` are tries of one change, which is
- * applied once.
+ * write in one transaction. A failure rejects with a ProblemError, and has changed nothing.
  */
 export interface Repository extends Lookups {
+  /** While a write's outcome is unknown, its call waits, and so does every later one. */
+  onDoubt(listener: (doubt: Doubt) => void): void;
   listParts(filter: PartFilter, sort: Sort): Promise<Part[]>;
   /** Without the ids that don't exist. */
   getParts(ids: readonly string[]): Promise<Part[]>;
-  savePart(input: PartInput, attemptId?: string): Promise<StockChange & { options?: Option[] }>;
+  savePart(input: PartInput): Promise<StockChange & { options?: Option[] }>;
   deletePart(partId: string): Promise<void>;
   reorder(move: Move): Promise<void>;
 
@@ -95,15 +96,9 @@ export interface Repository extends Lookups {
     delta: number,
     reason: Direction | 'correction',
     note: string | null,
-    attemptId?: string,
   ): Promise<StockChange>;
   /** Sets the quantity to what was counted. The same number logs nothing. */
-  countStock(
-    partId: string,
-    quantity: number,
-    note: string | null,
-    attemptId?: string,
-  ): Promise<StockChange>;
+  countStock(partId: string, quantity: number, note: string | null): Promise<StockChange>;
   /** A − or + tap, which merges with the taps just before it. Gives the new `updatedAt`. */
   tapQuantity(partId: string, step: Step): Promise<string>;
   /** Takes a movement back, if it is still its part's newest. */
@@ -128,7 +123,7 @@ export interface Repository extends Lookups {
 
   /** Replaces everything. The backup must have passed `checkBackup`. */
   importAll(backup: Backup): Promise<Catalog>;
-  addCsvParts(parts: readonly CsvPart[], attemptId?: string): Promise<Catalog>;
+  addCsvParts(parts: readonly CsvPart[]): Promise<Catalog>;
   /** Keeps the language. */
   deleteAll(): Promise<Catalog>;
   /** Leaves nothing of deleted data in the database's files. It needs some free space. */

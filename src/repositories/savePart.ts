@@ -6,7 +6,7 @@ import type { Sql } from '@/db/connection';
 import { topIndex } from './customOrder';
 import { setQuantity } from './movements';
 import { ensureOption, requireOption } from './options';
-import { getParts, requirePart } from './partQueries';
+import { requirePart } from './partQueries';
 import { PARTS } from './tables';
 
 type Description = Omit<Part, 'id' | 'quantity' | 'customIndex' | 'createdAt' | 'updatedAt'>;
@@ -64,16 +64,13 @@ export async function savePart(
   sql: Sql,
   environment: Environment,
   input: PartInput,
-  attemptId: string,
 ): Promise<StockChange> {
   const described = await checkDescription(sql, environment, input);
   const at = environment.now();
-  // A new part takes the attempt's id, so that a second try edits it and adds no other.
-  const [stored] = input.id ? [await requirePart(sql, input.id)] : await getParts(sql, [attemptId]);
-  const part = stored
-    ? await redescribe(sql, stored, described, at)
-    : await createEmpty(sql, attemptId, described, at);
+  const part = input.id
+    ? await redescribe(sql, await requirePart(sql, input.id), described, at)
+    : await createEmpty(sql, environment.makeUuid(), described, at);
   const quantity = input.quantity ?? part.quantity;
-  const reason = stored ? 'correction' : 'initial';
+  const reason = input.id ? 'correction' : 'initial';
   return setQuantity(sql, part, quantity, { id: environment.makeUuid(), reason, note: null, at });
 }

@@ -1,6 +1,6 @@
 import { isBlank } from '@/core/fields';
 import type { PartFilter } from '@/core/filter';
-import type { TapRun } from '@/core/ledger';
+import { extendRun, type TapRun } from '@/core/ledger';
 import { searchFor, type KeyedLabel } from '@/core/search/rule';
 import type { Environment, Language, Option, Sort, StockChange } from '@/core/types';
 import type { Connection, Sql } from '@/db/connection';
@@ -26,7 +26,6 @@ export function createRepository(
   environment: Environment,
   firstLanguage: Language,
 ): Repository {
-  const { makeUuid } = environment;
   // By part. Any other movement ends a part's run, and a new connection ends them all.
   const tapRuns = new Map<string, TapRun>();
   const queue = new DatabaseQueue(() => {
@@ -35,7 +34,7 @@ export function createRepository(
       await movements.prepareStockChanges(sql);
       await ensureSettings(sql, firstLanguage);
     });
-  }, makeUuid);
+  }, environment);
 
   // Read for the first search after a write, so that the next ones take one statement.
   let labels: KeyedLabel[] | undefined;
@@ -79,6 +78,7 @@ export function createRepository(
     };
 
   return {
+    onDoubt: (listener) => void (queue.onDoubt = listener),
     findMatches: (filter, sort, firstParts = 0) =>
       queue.run((sql) => match(sql, filter, sort, firstParts)),
     listParts: (filter, sort) =>
@@ -89,36 +89,31 @@ export function createRepository(
     getParts: (ids) => queue.run((sql) => parts.getParts(sql, ids)),
     findNamesakes: (query) => queue.run((sql) => findNamesakes(sql, query)),
     suggestNames: (typed) => queue.run((sql) => suggestNames(sql, typed)),
-    savePart: (input, attemptId = makeUuid()) =>
+    savePart: (input) =>
       changeStock(async (sql) => ({
-        ...(await savePart(sql, environment, input, attemptId)),
+        ...(await savePart(sql, environment, input)),
         options: input.labelled && (await options.listOptions(sql)),
       })),
     deletePart: (id) => write((sql) => sql.change('DELETE FROM parts WHERE id = ?', [id])),
     reorder: (move) => write((sql) => reorderPart(sql, move)),
 
-    adjustQuantity: (partId, delta, reason, note, id = makeUuid()) =>
+    adjustQuantity: (partId, delta, reason, note) =>
       changeStock((sql) =>
-        movements.adjustQuantity(sql, environment, { id, partId, reason, note }, delta),
+        movements.adjustQuantity(sql, environment, { partId, reason, note }, delta),
       ),
-    countStock: (partId, quantity, note, id = makeUuid()) =>
+    countStock: (partId, quantity, note) =>
       changeStock((sql) =>
-        movements.countStock(
-          sql,
-          environment,
-          { id, partId, reason: 'correction', note },
-          quantity,
-        ),
+        movements.countStock(sql, environment, { partId, reason: 'correction', note }, quantity),
       ),
     tapQuantity(partId, step) {
       // Timed now, not when its turn comes, so a slow write can't split a run of taps.
       const tap = { partId, step, tappedAt: environment.elapsed() };
-      return queue.commit(async () => {
-        const commit = movements.tapCommit(environment, tap, tapRuns.get(partId));
-        const { run, at } = commit.result;
+      return queue.commit(async (_, writeId) => {
+        const run = extendRun(tapRuns.get(partId), tap, writeId);
+        const at = environment.now();
         const send = (sql: Sql): Promise<void> =>
-          commit.send(sql).then(() => void tapRuns.set(partId, run));
-        return { ...commit, send, result: at };
+          movements.writeTap(sql, tap, run, at, writeId).then(() => void tapRuns.set(partId, run));
+        return { send, result: at };
       });
     },
     undoMovement: (movement) =>
@@ -150,8 +145,7 @@ export function createRepository(
     listCsvParts: () => queue.run(listCsvParts),
     importAll: (backup) =>
       write(andCatalog((sql) => wholeStore.importAll(sql, backup, environment.now()))),
-    addCsvParts: (rows, attemptId = makeUuid()) =>
-      write(andCatalog((sql) => addCsvParts(sql, environment, rows, attemptId))),
+    addCsvParts: (rows) => write(andCatalog((sql) => addCsvParts(sql, environment, rows))),
     deleteAll: () => write(andCatalog(wholeStore.deleteAll)),
     wipe: () => queue.run(wholeStore.wipe),
     close: () => queue.close(),

@@ -9,6 +9,7 @@ export const environment: Environment = {
   makeUuid: randomUUID,
   now: () => new Date().toISOString(),
   elapsed: () => performance.now(),
+  pause: (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds)),
 };
 
 /** The first of the device's languages that the app speaks, or English. */

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import type { PickedFile } from '@/core/types';
 
+import { environment } from './device';
 import { FILE_TYPES, type OutgoingFile } from './outgoingFile';
 
 const EXPORTS = 'exports';
@@ -82,7 +83,7 @@ export async function pickFile(): Promise<PickedFile | null> {
   const asset = assets?.[0];
   if (!asset) return null;
   // iOS never shows a dialog that opens while the picker is still sliding away.
-  if (!isAndroid) await new Promise((resolve) => setTimeout(resolve, PICKER_CLOSE_MS));
+  if (!isAndroid) await environment.pause(PICKER_CLOSE_MS);
   const file = new File(asset.uri);
   return {
     name: asset.name,

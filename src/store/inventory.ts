@@ -3,7 +3,7 @@ import type { Store } from '@reduxjs/toolkit';
 import { afterAdjustment, type LastUsed } from '@/core/lastUsed';
 import { deltaOf, type Adjustment, type Step } from '@/core/ledger';
 import type { Move } from '@/core/ordering';
-import { ProblemError, type Problem } from '@/core/problem';
+import { ProblemError } from '@/core/problem';
 import type { Movement, Part, PartInput, Preferences, StockChange } from '@/core/types';
 import type { Catalog, Lookups, Repository } from '@/repositories/repository';
 
@@ -19,6 +19,7 @@ import { WholeData } from './wholeData';
 export class Inventory {
   readonly query: Store<QueryState>;
   readonly lookups: Lookups;
+  readonly onDoubt: Repository['onDoubt'];
   readonly options: OptionWrites;
   readonly all: WholeData;
   readonly watch: {
@@ -27,7 +28,6 @@ export class Inventory {
     part(id: string): Watchable<LivePart | undefined>;
     revision: Watchable<number>;
     generation: Watchable<number>;
-    doubt: Watchable<Problem | undefined>;
     isBackupDue: Watchable<boolean>;
   };
 
@@ -43,6 +43,7 @@ export class Inventory {
   private constructor(data: ShownData) {
     this.data = data;
     this.repository = this.lookups = data.repository;
+    this.onDoubt = data.repository.onDoubt;
     this.query = data.query;
     this.options = new OptionWrites(data);
     this.all = new WholeData(data);
@@ -52,7 +53,6 @@ export class Inventory {
       part: (id) => data.cache.of(id),
       revision: data.revision,
       generation: this.all.generation,
-      doubt: data.doubt,
       isBackupDue: this.all.isBackupDue,
     };
   }
@@ -62,7 +62,7 @@ export class Inventory {
   }
 
   settleList(): Promise<void> {
-    return this.data.settleList();
+    return this.data.listing.settle();
   }
 
   /** The user has come back to the list. */
@@ -96,12 +96,12 @@ export class Inventory {
     return this.data.write(this.data.cache.tap(id, step));
   }
 
-  adjust(id: string, adjustment: Adjustment, attemptId?: string): Promise<StockChange> {
+  adjust(id: string, adjustment: Adjustment): Promise<StockChange> {
     const { mode, amount, note } = adjustment;
     const written =
       mode === 'count'
-        ? this.repository.countStock(id, amount, note, attemptId)
-        : this.repository.adjustQuantity(id, deltaOf(mode, amount), mode, note, attemptId);
+        ? this.repository.countStock(id, amount, note)
+        : this.repository.adjustQuantity(id, deltaOf(mode, amount), mode, note);
     return this.data.write(written, ({ part }) => {
       this.data.cache.put([part]);
       this.data.lastUsed = afterAdjustment(this.data.lastUsed, adjustment, part.updatedAt);
@@ -109,13 +109,8 @@ export class Inventory {
   }
 
   /** Adds a bag that was entered in the form to a part that is already owned. */
-  addToOwned(
-    id: string,
-    amount: number,
-    note: string | null,
-    attemptId?: string,
-  ): Promise<StockChange> {
-    const written = this.repository.adjustQuantity(id, amount, 'replenish', note, attemptId);
+  addToOwned(id: string, amount: number, note: string | null): Promise<StockChange> {
+    const written = this.repository.adjustQuantity(id, amount, 'replenish', note);
     return this.data.write(written, ({ part }) => this.receive(part));
   }
 
@@ -125,8 +120,8 @@ export class Inventory {
     );
   }
 
-  savePart(input: PartInput, attemptId?: string): Promise<StockChange> {
-    return this.data.write(this.repository.savePart(input, attemptId), ({ part, options }) => {
+  savePart(input: PartInput): Promise<StockChange> {
+    return this.data.write(this.repository.savePart(input), ({ part, options }) => {
       if (options) this.data.setCatalog({ options });
       if (input.id) this.data.cache.put([part]);
       else this.receive(part);
@@ -141,13 +136,8 @@ export class Inventory {
     });
   }
 
-  async movePart(move: Move): Promise<void> {
-    try {
-      await this.data.write(this.data.listing.move(move));
-    } catch (error) {
-      await this.settleList();
-      throw error;
-    }
+  movePart(move: Move): Promise<void> {
+    return this.data.write(this.data.listing.move(move));
   }
 
   async moveToTop(part: Part): Promise<void> {

@@ -1,4 +1,3 @@
-import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 
 import { quantityAfter, TAP_WINDOW_MS, type Step } from '@/core/ledger';
@@ -61,18 +60,6 @@ export class PartCache {
       this.parts.get(id)?.update(() => undefined);
       this.parts.delete(id);
     }
-  }
-
-  async reread(): Promise<void> {
-    const ids = [...this.parts.keys()];
-    const parts = await this.repository.getParts(ids);
-    this.put(parts);
-    this.forget(
-      difference(
-        ids,
-        parts.map(({ id }) => id),
-      ),
-    );
   }
 
   tap(id: string, step: Step): Promise<void> {

@@ -1,7 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
 
 import { NOTHING_USED, type LastUsed } from '@/core/lastUsed';
-import { codeOf, problemOf, type Problem } from '@/core/problem';
 import type { Catalog, Repository } from '@/repositories/repository';
 
 import { PartCache } from './partCache';
@@ -18,11 +17,7 @@ export class ShownData {
   readonly listing: PartListing;
   /** Counts the writes that have ended. */
   readonly revision = new Shown(0);
-  /** Why no quantity can be trusted: a write may have landed, and nothing can be read. */
-  readonly doubt = new Shown<Problem | undefined>(undefined);
   lastUsed: LastUsed = NOTHING_USED;
-  /** A write is unconfirmed, and what it left in the database is yet to be read. */
-  private isUnsure = false;
 
   constructor(repository: Repository, catalog: Catalog) {
     this.repository = repository;
@@ -35,13 +30,9 @@ export class ShownData {
     this.query.subscribe(() => {
       if (settledOn === this.query.getState().list) return;
       settledOn = this.query.getState().list;
-      void this.settleList();
+      void this.listing.settle();
     });
     this.catalog.subscribe(() => this.query.dispatch(optionsKnown(this.catalog.get().options)));
-  }
-
-  async settleList(): Promise<void> {
-    await Promise.all([this.rereadIfUnsure(), this.listing.settle()]);
   }
 
   setCatalog(changes: Partial<Catalog>): void {
@@ -55,25 +46,8 @@ export class ShownData {
       const result = await written;
       show?.(result);
       return result;
-    } catch (error) {
-      this.isUnsure ||= codeOf(error) === 'writeUnconfirmed';
-      throw error;
     } finally {
-      await this.rereadIfUnsure();
       this.revision.update((count) => count + 1);
-    }
-  }
-
-  private async rereadIfUnsure(): Promise<void> {
-    if (!this.isUnsure) return;
-    this.isUnsure = false;
-    try {
-      this.setCatalog(await this.repository.readCatalog());
-      await this.cache.reread();
-      this.doubt.update(() => undefined);
-    } catch (error) {
-      this.isUnsure = true;
-      this.doubt.update(() => problemOf(error));
     }
   }
 }

@@ -23,9 +23,9 @@ export class WholeData {
     return this.startAfresh(this.data.repository.importAll(backup));
   }
 
-  addCsvParts(parts: readonly CsvPart[], attemptId?: string): Promise<void> {
+  addCsvParts(parts: readonly CsvPart[]): Promise<void> {
     const { repository, query } = this.data;
-    return this.startAfresh(repository.addCsvParts(parts, attemptId), query.getState().list.sort);
+    return this.startAfresh(repository.addCsvParts(parts), query.getState().list.sort);
   }
 
   /** The catalog then says whether the wipe is still to be done. */

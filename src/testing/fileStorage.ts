@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import Database from 'better-sqlite3';
 
@@ -12,6 +13,7 @@ export const nodeEnvironment: Environment = {
   makeUuid: randomUUID,
   now: () => new Date().toISOString(),
   elapsed: () => performance.now(),
+  pause: setTimeout,
 };
 
 /** The real repository on a file. `onConnect` is given the raw connection. */

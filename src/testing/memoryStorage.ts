@@ -33,6 +33,7 @@ export class MemoryStorage {
     makeUuid: () => `id-${String(++this.idCount).padStart(6, '0')}`,
     now: () => new Date(this.wallClock).toISOString(),
     elapsed: () => this.monotonicClock,
+    pause: () => new Promise((resolve) => setImmediate(resolve)),
   };
 
   readonly connect = async (): Promise<Connection> => {
@@ -76,6 +77,13 @@ export class MemoryStorage {
   failFrom(pattern: RegExp, times = 1): void {
     let failed = 0;
     this.fault = (source) => (failed > 0 || pattern.test(source)) && ++failed <= times;
+  }
+
+  /** The next statement that commits fails, and so does all that follows, until `heal`. */
+  failCommit(): void {
+    let hasFailed = false;
+    this.fault = (source) =>
+      (hasFailed ||= source.startsWith(this.database.inTransaction ? 'COMMIT' : 'INSERT'));
   }
 
   heal(): void {

@@ -100,7 +100,7 @@ test('any sequence of changes, clock jumps and failures matches the model', asyn
           action.kind === 'delete'
             ? []
             : expectedHistory(model.get(id) ?? [], action, storage.monotonicClock);
-        if (/storageFailed|writeUnconfirmed/.test(result?.problem?.code)) {
+        if (result?.problem?.code === 'storageFailed') {
           expect(failure).not.toBeNull();
           // A failure ends every run of taps.
           model.forEach((entries, partId) => model.set(partId, closed(entries)));

@@ -1,4 +1,4 @@
-import { press, renderApp, type } from '@/testing/jest/renderApp';
+import { press, renderApp, settle, type } from '@/testing/jest/renderApp';
 import { labelled, partInput } from '@/testing/sampleData';
 import { currentToast } from '@/ui/toasts';
 import { screen } from 'expo-router/testing-library';
@@ -72,19 +72,38 @@ test('a bag with no quantity, or too large a one, adds nothing', async () => {
   expect(await stock()).toEqual([100, 100]);
 });
 
-test('after an add in doubt, a second tap counts once, and a tap on another part adds to that one', async () => {
-  await enter('Unset');
-  const add = async (place) => {
-    storage.failsAfterRunning = true;
-    storage.failFrom(/^COMMIT/, 2);
-    await press(screen.getAllByTestId('add-to-namesake')[place]);
-    return stock();
-  };
-  expect([await add(0), await add(0), await add(1)]).toEqual([
-    [100, 150],
-    [100, 150],
-    [150, 150],
-  ]);
+test("while the answer for a colour is on its way, the last colour's part is not offered", async () => {
+  await enter('Gold');
+  storage.stall();
+  await choose('Black');
+  expect(screen.queryByTestId('add-to-namesake')).toBeNull();
+});
+
+test('the form keeps its values while Save & next asks', async () => {
+  await enter('Gold');
+  storage.stall();
+  await press('form-save-next');
+  expect(screen.getByTestId('add-to-owned')).toBeOnTheScreen();
+  expect(screen.getByTestId('field-name', { includeHiddenElements: true })).toHaveDisplayValue(
+    'TOHO 401',
+  );
+});
+
+test('a Save & next that comes before the answer still asks, and the next name is kept', async () => {
+  await press('add-part');
+  await choose('Gold');
+  await type('field-quantity', '50');
+  const release = storage.stall();
+  await type('field-name', 'TOHO 401');
+  await press('form-save-next');
+  await type('field-name', 'Clasp');
+  release();
+  await settle();
+  await press('close-sheet');
+  await press('dialog-confirm');
+  await press('add-to-owned');
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Clasp');
+  expect(await stock()).toEqual([150, 100]);
 });
 
 test('an edit that makes a part the same as another warns, and is saved', async () => {

@@ -157,36 +157,6 @@ test('a write that reports a failure but has landed is a success', async () => {
   expect(screen.getByTestId('quantity')).toHaveTextContent('40');
 });
 
-test.each([
-  ['quantity', 'adjust-amount', 'adjust-save', [40]],
-  ['add-part', 'field-name', 'form-save', [0, 70]],
-])(
-  'when a save from %s is in doubt it says so, and a second Save counts once',
-  async (open, field, save, stored) => {
-    const { storage, repository } = await renderApp({ Pin: 70 });
-    await press(open);
-    await type(field, '30');
-    storage.failsAfterRunning = true;
-    storage.failFrom(/^COMMIT/, 2);
-    await press(save);
-    expect(screen.getByTestId('toast')).toHaveTextContent(/^It isn’t certain/);
-    await press(save);
-    expect(screen).toHavePathname('/');
-    expect((await repository.exportAll()).parts.map((part) => part.quantity)).toEqual(stored);
-  },
-);
-
-test('while a tap is in doubt and nothing can be read, no number is shown', async () => {
-  const { storage } = await renderApp({ Pin: 7 });
-  storage.failsAfterRunning = true;
-  storage.failFrom(WRITES, Infinity);
-  await press('plus');
-  expect(screen.queryByTestId('quantity')).toBeNull();
-  storage.heal();
-  await press('retry');
-  expect(screen.getByTestId('quantity')).toHaveTextContent('8');
-});
-
 test('Delete all data says so when only its wipe fails', async () => {
   const { storage } = await renderApp({ Pin: 7 });
   await press('tab-settings');

@@ -144,23 +144,39 @@ test('an open form follows a change of stock, in its field and its preview', asy
   expect(screen.getByTestId('detail-quantity')).toHaveTextContent('80');
 });
 
-test('a failed Save & next brings its values back, and what was typed meanwhile follows them', async () => {
-  const { storage, repository } = await renderApp();
-  await press('add-part');
-  await type('field-name', 'Pin');
-  await type('field-quantity', '5');
-  const release = storage.stall();
-  storage.failOn(/^COMMIT/);
-  await press('form-save-next');
-  await type('field-name', 'Ring');
-  release();
-  await settle();
-  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Pin');
-  expect(screen.getByTestId('field-quantity')).toHaveDisplayValue('5');
-  storage.heal();
-  await press('form-save');
-  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Ring');
-  expect((await repository.exportAll()).parts).toMatchObject([{ name: 'Pin', quantity: 5 }]);
+describe('a Save & next that fails', () => {
+  async function failWhile(meanwhile) {
+    const { storage, repository } = await renderApp();
+    await press('add-part');
+    await type('field-name', 'Pin');
+    await type('field-quantity', '5');
+    const release = storage.stall();
+    storage.failFrom(/^COMMIT/);
+    await press('form-save-next');
+    await meanwhile();
+    release();
+    await settle();
+    return async () =>
+      (await repository.exportAll()).parts.map(({ name, quantity }) => `${name} ${quantity}`);
+  }
+
+  test('brings its values back', async () => {
+    const stored = await failWhile(() => {});
+    expect(screen.getByTestId('field-name')).toHaveDisplayValue('Pin');
+    await press('form-save');
+    expect(await stored()).toEqual(['Pin 5']);
+  });
+
+  test.each([
+    ['dialog-confirm', ['Ring 0', 'Pin 5']],
+    ['dialog-cancel', ['Ring 0']],
+  ])('keeps a next bag that was begun, and %s then leads to %j', async (answer, parts) => {
+    const stored = await failWhile(() => type('field-name', 'Ring'));
+    expect(screen.getByText('“Pin” isn’t saved yet')).toBeOnTheScreen();
+    await press(answer);
+    await press('form-save');
+    expect(await stored()).toEqual(parts);
+  });
 });
 
 test('the last name is offered as it has been corrected', async () => {

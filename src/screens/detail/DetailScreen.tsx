@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OPTION_KINDS } from '@/core/types';
-import { useInventory, useLivePart, useWatched } from '@/hooks/useInventory';
+import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useOptionsById } from '@/hooks/useOptions';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTap } from '@/hooks/useTap';
@@ -20,7 +20,6 @@ import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toasts';
 
 import { ConfirmDialog } from '../messages/ConfirmDialog';
-import { ReadFailure } from '../messages/ReadFailure';
 import { AdjustSheet } from '../stock/AdjustSheet';
 import { optionOf } from '../stock/attributes';
 import { PartLabels } from '../stock/PartLabels';
@@ -37,7 +36,6 @@ function Detail({ id }: { id: string }): ReactElement | null {
   const { t } = useTranslation();
   const inventory = useInventory();
   const part = useLivePart(id);
-  const doubt = useWatched(inventory.watch.doubt);
   const options = useOptionsById();
   const textScale = useTextScale();
   const onTap = useTap();
@@ -84,18 +82,14 @@ function Detail({ id }: { id: string }): ReactElement | null {
               {part.name}
             </AppText>
           </View>
-          {doubt ? (
-            <ReadFailure problem={doubt} onRetry={() => void inventory.settleList()} />
-          ) : (
-            <Stepper
-              t={t}
-              part={part}
-              textScale={textScale}
-              onTap={onTap}
-              onAdjust={() => setSheet('adjust')}
-              isDetail
-            />
-          )}
+          <Stepper
+            t={t}
+            part={part}
+            textScale={textScale}
+            onTap={onTap}
+            onAdjust={() => setSheet('adjust')}
+            isDetail
+          />
           <View style={[styles.line, styles.stockLine]}>
             <Overline tone={part.quantity === 0 ? 'danger' : 'secondary'}>
               {t(part.quantity === 0 ? 'common.outOfStock' : 'detail.inStock')}

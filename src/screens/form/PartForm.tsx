@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -28,6 +29,7 @@ import { NamesakeList } from './NamesakeList';
 import { NewOptionEditor } from './NewOptionEditor';
 import { TwinSheet } from './TwinSheet';
 import { UnitButton } from './UnitButton';
+import { UnsavedSheet } from './UnsavedSheet';
 import { useAttributes } from './useAttributes';
 import { NOTHING_OWNED, useNamesakes } from './useNamesakes';
 import { usePartDraft } from './usePartDraft';
@@ -45,6 +47,10 @@ function firstDraft({ original, copied }: Props): PartDraft {
   return copied ? { ...draftOf(copied), quantity: '', note: '' } : EMPTY_PART_DRAFT;
 }
 
+// A new part shows in the list, even when the form was opened from the part that it copies.
+const toList = (): void => router.dismissTo('/');
+const goBack = (): void => router.back();
+
 /** One form for adding and for editing. */
 export function PartForm(props: Props): ReactElement {
   const { original, copied } = props;
@@ -52,11 +58,13 @@ export function PartForm(props: Props): ReactElement {
   const form = usePartDraft(firstDraft(props), original);
   const { draft, editor } = form;
   const attributes = useAttributes(form);
-  const saving = usePartSaving(form, original, copied !== undefined);
-  const isBusy = saving.busyWith !== undefined;
-  const found = useNamesakes(draft, saving.partId, original);
+  const found = useNamesakes(draft, original);
+  const saving = usePartSaving(form, found, original);
+  const { phase } = saving;
+  const isBusy = phase.is === 'saving';
+  const leave = phase.is === 'finished' ? (copied ? toList : goBack) : undefined;
   // The part that was just saved is no namesake of the form that is leaving.
-  const owned = saving.leave ? NOTHING_OWNED : found;
+  const owned = leave ? NOTHING_OWNED : found;
   const quantity = checkDraftQuantity(draft.quantity, original).value;
   const unit = unitOf(draft);
 
@@ -69,7 +77,7 @@ export function PartForm(props: Props): ReactElement {
   useFormCancel(isBusy, saving.isBetweenBags ? finish : undefined);
 
   const saveButton = (afterwards: 'leave' | 'next'): Partial<ComponentProps<typeof Button>> => ({
-    isBusy: saving.busyWith === afterwards,
+    isBusy: isBusy && phase.bag.afterwards === afterwards,
     disabled: isBusy,
     onPress: () => saving.save(afterwards),
   });
@@ -170,7 +178,7 @@ export function PartForm(props: Props): ReactElement {
             amount={original ? 0 : (quantity ?? 0)}
             unit={unit}
             isBusy={isBusy}
-            onAdd={saving.addToOwned}
+            onAdd={saving.addToShown}
           />
         </Field>
         <Field
@@ -180,8 +188,11 @@ export function PartForm(props: Props): ReactElement {
           multiline
         />
       </Page>
-      {saving.question ? <TwinSheet question={saving.question} /> : null}
-      <LeaveGuard isDirty={form.isDirty || isBusy} isBusy={isBusy} leave={saving.leave} />
+      {phase.is === 'asking' ? (
+        <TwinSheet bag={phase.bag} twin={phase.twin} saving={saving} />
+      ) : null}
+      {phase.is === 'unsaved' ? <UnsavedSheet bag={phase.bag} saving={saving} /> : null}
+      <LeaveGuard isDirty={form.isDirty || isBusy} isBusy={isBusy} leave={leave} />
     </>
   );
 }

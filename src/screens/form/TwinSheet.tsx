@@ -2,36 +2,45 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { Part } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Sheet } from '@/ui/components/Sheet';
 
 import { OwnedPart, useOffer } from './OwnedPart';
-import type { TwinQuestion } from './usePartSaving';
+import type { Bag, Saving } from './usePartSaving';
 
 /** Two rows for one bag would each hold only some of its stock. */
-export function TwinSheet({ question }: { question: TwinQuestion }): ReactElement {
+export function TwinSheet({
+  bag,
+  twin,
+  saving,
+}: {
+  bag: Bag;
+  twin: Part;
+  saving: Saving;
+}): ReactElement {
   const { t } = useTranslation();
-  const { twin, amount, hasNote } = question;
+  const { quantity: amount = 0, note } = bag.input;
   const { label, stock } = useOffer(twin, amount);
   return (
     <Sheet
       title={t('form.twinTitle')}
-      onClose={question.close}
+      onClose={() => saving.bringBack(bag)}
       actions={
         <>
           <Button
             testID="add-to-owned"
             label={label ?? t('form.keepOwned')}
             disabled={amount > 0 && !label}
-            onPress={question.addToOwned}
+            onPress={() => saving.addToOwned(bag, twin)}
             style={styles.answer}
           />
           <Button
             kind="secondary"
             testID="save-separate"
             label={t('form.saveSeparate')}
-            onPress={question.saveSeparate}
+            onPress={() => saving.saveSeparate(bag)}
             style={styles.answer}
           />
         </>
@@ -41,7 +50,7 @@ export function TwinSheet({ question }: { question: TwinQuestion }): ReactElemen
       <AppText size="detail" bold>
         {stock}
       </AppText>
-      {hasNote && amount === 0 ? <AppText size="detail">{t('form.noteNotKept')}</AppText> : null}
+      {note && amount === 0 ? <AppText size="detail">{t('form.noteNotKept')}</AppText> : null}
     </Sheet>
   );
 }

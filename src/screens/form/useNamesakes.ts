@@ -51,22 +51,19 @@ async function findOwned(lookups: Lookups, query: NamesakeQuery, original?: Part
 }
 
 /** Gives a function that asks afresh, for a Save that comes before the form's own answer. */
-export function useOwnedCheck(
-  draft: PartDraft,
-  original?: Part,
-): (exceptId: string) => Promise<Owned> {
+export function useOwnedCheck(original?: Part): (draft: PartDraft) => Promise<Owned> {
   const { lookups } = useInventory();
   const options = useCatalog('options');
-  return (exceptId) =>
-    findOwned(lookups, { ...identityOf(draft, options), exceptId, limit: 1 }, original);
+  return (draft) =>
+    findOwned(
+      lookups,
+      { ...identityOf(draft, options), exceptId: original?.id, limit: 1 },
+      original,
+    );
 }
 
 /** What the crafter already owns under the draft's name. */
-export function useNamesakes(
-  draft: PartDraft,
-  exceptId: string,
-  original?: Part,
-): Owned & { showMore(): void } {
+export function useNamesakes(draft: PartDraft, original?: Part): Owned & { showMore(): void } {
   const { name, unit, categoryId, colorId, sizeId } = identityOf(draft, useCatalog('options'));
   const [opened, setOpened] = useState({ name, limit: FIRST });
   const limit = opened.name === name ? opened.limit : FIRST;
@@ -75,10 +72,10 @@ export function useNamesakes(
   const { value } = useLookup(
     useCallback(
       async (lookups: Lookups) => {
-        const query = { name, unit, exceptId, limit, categoryId, colorId, sizeId };
+        const query = { name, unit, exceptId: original?.id, limit, categoryId, colorId, sizeId };
         return { ...(await findOwned(lookups, query, original)), asked };
       },
-      [name, unit, exceptId, limit, categoryId, colorId, sizeId, original, asked],
+      [name, unit, limit, categoryId, colorId, sizeId, original, asked],
     ),
   );
   // The answer for the colour before must not be offered for this one.

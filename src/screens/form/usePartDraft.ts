@@ -1,6 +1,4 @@
-import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,8 +6,8 @@ import { Keyboard } from 'react-native';
 import {
   checkPartDraft,
   draftForNextPart,
-  enteredSince,
   typedKinds,
+  withStoredLabels,
   type PartDraft,
 } from '@/core/drafts';
 import type { Part, PartInput } from '@/core/types';
@@ -25,6 +23,8 @@ type TypedField = (typeof TEXT_FIELDS)[number];
 export interface PartFormState {
   draft: PartDraft;
   isDirty: boolean;
+  /** A bag has been stored with Save & next. */
+  isInRun: boolean;
   editor?: OpenEditor;
   update(change: (draft: PartDraft) => PartDraft): void;
   setEditor(editor: OpenEditor | undefined): void;
@@ -39,13 +39,12 @@ export interface PartFormState {
   isTyping(): boolean;
   /** The draft as input, or null after showing its problems and moving the focus to the first. */
   checkOrFocus(draft?: PartDraft): PartInput | null;
-  /** What was typed for the next bag is waiting for a failed one to be saved. */
-  hasNextWaiting: boolean;
-  /**
-   * Makes way for the next bag at once, since it may be typed while `write` is under way. Unless
-   * that gives a stored part, the values come back.
-   */
-  startNext(write: Promise<Part | undefined>): Promise<Part | undefined>;
+  /** Clears a bag away before it is written, since the next may be typed meanwhile. */
+  makeWay(bag: PartDraft): void;
+  /** The bag that made way is now in this part. */
+  goOnFrom(bag: PartDraft, part: Part): void;
+  /** Shows a bag again. False if the next one has been begun, which then stays. */
+  bringBack(bag: PartDraft): boolean;
 }
 
 /** What is typed into the part form. `original` is the part that is being edited. */
@@ -54,8 +53,6 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
   const [baseline, setBaseline] = useState(first);
   const [draft, setDraft] = useState(first);
   const [editor, setEditor] = useState<OpenEditor>();
-  const [waiting, setWaiting] = useState<Partial<PartDraft>>({});
-  const currentDraft = useLatest(() => draft);
   const [hasTriedSave, setTriedSave] = useState(false);
   // The stock can change under an open form. A field that wasn't typed in follows it.
   if (original && first.quantity !== baseline.quantity) {
@@ -78,7 +75,11 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
     focus,
     isDirty:
       typedKinds(draft).length > 0 ||
-      !isEqual({ ...draft, typed: {}, isUnitKept: baseline.isUnitKept }, baseline),
+      !isEqual(
+        { ...draft, typed: {}, isUnitKept: baseline.isUnitKept },
+        { ...baseline, typed: {} },
+      ),
+    isInRun: baseline.isUnitKept,
     update: setDraft,
     isTyping: () => TEXT_FIELDS.some((field) => refs[field].current?.isFocused()),
     bind(field) {
@@ -101,30 +102,23 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
       else if (faultyKind) setEditor({ kind: faultyKind, showsProblems: true });
       return null;
     },
-    hasNextWaiting: !isEmpty(waiting),
-    async startNext(write) {
-      const next = draftForNextPart(draft);
-      setDraft({ ...next, ...waiting });
+    makeWay(bag) {
+      if (draft !== bag) return;
+      setDraft(draftForNextPart(bag));
       setTriedSave(false);
       setEditor(undefined);
       focus('name');
-      let part: Part | undefined;
-      try {
-        return (part = await write);
-      } finally {
-        const entered = enteredSince(next, currentDraft());
-        setWaiting(part ? {} : entered);
-        // Labels that were only typed have ids by now.
-        const kept = part && {
-          ...next,
-          ...pick(part, 'categoryId', 'colorId', 'sizeId'),
-          typed: {},
-        };
-        if (kept) setBaseline(kept);
-        // Keys that are meant for the next bag would land in the name that comes back.
-        else Keyboard.dismiss();
-        setDraft(kept ? (now) => ({ ...kept, ...enteredSince(next, now) }) : draft);
-      }
     },
+    goOnFrom(bag, part) {
+      setBaseline(withStoredLabels(draftForNextPart(bag), bag, part));
+      setDraft((now) => withStoredLabels(now, bag, part));
+    },
+    bringBack: useLatest((bag: PartDraft) => {
+      // Keys that are meant for the next bag would land in the name that comes back.
+      Keyboard.dismiss();
+      const isFree = draft === bag || isEqual(draft, draftForNextPart(bag));
+      if (isFree) setDraft(bag);
+      return isFree;
+    }),
   };
 }

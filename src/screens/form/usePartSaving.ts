@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
-import memoize from 'lodash/memoize';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PartDraft } from '@/core/drafts';
 import type { Part, PartInput } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
 import { withUnit } from '@/i18n/format';
-import { environment } from '@/services/device';
 import { sheetGone } from '@/ui/sheetGone';
 import { showToast } from '@/ui/toasts';
 
@@ -17,75 +15,74 @@ import type { PartFormState } from './usePartDraft';
 
 type Afterwards = 'leave' | 'next';
 
-/** Save has met a part that is the same bag. */
-export interface TwinQuestion {
-  twin: Part;
-  amount: number;
-  hasNote: boolean;
-  addToOwned(): void;
-  saveSeparate(): void;
-  close(): void;
+/** What the form held when Save was tapped. */
+export interface Bag {
+  draft: PartDraft;
+  input: PartInput;
+  afterwards: Afterwards;
 }
+
+type Phase =
+  | { is: 'typing' | 'finished' }
+  | { is: 'saving'; bag: Bag }
+  | { is: 'asking'; bag: Bag; twin: Part }
+  /** The bag isn't stored, and the form already holds the next. */
+  | { is: 'unsaved'; bag: Bag };
 
 export interface Saving {
-  /** Which button's save is under way. */
-  busyWith?: Afterwards | 'addToOwned';
-  /** The id that the form's part has, or will have. */
-  partId: string;
+  phase: Phase;
   /** Save & next has been used, and nothing has been entered since. */
   isBetweenBags: boolean;
-  question?: TwinQuestion;
-  /** Set once the form has nothing left to do. */
-  leave?: () => void;
   save(afterwards: Afterwards): void;
-  addToOwned(part: Part): void;
+  /** Adds what the form holds to a part that it shows. */
+  addToShown(part: Part): void;
+  addToOwned(bag: Bag, part: Part): void;
+  saveSeparate(bag: Bag): void;
+  saveUnlessOwned(bag: Bag): void;
+  bringBack(bag: Bag): void;
+  discard(): void;
 }
 
-// A new part shows in the list, even when the form was opened from the part that it copies.
-const toList = (): void => router.dismissTo('/');
-const goBack = (): void => router.back();
-
-export function usePartSaving(
-  form: PartFormState,
-  original: Part | undefined,
-  isCopy: boolean,
-): Saving {
+export function usePartSaving(form: PartFormState, shown: Owned, original?: Part): Saving {
   const { t } = useTranslation();
   const inventory = useInventory();
   const stockToast = useStockToast();
-  const checkOwned = useOwnedCheck(form.draft, original);
-  const { submit, isBusy, attemptId } = useSubmit();
-  // Adding the bag to another part is another change, and no second try of this one.
-  const [idFor] = useState(() =>
-    memoize<(attempt: string) => string>(() => environment.makeUuid()),
-  );
-  const [task, setTask] = useState<Saving['busyWith']>();
-  const [asked, setAsked] = useState<{ twin: Part; input: PartInput; afterwards: Afterwards }>();
-  const [isInRun, setInRun] = useState(false);
-  const [isFinished, setFinished] = useState(false);
-  const isBetweenBags = isInRun && !form.isDirty;
-  const partId = original?.id ?? attemptId;
+  const checkOwned = useOwnedCheck(original);
+  const { submit } = useSubmit();
+  const [phase, setPhase] = useState<Phase>({ is: 'typing' });
+  const isBetweenBags = form.isInRun && !form.isDirty;
 
-  /** `write` gives nothing when it has a question instead, and then the form keeps its values. */
-  function store(
-    name: Saving['busyWith'],
-    afterwards: Afterwards,
-    write: (goesOn: boolean) => Promise<Part | undefined>,
-  ): void {
-    if (isFinished) return;
+  function bringBack(bag: Bag): void {
+    const isBack = bag.afterwards === 'leave' || form.bringBack(bag.draft);
+    setPhase(isBack ? { is: 'typing' } : { is: 'unsaved', bag });
+  }
+
+  function attempt(bag: Bag, write: () => Promise<Phase>): void {
+    if (phase.is === 'finished') return;
     submit(async () => {
-      setTask(name);
-      setAsked(undefined);
-      const goesOn = afterwards === 'next' || form.hasNextWaiting;
-      if (!goesOn) return setFinished((await write(false)) !== undefined);
-      // The question takes the keyboard with it as it closes.
-      if (asked) void sheetGone().then(() => form.focus('name'));
-      if (await form.startNext(write(true))) setInRun(true);
+      setPhase({ is: 'saving', bag });
+      if (bag.afterwards === 'next') {
+        form.makeWay(bag.draft);
+        // A sheet takes the keyboard with it as it closes.
+        if (phase.is !== 'typing') void sheetGone().then(() => form.focus('name'));
+      }
+      try {
+        setPhase(await write());
+      } catch (error) {
+        bringBack(bag);
+        throw error;
+      }
     });
   }
 
-  async function savePart(input: PartInput, { isNameTaken, twin }: Partial<Owned>): Promise<Part> {
-    const { part } = await inventory.savePart(input, attemptId);
+  function storedIn(part: Part, { draft, afterwards }: Bag): Phase {
+    if (afterwards === 'leave') return { is: 'finished' };
+    form.goOnFrom(draft, part);
+    return { is: 'typing' };
+  }
+
+  async function savePart(bag: Bag, { isNameTaken, twin }: Partial<Owned>): Promise<Phase> {
+    const { part } = await inventory.savePart(bag.input);
     showToast({
       message: t('form.saved', {
         name: stockToast.titleOf(part),
@@ -94,53 +91,52 @@ export function usePartSaving(
       footnote: twin ? t('form.twin') : isNameTaken ? t('form.duplicate') : undefined,
       tone: twin && 'warning',
     });
-    return part;
+    return storedIn(part, bag);
   }
 
-  function addToOwned(part: Part, { quantity, note }: PartInput, afterwards: Afterwards): void {
-    store('addToOwned', afterwards, async (goesOn) => {
-      if (!quantity) return part;
-      const change = await inventory.addToOwned(
-        part.id,
-        quantity,
-        note,
-        idFor(attemptId + part.id),
-      );
-      stockToast.confirm(change, { isForNextScreen: !goesOn });
-      return change.part;
+  function saveUnlessOwned(bag: Bag): void {
+    attempt(bag, async () => {
+      // A quick Save comes before the form has its answer.
+      const owned = await checkOwned(bag.draft);
+      return owned.twin && !original
+        ? { is: 'asking', bag, twin: owned.twin }
+        : savePart(bag, owned);
+    });
+  }
+
+  function addToOwned(bag: Bag, part: Part): void {
+    const { quantity, note } = bag.input;
+    attempt(bag, async () => {
+      if (quantity) {
+        const change = await inventory.addToOwned(part.id, quantity, note);
+        stockToast.confirm(change, { isForNextScreen: bag.afterwards === 'leave' });
+      }
+      return storedIn(part, bag);
     });
   }
 
   return {
-    busyWith: isBusy ? task : undefined,
-    partId,
+    phase,
     isBetweenBags,
-    leave: isFinished ? (isCopy ? toList : goBack) : undefined,
-    question: asked && {
-      twin: asked.twin,
-      amount: asked.input.quantity ?? 0,
-      hasNote: Boolean(asked.input.note),
-      addToOwned: () => addToOwned(asked.twin, asked.input, asked.afterwards),
-      saveSeparate: () =>
-        store(asked.afterwards, asked.afterwards, () =>
-          savePart(asked.input, { isNameTaken: true }),
-        ),
-      close: () => setAsked(undefined),
-    },
+    addToOwned,
+    saveUnlessOwned,
+    bringBack,
+    saveSeparate: (bag) => attempt(bag, () => savePart(bag, { isNameTaken: true })),
+    discard: () => setPhase({ is: 'typing' }),
     save(afterwards) {
-      if (isBetweenBags) return afterwards === 'leave' ? setFinished(true) : form.focus('name');
+      if (isBetweenBags)
+        return afterwards === 'leave' ? setPhase({ is: 'finished' }) : form.focus('name');
       const input = form.checkOrFocus();
       if (!input) return;
-      store(afterwards, afterwards, async () => {
-        const owned = await checkOwned(partId);
-        if (original || !owned.twin) return savePart(input, owned);
-        setAsked({ twin: owned.twin, input, afterwards });
-      });
+      const bag = { draft: form.draft, input, afterwards };
+      if (shown.twin && !original) setPhase({ is: 'asking', bag, twin: shown.twin });
+      else saveUnlessOwned(bag);
     },
-    addToOwned(part) {
+    addToShown(part) {
       // No part is created, so a label that is only typed is neither checked nor stored.
       const input = form.checkOrFocus({ ...form.draft, typed: {} });
-      if (input) addToOwned(part, input, isInRun ? 'next' : 'leave');
+      const afterwards = form.isInRun ? 'next' : 'leave';
+      if (input) addToOwned({ draft: form.draft, input, afterwards }, part);
     },
   };
 }

@@ -18,7 +18,7 @@ interface Props {
   isHarmless?: boolean;
   canConfirm?: boolean;
   /** If this fails, the dialog stays open. */
-  onConfirm?: (attemptId: string) => Promise<void>;
+  onConfirm?: () => Promise<void>;
   /** Runs after a confirmation, as the dialog closes. */
   onConfirmed?: () => void;
   onClose: () => void;
@@ -27,10 +27,10 @@ interface Props {
 
 export function ConfirmDialog({ canConfirm = true, ...props }: Props): ReactElement {
   const { t } = useTranslation();
-  const { submit, isBusy, attemptId } = useSubmit();
+  const { submit, isBusy } = useSubmit();
   const confirm = (): void =>
     submit(async () => {
-      await props.onConfirm?.(attemptId);
+      await props.onConfirm?.();
       props.onClose();
       props.onConfirmed?.();
     });

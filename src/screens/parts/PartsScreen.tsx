@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useGeneration, useInventory, useWatched } from '@/hooks/useInventory';
+import { useGeneration, useInventory } from '@/hooks/useInventory';
 import { useLatest } from '@/hooks/useLatest';
 import { usePartList } from '@/hooks/usePartList';
 import { useTransfer, type Transfer } from '@/hooks/useTransfer';
@@ -44,8 +44,7 @@ export function PartsScreen(): ReactElement {
 function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   const { t } = useTranslation();
   const inventory = useInventory();
-  const { listing, arrival, ...list } = usePartList();
-  const problem = useWatched(inventory.watch.doubt) ?? list.problem;
+  const { listing, arrival, problem } = usePartList();
   const [adjustedId, setAdjustedId] = useState<string>();
   const [dockRoom, setDockRoom] = useState(FIRST_DOCK_ROOM);
   const add = useRef<ScrollFollower>(null);

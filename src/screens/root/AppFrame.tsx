@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useColorScheme, View } from 'react-native';
 
+import { useDoubtNotice } from '@/hooks/useDoubtNotice';
 import { InventoryProvider } from '@/providers/InventoryProvider';
 import { LanguageProvider } from '@/providers/LanguageProvider';
 import { GlyphButton } from '@/ui/components/Button';
@@ -23,6 +24,46 @@ const formCancel = (): ReactElement => <FormCancel />;
 
 function Screens(): ReactElement {
   const { t } = useTranslation();
+  useDoubtNotice();
+  return (
+    <Stack
+      screenLayout={withFaultBoundary}
+      screenOptions={{
+        headerBackTitle: t('common.back'),
+        // That menu could skip past "Discard changes?".
+        headerBackButtonMenuEnabled: false,
+        // The browser's stock button is labelled in English whatever the language.
+        headerLeft:
+          Platform.OS === 'web'
+            ? () => (
+                <GlyphButton
+                  glyph="←"
+                  tone="text"
+                  role="link"
+                  label={t('common.back')}
+                  onPress={() => router.back()}
+                />
+              )
+            : undefined,
+      }}
+    >
+      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      <Stack.Screen
+        name="add-part"
+        options={{ title: t('form.addTitle'), headerRight: formCancel }}
+      />
+      <Stack.Screen name="part/[id]/index" options={{ title: t('detail.title') }} />
+      <Stack.Screen
+        name="part/[id]/edit"
+        options={{ title: t('form.editTitle'), headerRight: formCancel }}
+      />
+      <Stack.Screen name="+not-found" options={{ title: '' }} />
+    </Stack>
+  );
+}
+
+function ScreensOnceOpen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <InventoryProvider
       opening={<Spinner label={t('common.loading')} />}
@@ -30,39 +71,7 @@ function Screens(): ReactElement {
         <ReadFailure title={t('common.storageUnavailable')} problem={problem} onRetry={retry} />
       )}
     >
-      {/* The back button's menu on iOS could skip past "Discard changes?". */}
-      <Stack
-        screenLayout={withFaultBoundary}
-        screenOptions={{
-          headerBackTitle: t('common.back'),
-          headerBackButtonMenuEnabled: false,
-          // The browser's stock button is labelled in English whatever the language.
-          headerLeft:
-            Platform.OS === 'web'
-              ? () => (
-                  <GlyphButton
-                    glyph="←"
-                    tone="text"
-                    role="link"
-                    label={t('common.back')}
-                    onPress={() => router.back()}
-                  />
-                )
-              : undefined,
-        }}
-      >
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        <Stack.Screen
-          name="add-part"
-          options={{ title: t('form.addTitle'), headerRight: formCancel }}
-        />
-        <Stack.Screen name="part/[id]/index" options={{ title: t('detail.title') }} />
-        <Stack.Screen
-          name="part/[id]/edit"
-          options={{ title: t('form.editTitle'), headerRight: formCancel }}
-        />
-        <Stack.Screen name="+not-found" options={{ title: '' }} />
-      </Stack>
+      <Screens />
     </InventoryProvider>
   );
 }
@@ -85,7 +94,7 @@ export function AppFrame(): ReactElement {
         <ThemeProvider value={navigationTheme}>
           <LanguageProvider>
             <ScreenHold>
-              <Screens />
+              <ScreensOnceOpen />
             </ScreenHold>
           </LanguageProvider>
         </ThemeProvider>

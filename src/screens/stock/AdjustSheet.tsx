@@ -6,7 +6,6 @@ import { checkAdjustDraft, type AdjustDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
 import { firstMode } from '@/core/lastUsed';
 import { ADJUST_MODES } from '@/core/ledger';
-import type { Unit } from '@/core/types';
 import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
 import { describeProblem, describeRefusal, fromTo, inStock, signed, withUnit } from '@/i18n/format';
@@ -21,18 +20,10 @@ import { Sheet } from '@/ui/components/Sheet';
 import { PartLabels } from './PartLabels';
 import { useStockToast } from './useStockToast';
 
-function Result({
-  stock,
-  unit,
-  result,
-}: {
-  stock: number;
-  unit: Unit | null;
-  result?: number;
-}): ReactElement {
+function Result({ part, result }: { part: LivePart; result?: number }): ReactElement {
   const { t } = useTranslation();
-  const change =
-    result === undefined ? inStock(t, { quantity: stock, unit }) : fromTo(t, stock, result, unit);
+  const { quantity: stock, unit } = part;
+  const change = result === undefined ? inStock(t, part) : fromTo(t, stock, result, unit);
   const delta = (result ?? stock) - stock;
   const sign = delta === 0 ? '' : ` (${signed(delta)})`;
   return (
@@ -48,7 +39,7 @@ function Result({
 function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const inventory = useInventory();
-  const { submit, isBusy, attemptId } = useSubmit();
+  const { submit, isBusy } = useSubmit();
   const stockToast = useStockToast();
   const amountField = useRef<FieldHandle>(null);
   const [lastNote] = useState(inventory.lastUsed.note);
@@ -59,17 +50,13 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
   }));
   const change = (fields: Partial<AdjustDraft>): void => setDraft((old) => ({ ...old, ...fields }));
 
-  // Held from the first Save on, since that may land, and a second try takes its place.
-  const [stockAtSave, setStockAtSave] = useState<number>();
-  const stock = stockAtSave ?? part.quantity;
-  const { problems, input, result } = checkAdjustDraft(draft, { quantity: stock, unit: part.unit });
-  const agrees = result === stock;
+  const { problems, input, result } = checkAdjustDraft(draft, part);
+  const agrees = result === part.quantity;
 
   function save(): void {
     if (!input) return;
     submit(async () => {
-      setStockAtSave(stock);
-      stockToast.confirm(await inventory.adjust(part.id, input, attemptId));
+      stockToast.confirm(await inventory.adjust(part.id, input));
       onClose();
     });
   }
@@ -131,7 +118,7 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
         onChangeText={(amount) => change({ amount })}
         onSubmitEditing={save}
         error={isBlank(draft.amount) ? undefined : describeRefusal(t, problems.amount, part.unit)}
-        beside={<Result stock={stock} unit={part.unit} result={result} />}
+        beside={<Result part={part} result={result} />}
       />
       <Field
         testID="adjust-note"

@@ -95,7 +95,7 @@ export function CsvConfirmation({
       header={<Live testID="csv-summary" size="detail" text={summaryOf(t, layout, plan)} />}
       confirmLabel={t('transfer.import')}
       canConfirm={parts.length > 0}
-      onConfirm={(attemptId) => inventory.all.addCsvParts(parts, attemptId)}
+      onConfirm={() => inventory.all.addCsvParts(parts)}
       onConfirmed={() => showToast({ message: t('csv.added', { count: parts.length }) })}
       onClose={onClose}
     >

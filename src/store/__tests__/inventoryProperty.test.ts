@@ -103,7 +103,7 @@ test('under slow and failing writes, the store shows 0 to 99,999, and ends up eq
         await Promise.all(running);
         storage.heal();
         // Only a failed read, which the list then shows with a Retry, leaves anything to be read.
-        if (watch.list.get().problem || watch.doubt.get()) await inventory.settleList();
+        if (watch.list.get().problem) await inventory.settleList();
         const backup = await repository.exportAll();
 
         expect(seen.filter((quantity) => quantity < 0 || quantity > 99_999)).toEqual([]);
@@ -129,17 +129,11 @@ const RETRIED = {
   consume: [
     0,
     -3,
-    (inventory, id, attempt) =>
-      inventory.adjust(id, { mode: 'consume', amount: 3, note: null }, attempt),
+    (inventory, id) => inventory.adjust(id, { mode: 'consume', amount: 3, note: null }),
   ],
-  addToOwned: [0, 50, (inventory, id, attempt) => inventory.addToOwned(id, 50, null, attempt)],
-  create: [1, 7, (inventory, _, attempt) => inventory.savePart(partInput('Ring', 7), attempt)],
-  csv: [
-    2,
-    8,
-    (inventory, _, attempt) =>
-      inventory.all.addCsvParts([csvPart('Chain', 4), csvPart('Cord', 4)], attempt),
-  ],
+  addToOwned: [0, 50, (inventory, id) => inventory.addToOwned(id, 50, null)],
+  create: [1, 7, (inventory) => inventory.savePart(partInput('Ring', 7))],
+  csv: [2, 8, (inventory) => inventory.all.addCsvParts([csvPart('Chain', 4), csvPart('Cord', 4)])],
   tap: [0, 1, (inventory, id) => inventory.tap(id, 1)],
 };
 
@@ -156,7 +150,7 @@ test('a failed write is tried until it succeeds: none is applied twice, and no m
     kind: fc.constantFrom(...Object.keys(RETRIED)),
     failures: fc.array(failure, { maxLength: 3 }),
   });
-  const seen = { storageFailed: 0, writeUnconfirmed: 0 };
+  const seen = { storageFailed: 0, unknown: 0, stored: 0, lost: 0 };
   await fc.assert(
     fc.asyncProperty(fc.array(change, { maxLength: 10, size: 'max' }), async (changes) => {
       const storage = new MemoryStorage();
@@ -166,27 +160,23 @@ test('a failed write is tried until it succeeds: none is applied twice, and no m
       const totals = () => [
         ...storage.database.prepare('SELECT count(*), sum(quantity) FROM parts').raw().get(),
       ];
-      const shown = () => inventory.watch.part(id).get().quantity;
+      inventory.onDoubt((doubt) => seen[doubt]++);
 
-      for (const [index, { kind, failures }] of changes.entries()) {
+      for (const { kind, failures } of changes) {
         const [parts, pieces, write] = RETRIED[kind];
         await inventory.readPart(id);
-        const [before, shownBefore] = [totals(), shown()];
+        const before = totals();
         const after = [before[0] + parts, before[1] + pieces];
         for (const { atCommit, after: count, times, lands } of [...failures, { times: 0 }]) {
-          const earlier = totals();
           if (atCommit)
             storage.failFrom(kind === 'tap' ? /stock_changes VALUES/ : /^COMMIT/, times);
           else storage.failAfter(count, times);
           storage.failsAfterRunning = lands;
-          const code = await write(inventory, id, `attempt-${index}`).then(() => undefined, codeOf);
+          const code = await write(inventory, id).then(() => undefined, codeOf);
           storage.heal();
           if (!code) break;
           seen[code]++;
-          if (code === 'storageFailed') expect(totals()).toEqual(earlier);
-          await inventory.settleList();
-          // A tap has no second try: the user reads the number, and taps only if it is still short.
-          if (kind === 'tap' && shown() > shownBefore) break;
+          expect(totals()).toEqual(before);
         }
         expect(totals()).toEqual(after);
       }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 
 import { forgetInventory } from '@/startup/openInventory';
+import { holds } from '@/ui/screenHold';
 import { guardedSpot } from '@/ui/tapGuard';
 import { currentToast } from '@/ui/toasts';
 
@@ -16,11 +17,18 @@ export async function settle(milliseconds = 400) {
   }
 }
 
-/** Starts the real app on the in-memory repository. `parts` is { name: quantity }, top first. */
-export async function renderApp(parts = {}, beforeStart = async () => {}) {
+/** Starts the app with nothing in memory. */
+export async function startProcess() {
   forgetInventory();
   currentToast.set(null);
   guardedSpot.set(null);
+  holds.set([]);
+  renderRouter('./app');
+  await settle();
+}
+
+/** Starts the real app on the in-memory repository. `parts` is { name: quantity }, top first. */
+export async function renderApp(parts = {}, beforeStart = async () => {}) {
   await AsyncStorage.clear();
   const storage = serveFrom(new MemoryStorage());
   const repository = storage.open();
@@ -29,8 +37,7 @@ export async function renderApp(parts = {}, beforeStart = async () => {}) {
   }
   await repository.readCatalog();
   await beforeStart(storage, repository);
-  renderRouter('./app');
-  await settle();
+  await startProcess();
   return { storage, repository };
 }
 

@@ -9,6 +9,7 @@ import { corner, space, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { ButtonRow, GlyphButton } from './Button';
 import { FieldScroller } from './FieldScroller';
+import { HoldCover } from './ScreenHold';
 import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
@@ -114,6 +115,7 @@ export function Sheet({ onReady, ...props }: Props): ReactElement {
           ) : null}
         </View>
       </KeyboardAvoidingView>
+      <HoldCover />
       <TapShield />
     </Modal>
   );
