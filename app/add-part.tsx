@@ -4,5 +4,6 @@ import type { ReactElement } from 'react';
 import { AddPartScreen } from '@/screens/form/AddPartScreen';
 
 export default function AddPartRoute(): ReactElement {
-  return <AddPartScreen copyId={useLocalSearchParams<{ copy?: string }>().copy} />;
+  const { copy, from } = useLocalSearchParams<{ copy?: string; from?: 'search' }>();
+  return <AddPartScreen copyId={copy} isFromSearch={from === 'search'} />;
 }

@@ -1,5 +1,8 @@
 // Labels that many crafters use, offered for one tap. The swatches are model-made.
-import { nameKey } from './search/spelling';
+import once from 'lodash/once';
+
+import { checkLabel } from './fields';
+import { sameKey } from './sameness';
 import type { Language, OptionInput, OptionKind } from './types';
 
 type Entry = readonly [ja: string, en: string, hex?: string];
@@ -56,10 +59,11 @@ export function commonOptions(kind: OptionKind, language: Language): OptionInput
   return ENTRIES[kind].map(([ja, en, hex = null]) => ({ label: { ja, en }[language], hex }));
 }
 
+const swatchesByName = once(
+  () => new Map(COLORS.flatMap(([ja, en, hex]) => [ja, en].map((name) => [sameKey(name), hex]))),
+);
+
 /** The swatch of a common colour, named in either language. */
-export function commonSwatches(): (label: string) => string | null {
-  const byName = new Map(
-    COLORS.flatMap(([ja, en, hex]) => [ja, en].map((name) => [nameKey(name), hex])),
-  );
-  return (label) => byName.get(nameKey(label)) ?? null;
+export function commonSwatchOf(label: string): string | null {
+  return swatchesByName().get(sameKey(checkLabel(label).value ?? '')) ?? null;
 }

@@ -22,21 +22,27 @@ export function labelKey(text: string): string {
   return foldCase(foldWidth(text)).normalize('NFC').trim();
 }
 
-/** Takes out the differences between characters that search and sort ignore. */
-export function fold(text: string): string {
-  const decomposed = text
-    // Decomposing would turn these into a space and a mark, or two marks.
-    .replace(/゛/g, '\u3099')
-    .replace(/゜/g, '\u309a')
+/** Takes out the shape of quotes, katakana against hiragana, and × against x. */
+export function foldShapes(text: string): string {
+  return text
     .replace(/[“”„‟″〝〞〟]/g, '"')
     .replace(/[‘’‚‛′´ʼ]/g, "'")
+    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
+    .replace(/[×✕✖]/g, 'x');
+}
+
+/** Takes out the differences between characters that search and sort ignore. */
+export function fold(text: string): string {
+  // Decomposing would turn some quotes and these marks into a space and a mark, or two marks.
+  const decomposed = foldShapes(text)
+    .replace(/゛/g, '\u3099')
+    .replace(/゜/g, '\u309a')
     .normalize('NFKD');
-  return foldCase(decomposed)
+  const plain = foldCase(decomposed)
     .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
     .replace(/[łøœæđħ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .normalize('NFC')
-    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
-    .replace(/[×✕✖]/g, 'x')
+    .normalize('NFC');
+  return foldShapes(plain)
     .replace(/[\u2010-\u2015−ー]/g, '-')
     .replace(/[\s\0]+/g, ' ')
     .trim();

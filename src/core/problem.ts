@@ -11,12 +11,16 @@ export type ProblemCode =
   | 'wholeNumber'
   | 'fraction'
   | 'unitUnknown'
+  | 'unitOpen'
   | 'unitsDiffer'
   | 'notEnoughStock'
   | 'notEnoughRoom'
   | 'reasonMismatch'
   | 'undoTooLate'
   | 'undoInitial'
+  | 'sumTooLarge'
+  | 'notesTooLong'
+  | 'notTheSame'
   | 'partGone'
   | 'optionGone'
   | 'storageFailed'
@@ -96,6 +100,12 @@ export function codeOf(error: unknown): ProblemCode | undefined {
 
 export type Checked<T> =
   { value: T; problem?: undefined } | { value?: undefined; problem: Problem };
+
+export interface DraftCheck<Field extends string, Input> {
+  problems: Record<Field, Problem | undefined>;
+  /** Null while any field has a problem. */
+  input: Input | null;
+}
 
 export function refused(code: ProblemCode, values?: Problem['values']): { problem: Problem } {
   return { problem: values ? { code, values } : { code } };

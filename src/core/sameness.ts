@@ -1,17 +1,26 @@
-import { nameKey } from './search/spelling';
-import { OPTION_KINDS, type Attributes, type Part } from './types';
+// When two parts are the same. Unlike a search, this overlooks nothing that could tell bags apart.
+import { foldShapes, labelKey } from './folding';
+import { OPTION_KINDS, type Attributes, type OptionKind, type Part } from './types';
 
 export type Identity = Attributes & Pick<Part, 'name' | 'unit'>;
 
-export function hasSameName(a: Pick<Identity, 'name'>, b: Pick<Identity, 'name'>): boolean {
-  return nameKey(a.name) === nameKey(b.name);
+/** A gap that parts two numbers, as in 1 1/2, or else any other. */
+const GAP = /(\d\.?)\s+(?=\.?\d)|\s+/g;
+
+/** Stored with each part. Changing it needs a schema step that rebuilds the keys. */
+export function sameKey(name: string): string {
+  return foldShapes(labelKey(name)).replace(GAP, (_, digit?: string) => (digit ? `${digit} ` : ''));
 }
 
-/** Nothing on their rows would tell the two apart. */
+/** Equal for the same parts. `optionOf` gives equal text for equal options. */
+export function identityKey(
+  { name, unit }: Pick<Part, 'name' | 'unit'>,
+  optionOf: (kind: OptionKind) => string | null,
+): string {
+  return [sameKey(name), unit, ...OPTION_KINDS.map(optionOf)].join('\n');
+}
+
 export function isSameBag(a: Identity, b: Identity): boolean {
-  return (
-    OPTION_KINDS.every((kind) => a[`${kind}Id`] === b[`${kind}Id`]) &&
-    a.unit === b.unit &&
-    hasSameName(a, b)
-  );
+  const keyOf = (bag: Identity): string => identityKey(bag, (kind) => bag[`${kind}Id`]);
+  return keyOf(a) === keyOf(b);
 }

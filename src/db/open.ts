@@ -2,6 +2,7 @@ import { ProblemError } from '@/core/problem';
 
 import { firstValue, type Connection, type Sql } from './connection';
 import { SCHEMA_STEPS } from './schema';
+import { rebuildKeys } from './schema/rebuildKeys';
 import { namingFailures } from './storageError';
 
 // FULL, because the app promises that a tap is kept; on an iPhone that takes fullfsync too.
@@ -26,6 +27,7 @@ async function upgradeSchema(sql: Sql): Promise<void> {
   // On a failure, closing the connection rolls back.
   await sql.script('BEGIN IMMEDIATE');
   for (const step of SCHEMA_STEPS.slice(version)) await step(sql);
+  await rebuildKeys(sql);
   await sql.script(`PRAGMA user_version = ${SCHEMA_STEPS.length}; COMMIT`);
 }
 

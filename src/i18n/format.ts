@@ -21,6 +21,11 @@ export function unitWord(t: TFunction, unit: Unit, count: number): string {
   return t(`units.${unit}`, { count });
 }
 
+/** The short word for a unit by itself, pieces too. */
+export function unitName(t: TFunction, unit: Unit | null): string {
+  return unit ? unitWord(t, unit, 2) : t('units.pieces');
+}
+
 /** "340", or "340 g". */
 export function withUnit(t: TFunction, count: number, unit: Unit | null): string {
   return unit

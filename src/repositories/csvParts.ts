@@ -1,7 +1,7 @@
 // Parts as a spreadsheet holds them, with labels in place of ids.
 import uniq from 'lodash/uniq';
 
-import { commonSwatches } from '@/core/commonOptions';
+import { commonSwatchOf } from '@/core/commonOptions';
 import { CSV_FIELDS } from '@/core/csv/columns';
 import { labelKey } from '@/core/folding';
 import { OPTION_KINDS } from '@/core/types';
@@ -28,7 +28,6 @@ export async function addCsvParts(
   environment: Environment,
   rows: readonly CsvPart[],
 ): Promise<void> {
-  const swatchOf = commonSwatches();
   const ownedColors = new Set(
     (await optionsOfKind(sql, 'color')).map(({ label }) => labelKey(label)),
   );
@@ -36,7 +35,10 @@ export async function addCsvParts(
   async function idsByLabel(kind: OptionKind): Promise<Map<string | null, string | undefined>> {
     const labels = uniq(rows.flatMap((row) => row[kind] ?? []));
     const isNew = (label: string): boolean => kind === 'color' && !ownedColors.has(labelKey(label));
-    const inputs = labels.map((label) => ({ label, hex: isNew(label) ? swatchOf(label) : null }));
+    const inputs = labels.map((label) => ({
+      label,
+      hex: isNew(label) ? commonSwatchOf(label) : null,
+    }));
     const ids = await ensureOptions(sql, environment, kind, inputs);
     return new Map(labels.map((label, index) => [label, ids[index]]));
   }

@@ -1,36 +1,22 @@
 // What the form asks about a name while it is typed.
-import { checkName } from '@/core/fields';
 import { fold } from '@/core/folding';
+import { sameKey } from '@/core/sameness';
 import { searchFor } from '@/core/search/rule';
 import { nameKey } from '@/core/search/spelling';
 import type { Part } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
 import { conditionOf } from './conditions';
-import type { NamesakeQuery, Namesakes } from './repository';
 import { PARTS } from './tables';
 
 const SUGGESTIONS = 6;
 
-const ALIKE = 'ifnull(colorId = ?, 1) AND ifnull(sizeId = ?, 1) AND unit IS ifnull(?, unit)';
-
-export async function findNamesakes(sql: Sql, query: NamesakeQuery): Promise<Namesakes> {
-  const { colorId, sizeId, categoryId, unit } = query;
-  const source = 'FROM parts WHERE nameKey = ? AND id <> ?';
-  const params = [nameKey(checkName(query.name).value ?? ''), query.exceptId ?? ''];
-  const [counts = { count: 0, alikeCount: 0 }] = await sql.rows<Omit<Namesakes, 'alike'>>(
-    `SELECT count(*) AS count, count(*) FILTER (WHERE ${ALIKE}) AS alikeCount ${source}`,
-    [colorId, sizeId, unit, ...params],
+export function findNamesakes(sql: Sql, name: string): Promise<Part[]> {
+  return sql.rows<Part>(
+    `SELECT ${PARTS.columns} FROM parts WHERE nameKey = ? OR sameKey = ?
+     ORDER BY createdAt DESC, customIndex`,
+    [nameKey(name), sameKey(name)],
   );
-  if (counts.alikeCount === 0) return { ...counts, alike: [] };
-  // Colour and size tell bags apart better than the category does.
-  const alike = await sql.rows<Part>(
-    `SELECT ${PARTS.columns} ${source} AND ${ALIKE}
-     ORDER BY unit IS ? DESC, 2 * (colorId IS ?) + 2 * (sizeId IS ?) + (categoryId IS ?) DESC, createdAt DESC, id
-     LIMIT ?`,
-    [...params, colorId, sizeId, unit, unit, colorId, sizeId, categoryId, query.limit],
-  );
-  return { ...counts, alike };
 }
 
 /** Those that start with what was typed come first, and the shortest of them before the longer. */

@@ -1,7 +1,6 @@
 import type { PartFilter } from '@/core/filter';
 import type { Direction, Step } from '@/core/ledger';
 import type { Move } from '@/core/ordering';
-import type { Identity } from '@/core/sameness';
 import type {
   Backup,
   Doubt,
@@ -32,20 +31,6 @@ export interface Matches {
   total: number;
 }
 
-export interface NamesakeQuery extends Identity {
-  exceptId?: string;
-  limit: number;
-}
-
-export interface Namesakes {
-  /** All that have the name. */
-  count: number;
-  /** Those whose colour, size and unit contradict no chosen one, the most alike first. */
-  alike: Part[];
-  /** How many of those there are, past the limit too. */
-  alikeCount: number;
-}
-
 export interface History {
   /** The 50 newest, newest first. */
   movements: Movement[];
@@ -67,7 +52,8 @@ export type WithOptions<T> = T & { options: Option[] };
 /** Reads that no screen keeps a copy of: it asks again after a write. */
 export interface Lookups {
   findMatches(filter: PartFilter, sort: Sort, firstParts?: number): Promise<Matches>;
-  findNamesakes(query: NamesakeQuery): Promise<Namesakes>;
+  /** The parts whose names read like this one, newest first. */
+  findNamesakes(name: string): Promise<Part[]>;
   suggestNames(typed: string): Promise<string[]>;
   readHistory(partId: string): Promise<History>;
   /** How many parts use each option, by its id. */

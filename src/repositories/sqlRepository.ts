@@ -87,7 +87,7 @@ export function createRepository(
         return parts.getParts(sql, [...exact, ...partial]);
       }),
     getParts: (ids) => queue.run((sql) => parts.getParts(sql, ids)),
-    findNamesakes: (query) => queue.run((sql) => findNamesakes(sql, query)),
+    findNamesakes: (name) => queue.run((sql) => findNamesakes(sql, name)),
     suggestNames: (typed) => queue.run((sql) => suggestNames(sql, typed)),
     savePart: (input) =>
       changeStock(async (sql) => ({

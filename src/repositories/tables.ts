@@ -1,7 +1,5 @@
 // The columns of each table, listed once, and how records get into them.
-import { labelKey } from '@/core/folding';
-import { PART_KEYS, searchKey } from '@/core/search/keys';
-import { sortKey } from '@/core/sortKey';
+import { KEYS_OF_OPTION, KEYS_OF_PART, type StoredKeys } from '@/core/storedKeys';
 import type { Movement, Option, Part } from '@/core/types';
 import { changeInBatches, type Bindable, type Sql } from '@/db/connection';
 
@@ -15,11 +13,11 @@ interface Table<T> {
   update(sql: Sql, record: T): Promise<void>;
 }
 
-/** The compiler wants every field in `stored`. `derived` are keys that are slow to work out. */
+/** The compiler wants every field in `stored`. */
 function table<T extends { id: string }>(
   name: string,
   stored: Record<keyof T, true>,
-  derived: Record<string, (record: T) => string> = {},
+  derived: StoredKeys<T> = {},
 ): Table<T> {
   const fields = Object.keys(stored) as (keyof T & string)[];
   const all = [...fields, ...Object.keys(derived)];
@@ -53,13 +51,13 @@ export const PARTS = table<Part>(
     createdAt: true,
     updatedAt: true,
   },
-  { ...PART_KEYS, sortKey: ({ name }) => sortKey(name) },
+  KEYS_OF_PART,
 );
 
 export const OPTIONS = table<Option>(
   'options',
   { id: true, kind: true, label: true, hex: true, sortIndex: true, createdAt: true },
-  { labelKey: ({ label }) => labelKey(label), searchKey: ({ label }) => searchKey(label) },
+  KEYS_OF_OPTION,
 );
 
 export const MOVEMENTS = table<Movement>('movements', {

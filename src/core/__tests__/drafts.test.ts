@@ -1,4 +1,6 @@
-import { checkAdjustDraft, checkPartDraft, draftOf, EMPTY_PART_DRAFT } from '../drafts';
+import { checkAdjustDraft } from '../adjustDraft';
+import { EMPTY_OPTION_DRAFT, withLabel } from '../optionDraft';
+import { checkPartDraft, chosenUnit, draftOf, EMPTY_PART_DRAFT } from '../partDraft';
 
 const part = { id: 'p', name: 'Pin', categoryId: null, colorId: null, sizeId: null, quantity: 40 };
 
@@ -39,7 +41,7 @@ test.each([
   ['7', 7, 'm'],
 ])('%s typed under a choice of metres is %d in %s', (typed, quantity, unit) => {
   const draft = { ...EMPTY_PART_DRAFT, name: 'Cord', unit: 'm', quantity: typed };
-  expect(checkPartDraft(draft).input).toMatchObject({ quantity, unit });
+  expect([checkPartDraft(draft).input.quantity, chosenUnit(draft)]).toEqual([quantity, unit]);
 });
 
 test.each([
@@ -56,4 +58,15 @@ test("Adjust takes the part's own unit after the amount, and no other", () => {
   const check = (amount) =>
     checkAdjustDraft({ mode: 'consume', amount, note: '' }, { quantity: 200, unit: 'cm' });
   expect([check('50cm').result, check('1m').input]).toEqual([150, null]);
+});
+
+test.each([
+  [EMPTY_OPTION_DRAFT, 'color', 'gold', '#D4AF37'],
+  [EMPTY_OPTION_DRAFT, 'color', 'ｺﾞｰﾙﾄﾞ', '#D4AF37'],
+  [EMPTY_OPTION_DRAFT, 'category', 'Gold', ''],
+  [{ label: 'Gold', hex: '#D4AF37' }, 'color', 'Goldstone', ''],
+  [{ label: 'Gol', hex: '#111111' }, 'color', 'Gold', '#111111'],
+  [{ label: 'Gold', hex: '#D4AF37', storedLabel: 'Gold' }, 'color', 'Brass', '#D4AF37'],
+])('%j as a %s called %s has the swatch %j', (draft, kind, label, hex) => {
+  expect(withLabel(draft, kind, label).hex).toBe(hex);
 });

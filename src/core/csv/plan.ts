@@ -2,6 +2,7 @@
 import memoize from 'lodash/memoize';
 
 import { labelKey } from '../folding';
+import { identityKey } from '../sameness';
 import { nameKey } from '../search/spelling';
 import { OPTION_KINDS, type CsvPart, type Option } from '../types';
 import type { CsvLayout, CsvRow } from './columns';
@@ -37,7 +38,7 @@ export interface Owned {
 export function planCsv(rows: CsvRow[], layout: CsvLayout, owned: Owned): CsvPlan {
   const [keyOfLabel, keyOfName] = [memoize(labelKey), memoize(nameKey)];
   const identity = (part: CsvPart): string =>
-    [keyOfName(part.name), ...OPTION_KINDS.map((kind) => keyOfLabel(part[kind] ?? ''))].join('\n');
+    identityKey(part, (kind) => keyOfLabel(part[kind] ?? ''));
   const ownedParts = new Set(owned.parts.map(identity));
   const ownedNames = new Set(owned.parts.map(({ name }) => keyOfName(name)));
   const [whyNoPart, read, isSum] = [

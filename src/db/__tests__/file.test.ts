@@ -50,7 +50,7 @@ test.each([
   expect(found).toEqual([sample.parts[1]]);
   const byNote = await repository.findMatches({ ...NO_FILTER, search: 'ニッケル' }, 'name');
   expect(byNote.partial).toEqual([sample.parts[1].id]);
-  expect((await repository.findNamesakes({ ...partInput('SILK-CORD'), limit: 1 })).count).toBe(1);
+  expect(await repository.findNamesakes('SILK-CORD')).toHaveLength(1);
   await expect(repository.createOption('color', { label: 'ＲＥＤ', hex: null })).rejects.toThrow(
     'labelTaken',
   );

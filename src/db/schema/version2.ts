@@ -20,7 +20,7 @@ const CHANGES = `
   CREATE INDEX parts_by_updated ON parts (updatedAt DESC, sortKey, createdAt, id);
 `;
 
-/** A key for each label, and the date of the last export. The next step fills all keys. */
+/** A key for each label, and the date of the last export. */
 export function upgradeToVersion2(sql: Sql): Promise<void> {
   return sql.script(CHANGES);
 }

@@ -22,7 +22,7 @@ test.each(['<b>&"', '$t(common.save)', '$& $1', '{{quantity}}', '{{name}}'])(
   'the name %s stays text',
   (name) => {
     const { t } = createI18n('en');
-    expect(t('form.saved', { name, quantity: 3 })).toBe(`Saved “${name}” (3 in stock)`);
+    expect(t('stock.changed', { name, quantity: 3 })).toBe(`3 in stock, ${name}`);
   },
 );
 
@@ -34,7 +34,7 @@ test('a refused record is named in the language of the app', () => {
 });
 
 test('numbers get thousands commas, and digits in a name do not', () => {
-  expect(createI18n('en').t('form.saved', { name: '5328', quantity: 1200 })).toBe(
-    'Saved “5328” (1,200 in stock)',
+  expect(createI18n('en').t('stock.changed', { name: '5328', quantity: 1200 })).toBe(
+    '1,200 in stock, 5328',
   );
 });

@@ -526,6 +526,12 @@ test('an export imports into an empty app as the same parts, for any names and n
   expect(compared).toBeGreaterThan(500);
 });
 
+test('a row with another number or unit is not the part that is owned', async () => {
+  await importFile('Name,Qty\nNymo 0,5\nCord (5mm),5');
+  const { owned } = await plan('Name,Qty\nNymo 00,5\nCord (.5mm),5\nNymo 0,5g\nNYMO0,5');
+  expect(owned.map(({ row }) => row)).toEqual([5]);
+});
+
 test('a row in another category is not the part that is owned', async () => {
   await importFile('Name,Category,Qty\nPin,Findings,5');
   const { owned } = await plan('Name,Category,Qty\nPin,Tools,5\nPin,findings,5');

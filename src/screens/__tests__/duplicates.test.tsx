@@ -20,7 +20,7 @@ async function choose(color) {
 
 async function enter(color, quantity = '50') {
   await press('add-part');
-  await type('field-name', 'TOHO 401');
+  await type('field-name', 'toho0401');
   await choose(color);
   await type('field-quantity', quantity);
 }
@@ -33,8 +33,8 @@ test('another colour gets quiet text, no offer and no question', async () => {
   expect(screen.queryByTestId('namesake')).toBeNull();
   await press('form-save');
   expect(currentToast.get()).toEqual({
-    message: 'Saved “TOHO 401 · Black” (50 in stock)',
-    footnote: 'A part with this name exists',
+    title: 'toho0401 · Black',
+    message: 'Saved (50 in stock)',
   });
   expect(await stock()).toEqual([50, 100, 100]);
 });
@@ -69,13 +69,17 @@ test('a bag with no quantity, or too large a one, adds nothing', async () => {
   expect(screen.getByText(/your note is kept only if/)).toBeOnTheScreen();
   await press('add-to-owned');
   expect(screen).toHavePathname('/');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Nothing added. Still 100 in stock/);
   expect(await stock()).toEqual([100, 100]);
 });
 
-test("while the answer for a colour is on its way, the last colour's part is not offered", async () => {
+test.each([
+  ['colour', () => choose('Black')],
+  ['name', () => type('field-name', 'Pin')],
+])('while storage is slow, the part for the last %s is not offered', async (_, change) => {
   await enter('Gold');
   storage.stall();
-  await choose('Black');
+  await change();
   expect(screen.queryByTestId('add-to-namesake')).toBeNull();
 });
 
@@ -85,7 +89,7 @@ test('the form keeps its values while Save & next asks', async () => {
   await press('form-save-next');
   expect(screen.getByTestId('add-to-owned')).toBeOnTheScreen();
   expect(screen.getByTestId('field-name', { includeHiddenElements: true })).toHaveDisplayValue(
-    'TOHO 401',
+    'toho0401',
   );
 });
 
@@ -94,7 +98,7 @@ test('a Save & next that comes before the answer still asks, and the next name i
   await choose('Gold');
   await type('field-quantity', '50');
   const release = storage.stall();
-  await type('field-name', 'TOHO 401');
+  await type('field-name', 'toho0401');
   await press('form-save-next');
   await type('field-name', 'Clasp');
   release();

@@ -204,3 +204,36 @@ test.each([
   await press(screen.getAllByTestId('common-option')[0]);
   expect((await repository.exportAll()).options).toMatchObject([{ label: 'Pink', hex: '#FF00AA' }]);
 });
+
+test('a name that differs in a digit is asked about, but never called owned', async () => {
+  await renderApp({ 'Nymo 0': 5 });
+  await press('add-part');
+  await type('field-name', 'Nymo 00');
+  await press('form-save');
+  expect(screen.getByTestId('owned-answer')).toHaveTextContent(/^Similar partNymo 0/);
+  expect(
+    screen.queryByText(/already own|exact|this name/i, { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+test('a value that Save & next keeps is marked until it is touched', async () => {
+  await renderApp();
+  await press('add-part');
+  await type('field-name', 'Pin');
+  await startOption('color', 'Teal');
+  await press('form-save-next');
+  expect(screen.getByTestId('field-size')).toHaveAccessibleName('Size: Unset');
+  await press(screen.getByLabelText('Color: Teal, Kept from the last part'));
+  await press(screen.getByRole('radio', { name: 'Teal' }));
+  expect(screen.getByTestId('field-color')).toHaveAccessibleName('Color: Teal');
+});
+
+test.each([
+  ['50% silk & wool ', '50% silk & wool'],
+  ['pi', ''],
+])('after the search %j, Add starts with the name %j', async (search, name) => {
+  await renderApp({ Pin: 5 });
+  await type('search', search);
+  await press('add-part');
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue(name);
+});

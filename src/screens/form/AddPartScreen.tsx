@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { useGeneration } from '@/hooks/useInventory';
+import { useGeneration, useQuery } from '@/hooks/useInventory';
 
 import { WithPart } from '../stock/WithPart';
 import { PartForm } from './PartForm';
 
-export function AddPartScreen({ copyId }: { copyId?: string }): ReactElement {
+interface Props {
+  copyId?: string;
+  /** The search has matched nothing, so it is likely to be the new part's name. */
+  isFromSearch: boolean;
+}
+
+export function AddPartScreen({ copyId, isFromSearch }: Props): ReactElement {
   const generation = useGeneration();
-  if (!copyId) return <PartForm key={generation} />;
+  const name = useQuery(({ typed }) => (isFromSearch ? typed.trim() : ''));
+  if (!copyId) return <PartForm key={generation} name={name} />;
   return <WithPart id={copyId}>{(part) => <PartForm copied={part} />}</WithPart>;
 }

@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OptionDraft } from '@/core/drafts';
+import type { OptionDraft } from '@/core/optionDraft';
 import { checkHex, isBlank } from '@/core/fields';
 import { UNSET } from '@/core/filter';
 import { searchLabels } from '@/core/search/labels';
@@ -20,6 +20,8 @@ interface Props {
   optionId: string | null;
   /** A new label that waits to be saved with the part. */
   typed?: OptionDraft;
+  /** The option is the last bag's. */
+  isKept: boolean;
   onChoose: (kind: OptionKind, optionId: string | null) => void;
   onCreate: (kind: OptionKind, input: OptionInput) => void;
   onAddNew: (kind: OptionKind, label: string) => void;
@@ -47,6 +49,7 @@ export const AttributeSelect = memo(function AttributeSelect(props: Props): Reac
       label={t(`fields.${kind}`)}
       choices={choices}
       chosen={chosen}
+      remark={props.isKept && chosen.value === optionId ? t('form.kept') : undefined}
       narrow={searchLabels}
       onChange={(value) => onChoose(kind, value === UNSET ? null : value)}
       onAddNew={(label) => onAddNew(kind, label)}

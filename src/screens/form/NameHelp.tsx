@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isBlank } from '@/core/fields';
 import { useInventory, useLivePart } from '@/hooks/useInventory';
@@ -8,27 +8,16 @@ import { useLookup } from '@/hooks/useLookup';
 import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
 import { ChipStrip, SlimChip } from '@/ui/components/Chip';
-import { Live } from '@/ui/components/Live';
-import { space } from '@/ui/theme';
 
 interface Props {
   name: string;
   /** The name is the one that the edited part already has. */
   isUnchanged: boolean;
-  isDuplicate: boolean;
-  /** An edit makes the part the same as another. A name alone is ordinary. */
-  isWarning: boolean;
   onPick: (name: string) => void;
 }
 
-/** The line under Name: the duplicate warning, and owned names to pick from. */
-export function NameHelp({
-  name,
-  isUnchanged,
-  isDuplicate,
-  isWarning,
-  onPick,
-}: Props): ReactElement {
+/** The line under Name: owned names to pick from. */
+export function NameHelp({ name, isUnchanged, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const lastSaved = useLivePart(useInventory().lastUsed.partId ?? '')?.name;
   const isEmpty = isBlank(name);
@@ -42,8 +31,7 @@ export function NameHelp({
     one && one !== name.trim() ? one : [],
   );
 
-  const hasAny = suggestions.length > 0;
-  if (!hasAny && !isDuplicate) {
+  if (suggestions.length === 0) {
     return (
       <AppText size="caption" tone="secondary">
         {t('form.onlyName')}
@@ -51,39 +39,22 @@ export function NameHelp({
     );
   }
   return (
-    <View style={styles.line}>
-      {isDuplicate ? (
-        <Live
-          testID="duplicate-notice"
-          size="caption"
-          tone={isWarning ? 'warning' : 'secondary'}
-          bold={isWarning}
-          text={t(isWarning ? 'form.twin' : 'form.duplicate')}
-          style={hasAny ? styles.half : styles.whole}
+    <ChipStrip>
+      {suggestions.map((suggestion) => (
+        <SlimChip
+          key={suggestion}
+          testID="name-suggestion"
+          label={suggestion}
+          style={styles.suggestion}
+          group="name-suggestion"
+          onPress={() => onPick(suggestion)}
         />
-      ) : null}
-      {hasAny ? (
-        <ChipStrip>
-          {suggestions.map((suggestion) => (
-            <SlimChip
-              key={suggestion}
-              testID="name-suggestion"
-              label={suggestion}
-              style={styles.suggestion}
-              group="name-suggestion"
-              onPress={() => onPick(suggestion)}
-            />
-          ))}
-        </ChipStrip>
-      ) : null}
-    </View>
+      ))}
+    </ChipStrip>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   // A long name wraps, within the smallest screen.
   suggestion: { maxWidth: 280 },
-  half: { width: '45%' },
-  whole: { flex: 1 },
 });

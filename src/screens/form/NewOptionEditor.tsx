@@ -1,13 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { checkOptionDraft, withCommonOption, type OptionDraft } from '@/core/drafts';
+import { checkOptionDraft, withLabel, type OptionDraft } from '@/core/optionDraft';
 import { labelKey } from '@/core/folding';
 import type { OptionInput, OptionKind } from '@/core/types';
 import { useLatest } from '@/hooks/useLatest';
 import { useOptionsByLabel } from '@/hooks/useOptions';
 import { AppText } from '@/ui/components/AppText';
-import { Button, ButtonRow } from '@/ui/components/Button';
+import { Button, GlyphButton } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { sheetGone } from '@/ui/sheetGone';
 
@@ -58,6 +59,23 @@ export function NewOptionEditor({ editor, draft, onCreate, ...props }: Props): R
         {...{ kind, draft, showsProblems, labelRef, hexRef }}
         onChange={props.onChange}
         onSubmit={() => save()}
+        beside={
+          <View style={styles.buttons}>
+            <Button
+              kind="tinted"
+              label={t('option.add')}
+              testID="option-save"
+              isBusy={props.isBusy}
+              onPress={() => save()}
+            />
+            <GlyphButton
+              glyph="✕"
+              label={t('common.cancel')}
+              testID="option-cancel"
+              onPress={props.onCancel}
+            />
+          </View>
+        }
         hint={
           owned ? (
             <AppText size="detail" tone="warning">
@@ -68,26 +86,13 @@ export function NewOptionEditor({ editor, draft, onCreate, ...props }: Props): R
               isStrip
               kind={kind}
               search={draft.label}
-              onPick={(common) => save(withCommonOption(draft, common))}
+              onPick={({ label }) => save(withLabel(draft, kind, label))}
             />
           )
         }
       />
-      <ButtonRow>
-        <Button
-          kind="plain"
-          label={t('common.cancel')}
-          testID="option-cancel"
-          onPress={props.onCancel}
-        />
-        <Button
-          kind="secondary"
-          label={t('option.add')}
-          testID="option-save"
-          isBusy={props.isBusy}
-          onPress={() => save()}
-        />
-      </ButtonRow>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row' } });

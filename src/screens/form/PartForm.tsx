@@ -7,10 +7,10 @@ import {
   checkDraftQuantity,
   draftOf,
   EMPTY_PART_DRAFT,
-  unitOf,
+  chosenUnit,
   withChosenUnit,
   type PartDraft,
-} from '@/core/drafts';
+} from '@/core/partDraft';
 import { isBlank } from '@/core/fields';
 import { OPTION_KINDS, type Part, type Unit } from '@/core/types';
 import { useLatest } from '@/hooks/useLatest';
@@ -25,13 +25,13 @@ import { AttributeSelect } from './AttributeSelect';
 import { useFormCancel } from './FormCancel';
 import { LeaveGuard } from './LeaveGuard';
 import { NameHelp } from './NameHelp';
-import { NamesakeList } from './NamesakeList';
+import { NamesakeNotice } from './NamesakeNotice';
 import { NewOptionEditor } from './NewOptionEditor';
-import { TwinSheet } from './TwinSheet';
+import { OwnedParts } from './OwnedParts';
+import { OwnedQuestion } from './OwnedQuestion';
 import { UnitButton } from './UnitButton';
 import { UnsavedSheet } from './UnsavedSheet';
 import { useAttributes } from './useAttributes';
-import { NOTHING_OWNED, useNamesakes } from './useNamesakes';
 import { usePartDraft } from './usePartDraft';
 import { usePartSaving } from './usePartSaving';
 
@@ -40,11 +40,13 @@ interface Props {
   original?: Part;
   /** The part whose name and options a new one starts from. */
   copied?: Part;
+  /** The name that a new part starts with. */
+  name?: string;
 }
 
-function firstDraft({ original, copied }: Props): PartDraft {
+function firstDraft({ original, copied, name = '' }: Props): PartDraft {
   if (original) return draftOf(original);
-  return copied ? { ...draftOf(copied), quantity: '', note: '' } : EMPTY_PART_DRAFT;
+  return copied ? { ...draftOf(copied), quantity: '', note: '' } : { ...EMPTY_PART_DRAFT, name };
 }
 
 // A new part shows in the list, even when the form was opened from the part that it copies.
@@ -56,17 +58,14 @@ export function PartForm(props: Props): ReactElement {
   const { original, copied } = props;
   const { t } = useTranslation();
   const form = usePartDraft(firstDraft(props), original);
-  const { draft, editor } = form;
+  const { draft, editor, owned } = form;
   const attributes = useAttributes(form);
-  const found = useNamesakes(draft, original);
-  const saving = usePartSaving(form, found, original);
+  const saving = usePartSaving(form, original);
   const { phase } = saving;
   const isBusy = phase.is === 'saving';
   const leave = phase.is === 'finished' ? (copied ? toList : goBack) : undefined;
-  // The part that was just saved is no namesake of the form that is leaving.
-  const owned = leave ? NOTHING_OWNED : found;
   const quantity = checkDraftQuantity(draft.quantity, original).value;
-  const unit = unitOf(draft);
+  const unit = owned.unit.value;
 
   function chooseUnit(chosen: Unit | null): void {
     form.update((old) => withChosenUnit(old, chosen));
@@ -109,6 +108,10 @@ export function PartForm(props: Props): ReactElement {
           testID="field-name"
           label={t('fields.name')}
           placeholder={t('form.nameExample')}
+          remark={
+            // The part that was just saved is no namesake of the form that is leaving.
+            leave ? null : <NamesakeNotice owned={owned} isEdit={original !== undefined} />
+          }
           isRequired
           wraps
           keepsRoom
@@ -120,8 +123,6 @@ export function PartForm(props: Props): ReactElement {
           <NameHelp
             name={draft.name}
             isUnchanged={draft.name === original?.name}
-            isDuplicate={owned.isNameTaken}
-            isWarning={original !== undefined && owned.twin !== undefined}
             onPick={form.bind('name').onChangeText}
           />
         </Field>
@@ -131,6 +132,7 @@ export function PartForm(props: Props): ReactElement {
               kind={kind}
               optionId={draft[`${kind}Id`]}
               typed={draft.typed[kind]}
+              isKept={draft.kept.includes(kind)}
               onChoose={attributes.choose}
               onCreate={attributes.create}
               onAddNew={attributes.startTyping}
@@ -157,7 +159,12 @@ export function PartForm(props: Props): ReactElement {
           autoComplete="off"
           selectTextOnFocus
           beside={
-            <UnitButton unit={unit} hasStock={Boolean(original?.quantity)} onChange={chooseUnit} />
+            <UnitButton
+              unit={unit}
+              lastUnit={draft.lastUnit}
+              hasStock={Boolean(original?.quantity)}
+              onChange={chooseUnit}
+            />
           }
         >
           {original && quantity !== undefined && quantity !== original.quantity ? (
@@ -167,19 +174,20 @@ export function PartForm(props: Props): ReactElement {
               bold
               text={t('form.correction', {
                 before: original.quantity,
-                after: withUnit(t, quantity, unit),
+                after: withUnit(t, quantity, unit ?? null),
                 delta: signed(quantity - original.quantity),
               })}
             />
           ) : null}
-          <NamesakeList
-            owned={owned}
-            onShowMore={found.showMore}
-            amount={original ? 0 : (quantity ?? 0)}
-            unit={unit}
-            isBusy={isBusy}
-            onAdd={saving.addToShown}
-          />
+          {leave ? null : (
+            <OwnedParts
+              owned={owned}
+              amount={original ? 0 : (quantity ?? 0)}
+              unit={chosenUnit(draft)}
+              isBusy={isBusy}
+              onAdd={saving.addToShown}
+            />
+          )}
         </Field>
         <Field
           {...form.bind('note')}
@@ -189,7 +197,7 @@ export function PartForm(props: Props): ReactElement {
         />
       </Page>
       {phase.is === 'asking' ? (
-        <TwinSheet bag={phase.bag} twin={phase.twin} saving={saving} />
+        <OwnedQuestion bag={phase.bag} owned={phase.owned} saving={saving} />
       ) : null}
       {phase.is === 'unsaved' ? <UnsavedSheet bag={phase.bag} saving={saving} /> : null}
       <LeaveGuard isDirty={form.isDirty || isBusy} isBusy={isBusy} leave={leave} />

@@ -1,5 +1,6 @@
-import { typedKinds, withOptions, type OptionDraft } from '@/core/drafts';
 import { isBlank } from '@/core/fields';
+import { EMPTY_OPTION_DRAFT, withLabel, type OptionDraft } from '@/core/optionDraft';
+import { typedKinds, withChosenOption } from '@/core/partDraft';
 import { OPTION_KINDS, type OptionInput, type OptionKind } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useLatest } from '@/hooks/useLatest';
@@ -24,7 +25,7 @@ export function useAttributes(form: PartFormState): AttributeActions {
   const { submit, isBusy } = useSubmit();
 
   const type: AttributeActions['type'] = (kind, option) =>
-    form.update((old) => withOptions(old, { typed: { ...old.typed, [kind]: option } }));
+    form.update((old) => ({ ...old, typed: { ...old.typed, [kind]: option } }));
 
   function cancelTyping(kind: OptionKind): void {
     form.update((old) => ({ ...old, typed: { ...old.typed, [kind]: undefined } }));
@@ -43,7 +44,7 @@ export function useAttributes(form: PartFormState): AttributeActions {
 
   const choose = useLatest((kind: OptionKind, optionId: string | null) => {
     cancelTyping(kind);
-    form.update((old) => withOptions(old, { [`${kind}Id`]: optionId }));
+    form.update((old) => withChosenOption(old, kind, optionId));
     void sheetGone().then(() => moveOn(kind));
   });
 
@@ -58,11 +59,8 @@ export function useAttributes(form: PartFormState): AttributeActions {
       submit(async () => choose(kind, (await inventory.options.ensure(kind, input)).id));
     }),
     startTyping: useLatest((kind: OptionKind, label: string) => {
-      type(kind, {
-        hex: '',
-        ...form.draft.typed[kind],
-        label: label || (form.draft.typed[kind]?.label ?? ''),
-      });
+      const typed = form.draft.typed[kind] ?? EMPTY_OPTION_DRAFT;
+      type(kind, withLabel(typed, kind, label || typed.label));
       form.setEditor({ kind, showsProblems: false });
     }),
   };

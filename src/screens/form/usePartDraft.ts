@@ -3,25 +3,31 @@ import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { compareWithOwned, type Owned } from '@/core/owned';
 import {
   checkPartDraft,
   draftForNextPart,
   typedKinds,
-  withStoredLabels,
+  afterStoring,
   type PartDraft,
-} from '@/core/drafts';
-import type { Part, PartInput } from '@/core/types';
+  type TypedInput,
+} from '@/core/partDraft';
+import type { Part } from '@/core/types';
 import { useLatest } from '@/hooks/useLatest';
+import { useOptionsById } from '@/hooks/useOptions';
 import { describeProblem } from '@/i18n/format';
 import type { FieldHandle } from '@/ui/components/Field';
 
 import type { OpenEditor } from './NewOptionEditor';
+import { useNamesakes } from './useNamesakes';
 
 const TEXT_FIELDS = ['name', 'quantity', 'note'] as const;
 type TypedField = (typeof TEXT_FIELDS)[number];
 
 export interface PartFormState {
   draft: PartDraft;
+  /** What is owned under its name, as far as that has been read. */
+  owned: Owned;
   isDirty: boolean;
   /** A bag has been stored with Save & next. */
   isInRun: boolean;
@@ -38,7 +44,7 @@ export interface PartFormState {
   focus(field: TypedField): void;
   isTyping(): boolean;
   /** The draft as input, or null after showing its problems and moving the focus to the first. */
-  checkOrFocus(draft?: PartDraft): PartInput | null;
+  checkOrFocus(draft?: PartDraft): TypedInput | null;
   /** Clears a bag away before it is written, since the next may be typed meanwhile. */
   makeWay(bag: PartDraft): void;
   /** The bag that made way is now in this part. */
@@ -65,21 +71,21 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
     quantity: useRef<FieldHandle>(null),
     note: useRef<FieldHandle>(null),
   };
-  const { problems } = checkPartDraft(draft, original);
+  const namesakes = useNamesakes(draft.name);
+  const owned = compareWithOwned(draft, namesakes ?? [], useOptionsById(), original);
+  const { problems } = checkPartDraft(draft, original, namesakes);
   const focus = (field: TypedField): void => refs[field].current?.focus();
 
   return {
     draft,
+    owned,
     editor,
     setEditor,
     focus,
     isDirty:
       typedKinds(draft).length > 0 ||
-      !isEqual(
-        { ...draft, typed: {}, isUnitKept: baseline.isUnitKept },
-        { ...baseline, typed: {} },
-      ),
-    isInRun: baseline.isUnitKept,
+      !isEqual({ ...draft, typed: {}, kept: baseline.kept }, { ...baseline, typed: {} }),
+    isInRun: baseline.kept.length > 0,
     update: setDraft,
     isTyping: () => TEXT_FIELDS.some((field) => refs[field].current?.isFocused()),
     bind(field) {
@@ -94,7 +100,7 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
       };
     },
     checkOrFocus(checked = draft) {
-      const { input, faultyKind, problems: found } = checkPartDraft(checked, original);
+      const { input, faultyKind, problems: found } = checkPartDraft(checked, original, namesakes);
       if (input) return input;
       setTriedSave(true);
       const field = TEXT_FIELDS.find((name) => found[name]);
@@ -110,8 +116,8 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
       focus('name');
     },
     goOnFrom(bag, part) {
-      setBaseline(withStoredLabels(draftForNextPart(bag), bag, part));
-      setDraft((now) => withStoredLabels(now, bag, part));
+      setBaseline(afterStoring(draftForNextPart(bag), bag, part));
+      setDraft((now) => afterStoring(now, bag, part));
     },
     bringBack: useLatest((bag: PartDraft) => {
       // Keys that are meant for the next bag would land in the name that comes back.

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PartDraft } from '@/core/drafts';
-import type { Part, PartInput } from '@/core/types';
+import { compareWithOwned, type Owned } from '@/core/owned';
+import type { PartDraft, TypedInput } from '@/core/partDraft';
+import { valueOrThrow } from '@/core/problem';
+import type { Part } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
+import { useOptionsById } from '@/hooks/useOptions';
 import { useSubmit } from '@/hooks/useSubmit';
-import { withUnit } from '@/i18n/format';
 import { sheetGone } from '@/ui/sheetGone';
-import { showToast } from '@/ui/toasts';
 
 import { useStockToast } from '../stock/useStockToast';
-import { useOwnedCheck, type Owned } from './useNamesakes';
 import type { PartFormState } from './usePartDraft';
 
 type Afterwards = 'leave' | 'next';
@@ -18,14 +18,14 @@ type Afterwards = 'leave' | 'next';
 /** What the form held when Save was tapped. */
 export interface Bag {
   draft: PartDraft;
-  input: PartInput;
+  input: TypedInput;
   afterwards: Afterwards;
 }
 
 type Phase =
   | { is: 'typing' | 'finished' }
   | { is: 'saving'; bag: Bag }
-  | { is: 'asking'; bag: Bag; twin: Part }
+  | { is: 'asking'; bag: Bag; owned: Owned }
   /** The bag isn't stored, and the form already holds the next. */
   | { is: 'unsaved'; bag: Bag };
 
@@ -37,17 +37,17 @@ export interface Saving {
   /** Adds what the form holds to a part that it shows. */
   addToShown(part: Part): void;
   addToOwned(bag: Bag, part: Part): void;
-  saveSeparate(bag: Bag): void;
+  saveSeparate(bag: Bag, owned: Owned): void;
   saveUnlessOwned(bag: Bag): void;
   bringBack(bag: Bag): void;
   discard(): void;
 }
 
-export function usePartSaving(form: PartFormState, shown: Owned, original?: Part): Saving {
+export function usePartSaving(form: PartFormState, original?: Part): Saving {
   const { t } = useTranslation();
   const inventory = useInventory();
   const stockToast = useStockToast();
-  const checkOwned = useOwnedCheck(original);
+  const options = useOptionsById();
   const { submit } = useSubmit();
   const [phase, setPhase] = useState<Phase>({ is: 'typing' });
   const isBetweenBags = form.isInRun && !form.isDirty;
@@ -81,26 +81,27 @@ export function usePartSaving(form: PartFormState, shown: Owned, original?: Part
     return { is: 'typing' };
   }
 
-  async function savePart(bag: Bag, { isNameTaken, twin }: Partial<Owned>): Promise<Phase> {
-    const { part } = await inventory.savePart(bag.input);
-    showToast({
-      message: t('form.saved', {
-        name: stockToast.titleOf(part),
-        quantity: withUnit(t, part.quantity, part.unit),
-      }),
-      footnote: twin ? t('form.twin') : isNameTaken ? t('form.duplicate') : undefined,
-      tone: twin && 'warning',
+  async function savePart(bag: Bag, owned: Owned): Promise<Phase> {
+    const { part } = await inventory.savePart({ ...bag.input, unit: valueOrThrow(owned.unit) });
+    const isTwin = original && owned.same.length > 0;
+    const namesake = owned.mayBe.length > 0 ? owned.name : undefined;
+    stockToast.tell(part, 'form.saved', {
+      footnote: isTwin ? t('form.twin') : namesake && t(`form.namesake.${namesake}`),
+      tone: isTwin ? 'warning' : undefined,
     });
     return storedIn(part, bag);
+  }
+
+  function questionOn(bag: Bag, owned: Owned): Phase | undefined {
+    return !original && owned.mayBe.length > 0 ? { is: 'asking', bag, owned } : undefined;
   }
 
   function saveUnlessOwned(bag: Bag): void {
     attempt(bag, async () => {
       // A quick Save comes before the form has its answer.
-      const owned = await checkOwned(bag.draft);
-      return owned.twin && !original
-        ? { is: 'asking', bag, twin: owned.twin }
-        : savePart(bag, owned);
+      const namesakes = await inventory.lookups.findNamesakes(bag.input.name);
+      const owned = compareWithOwned(bag.draft, namesakes, options, original);
+      return questionOn(bag, owned) ?? savePart(bag, owned);
     });
   }
 
@@ -110,6 +111,8 @@ export function usePartSaving(form: PartFormState, shown: Owned, original?: Part
       if (quantity) {
         const change = await inventory.addToOwned(part.id, quantity, note);
         stockToast.confirm(change, { isForNextScreen: bag.afterwards === 'leave' });
+      } else {
+        stockToast.tell(part, 'form.keptOwned');
       }
       return storedIn(part, bag);
     });
@@ -121,7 +124,7 @@ export function usePartSaving(form: PartFormState, shown: Owned, original?: Part
     addToOwned,
     saveUnlessOwned,
     bringBack,
-    saveSeparate: (bag) => attempt(bag, () => savePart(bag, { isNameTaken: true })),
+    saveSeparate: (bag, owned) => attempt(bag, () => savePart(bag, owned)),
     discard: () => setPhase({ is: 'typing' }),
     save(afterwards) {
       if (isBetweenBags)
@@ -129,12 +132,13 @@ export function usePartSaving(form: PartFormState, shown: Owned, original?: Part
       const input = form.checkOrFocus();
       if (!input) return;
       const bag = { draft: form.draft, input, afterwards };
-      if (shown.twin && !original) setPhase({ is: 'asking', bag, twin: shown.twin });
+      const question = questionOn(bag, form.owned);
+      if (question) setPhase(question);
       else saveUnlessOwned(bag);
     },
     addToShown(part) {
-      // No part is created, so a label that is only typed is neither checked nor stored.
-      const input = form.checkOrFocus({ ...form.draft, typed: {} });
+      // No part is created, so it needs no unit, and a label that is only typed isn't stored.
+      const input = form.checkOrFocus({ ...form.draft, typed: {}, unit: part.unit });
       const afterwards = form.isInRun ? 'next' : 'leave';
       if (input) addToOwned({ draft: form.draft, input, afterwards }, part);
     },

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { withCommonOption, type OptionDraft } from '@/core/drafts';
+import { withLabel, type OptionDraft } from '@/core/optionDraft';
 import { labelKey } from '@/core/folding';
 import type { Option, OptionInput, OptionKind } from '@/core/types';
 import { useCatalog, useInventory } from '@/hooks/useInventory';
@@ -143,7 +143,7 @@ export function OptionSheet({
                 isStrip
                 kind={kind}
                 search={draft.label}
-                onPick={(common) => save(withCommonOption(draft, common))}
+                onPick={({ label }) => save(withLabel(draft, kind, label))}
               />
             </View>
           )

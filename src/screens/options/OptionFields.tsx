@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { checkOptionDraft, type OptionDraft } from '@/core/drafts';
+import { checkOptionDraft, withLabel, type OptionDraft } from '@/core/optionDraft';
 import type { Problem } from '@/core/problem';
 import type { OptionKind } from '@/core/types';
 import { describeProblem } from '@/i18n/format';
@@ -18,6 +18,7 @@ interface Props {
   showsProblems: boolean;
   /** One that only the owner knows of. */
   labelProblem?: Problem;
+  beside?: ReactNode;
   /** Stands under the label. */
   hint?: ReactNode;
   labelRef: Ref<FieldHandle>;
@@ -42,11 +43,12 @@ export function OptionFields({
         testID="option-label"
         label={t(`option.label.${kind}`)}
         value={draft.label}
-        onChangeText={(label) => onChange({ ...draft, label })}
+        onChangeText={(label) => onChange(withLabel(draft, kind, label))}
         onSubmitEditing={props.onSubmit}
         autoCapitalize={kind === 'size' ? 'none' : 'sentences'}
         autoComplete="off"
         enterKeyHint="done"
+        beside={props.beside}
         error={describeProblem(t, problems?.label ?? props.labelProblem)}
       >
         {props.hint}

@@ -1,6 +1,6 @@
 import { useRef, type RefObject } from 'react';
 
-import { checkOptionDraft, type OptionDraft } from '@/core/drafts';
+import { checkOptionDraft, type OptionDraft } from '@/core/optionDraft';
 import type { OptionInput, OptionKind } from '@/core/types';
 import type { FieldHandle } from '@/ui/components/Field';
 

@@ -28,8 +28,6 @@ import { PartList } from './PartList';
 import { rowLayout } from './rowLayout';
 import { Toolbar } from './Toolbar';
 
-const addPart = (): void => router.navigate('/add-part');
-
 export function PartsScreen(): ReactElement {
   const transfer = useTransfer();
   return (
@@ -54,6 +52,12 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   const { width } = useWindowDimensions();
   const layout = useMemo(() => rowLayout(palette, textScale, width), [palette, textScale, width]);
   const hasRows = listing !== undefined && listing.ids.length > 0;
+
+  function addPart(): void {
+    const isUnowned =
+      listing && listing.matchCount + listing.hidden === 0 && listing.query.filter.search;
+    router.navigate(isUnowned ? '/add-part?from=search' : '/add-part');
+  }
 
   // A change of language must not repeat the warning.
   const warnHidden = useLatest((name: string) => addWarning(t('parts.hiddenArrival', { name })));

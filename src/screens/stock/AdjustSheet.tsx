@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { checkAdjustDraft, type AdjustDraft } from '@/core/drafts';
+import { checkAdjustDraft, type AdjustDraft } from '@/core/adjustDraft';
 import { isBlank } from '@/core/fields';
 import { firstMode } from '@/core/lastUsed';
 import { ADJUST_MODES } from '@/core/ledger';

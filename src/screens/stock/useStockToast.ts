@@ -6,9 +6,11 @@ import { useReport } from '@/hooks/useSubmit';
 import { fromTo, signed, withUnit } from '@/i18n/format';
 import { showToast, type Toast } from '@/ui/toasts';
 
+type StockMessage = 'form.saved' | 'form.keptOwned' | 'stock.countMatches';
+
 interface StockToast {
-  /** The name, colour and size, which tell one bag from another. */
-  titleOf(part: Part): string;
+  /** Says what a part holds now. */
+  tell(part: Part, message: StockMessage, extra?: Partial<Toast>): void;
   /** Says what happened to which part, and offers to take it back. */
   confirm(change: StockChange, extra?: Partial<Toast>): void;
   undo(movement: Movement): Promise<void>;
@@ -19,6 +21,7 @@ export function useStockToast(): StockToast {
   const inventory = useInventory();
   const report = useReport();
 
+  /** The name, colour and size, which tell one bag from another. */
   function titleOf(part: Part): string {
     // Not from a render: a label may have been stored with the part just now.
     const { options } = inventory.watch.catalog.get();
@@ -30,6 +33,11 @@ export function useStockToast(): StockToast {
 
   const about = (part: Part, message: string): Toast => ({ title: titleOf(part), message });
 
+  const tell: StockToast['tell'] = (part, message, extra) => {
+    const quantity = withUnit(t, part.quantity, part.unit);
+    showToast({ ...about(part, t(message, { quantity })), ...extra });
+  };
+
   async function undo(movement: Movement): Promise<void> {
     const part = await inventory.undo(movement);
     const change = fromTo(t, movement.quantityAfter, part.quantity, part.unit);
@@ -37,14 +45,11 @@ export function useStockToast(): StockToast {
   }
 
   return {
-    titleOf,
+    tell,
     undo,
     confirm({ part, movement }, extra) {
       const { quantity, unit } = part;
-      if (!movement)
-        return showToast(
-          about(part, t('stock.countMatches', { quantity: withUnit(t, quantity, unit) })),
-        );
+      if (!movement) return tell(part, 'stock.countMatches');
       const news = `${fromTo(t, quantity - movement.delta, quantity, unit)} (${signed(movement.delta)})`;
       showToast({ ...about(part, news), ...extra, onUndo: () => void report(undo(movement)) });
     },

@@ -7,7 +7,8 @@ import { announce } from '../announce';
 import { selectAll } from '../selectAll';
 import { useTextScale } from '../textScale';
 import { cardStyle, corner, space, TARGET, themedStyles, TYPE, usePalette } from '../theme';
-import { AppText, Overline, typeStyle } from './AppText';
+import { AppText, typeStyle } from './AppText';
+import { FieldLabel } from './FieldLabel';
 import { KeepInViewContext } from './FieldScroller';
 
 /** One line of text that wraps. Return submits; the browser knows that by the older name. */
@@ -23,6 +24,7 @@ export type FieldHandle = Pick<TextInput, 'focus' | 'isFocused'>;
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
+  remark?: ReactNode;
   error?: string;
   isRequired?: boolean;
   /** Grows, so that a long line can be read whole. */
@@ -38,7 +40,7 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 
 export function Field(props: Props): ReactElement {
   const { label, error, isRequired, wraps, beside, children, keepsRoom, ref, ...rest } = props;
-  const { selectTextOnFocus, ...inputProps } = rest;
+  const { selectTextOnFocus, remark, ...inputProps } = rest;
   const { t } = useTranslation();
   const styles = useStyles();
   const frame = useRef<View>(null);
@@ -91,7 +93,7 @@ export function Field(props: Props): ReactElement {
 
   return (
     <View ref={frame} onLayout={() => isFocused && reveal()} style={styles.frame}>
-      <Overline aria-hidden>{isRequired ? `${label} *` : label}</Overline>
+      <FieldLabel text={isRequired ? `${label} *` : label} remark={remark} />
       <View style={styles.line}>
         <TextInput
           {...inputProps}

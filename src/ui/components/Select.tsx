@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { cardStyle, corner, space, themedStyles } from '../theme';
-import { Glyph, Overline, typeStyle } from './AppText';
+import { AppText, Glyph, typeStyle } from './AppText';
 import { Button } from './Button';
 import { CHOICE_SWATCH, ChoiceList, type Choice } from './ChoiceList';
+import { FieldLabel } from './FieldLabel';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Swatch } from './Swatch';
@@ -19,6 +20,8 @@ interface Props {
   label: string;
   choices: Choice[];
   chosen: Choice;
+  /** Says that the value is there without having been chosen. */
+  remark?: string;
   onChange: (value: string) => void;
   /** Called with what had been typed into the search. */
   onAddNew: (searched: string) => void;
@@ -29,7 +32,15 @@ interface Props {
 }
 
 /** A drop-down whose menu rises from the bottom, with "+ Add new…" pinned over its choices. */
-export function Select({ label, choices, chosen, testID, narrow, ...props }: Props): ReactElement {
+export function Select({
+  label,
+  choices,
+  chosen,
+  testID,
+  narrow,
+  remark,
+  ...props
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dropdown = useRef<IDropdownRef>(null);
@@ -81,11 +92,20 @@ export function Select({ label, choices, chosen, testID, narrow, ...props }: Pro
 
   return (
     <View style={styles.frame}>
-      <Overline aria-hidden>{label}</Overline>
+      <FieldLabel
+        text={label}
+        remark={
+          remark && (
+            <AppText aria-hidden size="caption" tone="secondary">
+              {remark}
+            </AppText>
+          )
+        }
+      />
       <Dropdown
         ref={dropdown}
         testID={testID}
-        accessibilityLabel={`${label}: ${chosen.label}`}
+        accessibilityLabel={[`${label}: ${chosen.label}`, remark].filter(Boolean).join(', ')}
         data={choices}
         labelField="label"
         valueField="value"
@@ -95,7 +115,7 @@ export function Select({ label, choices, chosen, testID, narrow, ...props }: Pro
         onBlur={() => setSearch('')}
         Touchable={Touchable}
         renderMenu={renderMenu}
-        style={styles.box}
+        style={[styles.box, remark !== undefined && styles.unchosen]}
         selectedTextStyle={[styles.value, chosen.isQuiet && styles.quiet]}
         placeholderStyle={styles.value}
         renderLeftIcon={() => (
@@ -116,6 +136,11 @@ export function Select({ label, choices, chosen, testID, narrow, ...props }: Pro
 const useStyles = themedStyles((palette) => ({
   frame: { gap: space.xs },
   box: cardStyle(palette, corner.md),
+  unchosen: {
+    borderStyle: 'dashed',
+    borderColor: palette.secondary,
+    backgroundColor: palette.page,
+  },
   lead: { justifyContent: 'center', paddingLeft: space.md },
   beforeLabel: { paddingRight: space.sm },
   value: { ...typeStyle('body'), color: palette.text, paddingVertical: space.sm },

@@ -51,7 +51,7 @@ export function ToastHost({ isInSheet }: { isInSheet?: boolean }): ReactElement 
       ) : null}
       <View style={styles.words}>
         {toast.title ? (
-          <AppText size="caption" tone={tone}>
+          <AppText size="caption" tone={tone} numberOfLines={1} ellipsizeMode="middle">
             {toast.title}
           </AppText>
         ) : null}
@@ -83,7 +83,7 @@ const useStyles = themedStyles((palette) => ({
     flex: 1,
     justifyContent: 'center',
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
   },
   undo: {
     maxWidth: '40%',
