@@ -150,7 +150,7 @@ test('a toast says when the search hides a new part', async ({ app }) => {
   await expect(app.id('match-count')).toHaveText('1 of 1 part');
   await app.addPart('Ring', 1);
   await expect(app.id('toast')).toHaveText(
-    'Saved “Ring” (1 in stock) Your search or filter hides “Ring”.',
+    'RingSaved (1 in stock) Your search or filter hides “Ring”.',
   );
 });
 

@@ -106,9 +106,13 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await visitSheet('delete-part', 'delete-part', 'dialog-cancel');
       await app.id('copy-part').click();
       await app.id('field-quantity').fill('5');
-      await visitSheet('form-save', 'same-bag', 'close-sheet');
-      await app.id('form-cancel').click();
-      await app.finishSheet('dialog-confirm');
+      await app.id('field-note').fill('Travel kit');
+      await visitSheet('form-save-next', 'same-bag', 'save-separate');
+      await check('next-bag');
+      await app.id('field-quantity').focus();
+      await check('open-unit');
+      await app.back();
+      await visitSheet('combine-part', 'combine', 'dialog-confirm');
       await app.id('edit-part').click();
       await app.id('field-quantity').fill('120');
       await check('edit');

@@ -45,7 +45,12 @@ async function detail({ app, record }) {
     await expect(app.text(fields[kind] + labelOrUnset(record, part[kind]))).toBeVisible();
   }
   if (part.note) await expect(app.text(fields.note + part.note)).toBeVisible();
-  const entries = part.history.slice(-HISTORY_SHOWN).reverse();
+  const entries = part.history
+    .map((entry, turn) =>
+      turn > 0 && entry.reason === 'initial' ? { ...entry, reason: 'combined' } : entry,
+    )
+    .slice(-HISTORY_SHOWN)
+    .reverse();
   await expect(app.id('movement-row')).toHaveText(
     entries.map(
       ({ reason, delta, note }) =>
@@ -58,7 +63,8 @@ async function form({ app, record }) {
   const { draft } = record.form;
   // Save & next clears the fields at once, but the form can't be left until the part is stored.
   await expect(app.id('form-save')).toBeEnabled();
-  const unit = messagesOf(record).units.names[draft.unit ?? 'pieces'];
+  const { names, choose } = messagesOf(record).units;
+  const unit = draft.unit === undefined ? choose : names[draft.unit ?? 'pieces'];
   await expect(app.id('field-unit')).toHaveAccessibleName(new RegExp(`: ${unit}$`));
   for (const field of ['name', 'quantity', 'note']) {
     await expect(app.id(`field-${field}`)).toHaveValue(String(draft[field] ?? ''));

@@ -11,8 +11,10 @@ import {
   freeLabels,
   freeNames,
   KINDS,
+  messagesOf,
   OPTIONS,
   PARTS,
+  unownedSearch,
 } from './record';
 import { finishSheet, goBack } from './routines';
 import { eventually, expectRows, scrollTo } from './rows';
@@ -23,7 +25,8 @@ const BLANK = Object.fromEntries(FIELDS.map((field) => [field, null]));
 const SEARCH_FROM = 8;
 
 const hasRoom = (record) => record.parts.length < PARTS.most;
-const isDirty = ({ form }) => !isEqual(form.draft, form.first);
+const valuesOf = (draft) => ({ ...draft, unit: draft.unit ?? null });
+const isDirty = ({ form }) => !isEqual(valuesOf(form.draft), valuesOf(form.first));
 const isNamed = ({ form, parts }) =>
   form.draft.name !== null &&
   parts.every((part) => part === form.edited || part.name !== form.draft.name);
@@ -57,8 +60,12 @@ async function typeBag(walk) {
   if (dice.oneIn(3)) await type(walk, 'note', dice.pick(NOTES));
 }
 
-async function save({ app, record }, button) {
+async function save({ app, record, dice }, button) {
   const { draft, edited } = record.form;
+  if (draft.unit === undefined) {
+    draft.unit = dice.pick([null, record.form.lastUnit]);
+    await app.id(`unit-${draft.unit ?? 'pieces'}`).tap();
+  }
   await app.id(button).tap();
   if (!edited) return addParts(record, [{ ...draft }]);
   changeStock(record, edited, 'correction', draft.quantity - edited.quantity);
@@ -81,16 +88,11 @@ async function openMenu(walk, kind) {
   return labels;
 }
 
-function setLabel(form, kind, label) {
-  form.draft[kind] = label;
-  if (kind === 'category' && form.isUnitKept) form.draft.unit = null;
-}
-
 async function tapChoice({ app, page, record, say }, kind, label) {
   say(`${kind} ${label ?? 'Unset'}`);
   await page.getByRole('radio', { name: labelOrUnset(record, label), exact: true }).tap();
   await expect(app.id('select-choice')).toHaveCount(0);
-  setLabel(record.form, kind, label);
+  record.form.draft[kind] = label;
 }
 
 async function choose(walk, kind) {
@@ -106,7 +108,7 @@ export const formActions = {
     weight: 4,
     can: hasRoom,
     async run(walk) {
-      await openForm(walk, 'add-part', BLANK);
+      await openForm(walk, 'add-part', { ...BLANK, name: unownedSearch(walk.record) });
       await typeBag(walk);
     },
   },
@@ -149,6 +151,26 @@ export const formActions = {
       arrive(record, 'parts');
     },
   },
+  combine: {
+    on: 'detail',
+    weight: 2,
+    // The part has a history, which is then at least as long as the copy's.
+    can: (record) => record.screen === 'detail' && record.opened.history.length > 0,
+    async run(walk) {
+      const { app, record, dice } = walk;
+      const part = record.opened;
+      await openForm(walk, 'copy-part', { ...BLANK, ...pick(part, 'name', 'unit', KINDS) });
+      await type(walk, 'quantity', dice.below(100));
+      await app.id('form-save-next').tap();
+      await finishSheet(walk, 'save-separate');
+      await expect(app.id('form-cancel')).toHaveText(messagesOf(record).form.done);
+      await goBack(walk);
+      await app.id('combine-part').tap();
+      await finishSheet(walk, 'dialog-confirm');
+      changeStock(record, part, 'initial', record.form.draft.quantity);
+      arrive(record, 'detail');
+    },
+  },
   type: { on: 'form', weight: 2, run: typeBag },
   choose: {
     on: 'form',
@@ -165,7 +187,6 @@ export const formActions = {
     async run(walk) {
       const { form } = walk.record;
       form.draft.unit = walk.dice.pickOther([null, ...UNITS], form.draft.unit);
-      form.isUnitKept = false;
       walk.say(form.draft.unit);
       await walk.app.id('field-unit').tap();
       await finishSheet(walk, `unit-${form.draft.unit ?? 'pieces'}`);
@@ -199,7 +220,7 @@ export const formActions = {
       await app.id('option-label').fill(label);
       await finishSheet(walk, 'option-save');
       record.options[kind].push(label);
-      setLabel(record.form, kind, label);
+      record.form.draft[kind] = label;
     },
   },
   save: {
@@ -219,8 +240,10 @@ export const formActions = {
     async run(walk) {
       const { form } = walk.record;
       await save(walk, 'form-save-next');
-      const first = { ...BLANK, ...pick(form.draft, 'unit', KINDS) };
-      Object.assign(form, { first, draft: { ...first }, isRun: true, isUnitKept: true });
+      const lastUnit = form.draft.unit;
+      // An open unit is undefined.
+      const first = { ...BLANK, ...pick(form.draft, KINDS), unit: lastUnit ? undefined : null };
+      Object.assign(form, { first, draft: { ...first }, isRun: true, lastUnit });
     },
   },
   done: {

@@ -58,6 +58,10 @@ function matches({ search, filter, outOfStockOnly }, part) {
   return isFound && KINDS.every(passes) && !(outOfStockOnly && part.quantity);
 }
 
+export function unownedSearch({ search, parts }) {
+  return parts.some((part) => matches({ ...NO_CHIPS, search }, part)) ? null : search;
+}
+
 const byName = (part) => NAMES.indexOf(part.name);
 const ORDERS = {
   custom: [],

@@ -154,6 +154,7 @@ export const en = {
     consume: 'Consume',
     correction: 'Correction',
     initial: 'Initial',
+    combined: 'Combined',
   },
   parts: {
     search: 'Search',
@@ -241,6 +242,20 @@ export const en = {
       'This part, with {{quantity}} in stock, and its history will be deleted. This can’t be undone.',
     deleted: 'Part deleted',
   },
+  combine: {
+    offer_one: 'Another part is the same as this one.',
+    offer_other: '{{count}} other parts are the same as this one.',
+    open: 'Combine…',
+    title: 'Combine the two parts?',
+    own: 'This part',
+    other: 'The other part',
+    keepsOwn:
+      'Both notes are kept. The other part and its history are deleted. This can’t be undone.',
+    keepsOther:
+      'Both notes are kept. The other part has the longer history and stays, and this part’s history is deleted. This can’t be undone.',
+    confirm: 'Combine',
+    done: 'Combined ({{quantity}} in stock)',
+  },
   form: {
     addTitle: 'Add part',
     editTitle: 'Edit part',
@@ -307,6 +322,8 @@ export const en = {
       '“{{into}}” already exists. Merge “{{from}}” into it? {{count}} part will change to it. This can’t be undone.',
     mergeOffer_other:
       '“{{into}}” already exists. Merge “{{from}}” into it? {{count}} parts will change to it. This can’t be undone.',
+    merged: 'Merged “{{from}}” into “{{into}}”',
+    nowSame: '{{count}} parts are now the same as another. Open one to combine them.',
     unused: 'No parts use it.',
     used_one: 'Used by {{count}} part; it will become Unset',
     used_other: 'Used by {{count}} parts; they will become Unset',

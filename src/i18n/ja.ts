@@ -155,7 +155,13 @@ export const ja: Translated<Messages> = {
     quantityAsc: '在庫が少ない順',
     updatedDesc: '更新が新しい順',
   },
-  reasons: { replenish: '補充', consume: '使用', correction: '修正', initial: '初期在庫' },
+  reasons: {
+    replenish: '補充',
+    consume: '使用',
+    correction: '修正',
+    initial: '初期在庫',
+    combined: '合算',
+  },
   parts: {
     search: '検索',
     sort: '並び順',
@@ -238,6 +244,19 @@ export const ja: Translated<Messages> = {
     deleteMessage: 'このパーツ（在庫数 {{quantity}}）と履歴を削除します。元には戻せません。',
     deleted: 'パーツを削除しました',
   },
+  combine: {
+    offer_other: '同じパーツがほかに{{count}}件あります。',
+    open: '1つにまとめる…',
+    title: '2つのパーツをまとめますか？',
+    own: 'このパーツ',
+    other: 'もう一方のパーツ',
+    keepsOwn:
+      'メモは両方とも残ります。もう一方のパーツとその履歴は削除されます。元には戻せません。',
+    keepsOther:
+      'メモは両方とも残ります。履歴の長いもう一方のパーツが残り、このパーツの履歴は削除されます。元には戻せません。',
+    confirm: 'まとめる',
+    done: '1つにまとめました（在庫数 {{quantity}}）',
+  },
   form: {
     addTitle: 'パーツを登録',
     editTitle: 'パーツを編集',
@@ -302,6 +321,9 @@ export const ja: Translated<Messages> = {
       '「{{into}}」はすでにあります。「{{from}}」をこれに統合しますか？「{{from}}」を使用しているパーツはありません。',
     mergeOffer_other:
       '「{{into}}」はすでにあります。「{{from}}」をこれに統合しますか？{{count}}件のパーツが変更されます。元には戻せません。',
+    merged: '「{{from}}」を「{{into}}」に統合しました',
+    nowSame:
+      '{{count}}件のパーツが、ほかのパーツと同じになりました。パーツを開くと1つにまとめられます。',
     unused: '使用しているパーツはありません。',
     used_other: '{{count}}件のパーツで使用中です。削除すると「未設定」になります',
   },

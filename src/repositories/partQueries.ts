@@ -27,3 +27,7 @@ export async function requirePart(sql: Sql, id: string): Promise<Part> {
   if (!part) throw new ProblemError({ code: 'partGone' });
   return part;
 }
+
+export function deletePart(sql: Sql, id: string): Promise<void> {
+  return sql.change('DELETE FROM parts WHERE id = ?', [id]);
+}

@@ -1,3 +1,4 @@
+import type { PartWithHistory } from '@/core/combining';
 import type { PartFilter } from '@/core/filter';
 import type { Direction, Step } from '@/core/ledger';
 import type { Move } from '@/core/ordering';
@@ -54,6 +55,8 @@ export interface Lookups {
   findMatches(filter: PartFilter, sort: Sort, firstParts?: number): Promise<Matches>;
   /** The parts whose names read like this one, newest first. */
   findNamesakes(name: string): Promise<Part[]>;
+  /** The part, and then those that are the same as it. */
+  findSameParts(partId: string): Promise<PartWithHistory[]>;
   suggestNames(typed: string): Promise<string[]>;
   readHistory(partId: string): Promise<History>;
   /** How many parts use each option, by its id. */
@@ -75,6 +78,8 @@ export interface Repository extends Lookups {
   getParts(ids: readonly string[]): Promise<Part[]>;
   savePart(input: PartInput): Promise<StockChange & { options?: Option[] }>;
   deletePart(partId: string): Promise<void>;
+  /** Joins two parts that are the same, and gives the one that stays. */
+  combineParts(partId: string, otherId: string): Promise<StockChange>;
   reorder(move: Move): Promise<void>;
 
   adjustQuantity(
@@ -96,7 +101,10 @@ export interface Repository extends Lookups {
   ensureOption(kind: OptionKind, input: OptionInput): Promise<WithOptions<{ option: Option }>>;
   updateOption(optionId: string, input: OptionInput): Promise<WithOptions<{ option: Option }>>;
   /** The parts of one option take another, and the first is deleted. */
-  mergeOption(optionId: string, heirId: string): Promise<WithOptions<{ option: Option }>>;
+  mergeOption(
+    optionId: string,
+    heirId: string,
+  ): Promise<WithOptions<{ option: Option; sameParts: number }>>;
   deleteOption(optionId: string): Promise<void>;
   reorderOption(move: Move): Promise<void>;
 

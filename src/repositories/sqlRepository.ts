@@ -16,6 +16,7 @@ import * as options from './options';
 import { findNamesakes, suggestNames } from './ownedNames';
 import * as parts from './partQueries';
 import type { Catalog, Matches, Repository, WithOptions } from './repository';
+import { combineParts, countSameParts, findSameParts } from './sameParts';
 import { savePart } from './savePart';
 import { ensureSettings, readCatalog, savePreferences } from './settings';
 import * as wholeStore from './wholeStore';
@@ -88,13 +89,16 @@ export function createRepository(
       }),
     getParts: (ids) => queue.run((sql) => parts.getParts(sql, ids)),
     findNamesakes: (name) => queue.run((sql) => findNamesakes(sql, name)),
+    findSameParts: (id) => queue.run((sql) => findSameParts(sql, id)),
     suggestNames: (typed) => queue.run((sql) => suggestNames(sql, typed)),
     savePart: (input) =>
       changeStock(async (sql) => ({
         ...(await savePart(sql, environment, input)),
         options: input.labelled && (await options.listOptions(sql)),
       })),
-    deletePart: (id) => write((sql) => sql.change('DELETE FROM parts WHERE id = ?', [id])),
+    deletePart: (id) => write((sql) => parts.deletePart(sql, id)),
+    combineParts: (id, otherId) =>
+      changeStock((sql) => combineParts(sql, environment, id, otherId)),
     reorder: (move) => write((sql) => reorderPart(sql, move)),
 
     adjustQuantity: (partId, delta, reason, note) =>
@@ -131,7 +135,12 @@ export function createRepository(
     ensureOption: (kind, input) =>
       changeOption((sql) => options.ensureOption(sql, environment, kind, input)),
     updateOption: (id, input) => changeOption((sql) => options.updateOption(sql, id, input)),
-    mergeOption: (id, heirId) => changeOption((sql) => options.mergeOption(sql, id, heirId)),
+    mergeOption: (id, heirId) =>
+      write(async (sql) => {
+        const option = await options.mergeOption(sql, id, heirId);
+        const sameParts = await countSameParts(sql, option);
+        return { option, sameParts, options: await options.listOptions(sql) };
+      }),
     deleteOption: (id) => write((sql) => options.deleteOption(sql, id)),
     reorderOption: (move) => write((sql) => options.reorderOption(sql, move)),
 

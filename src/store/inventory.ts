@@ -129,10 +129,13 @@ export class Inventory {
   }
 
   deletePart(id: string): Promise<void> {
-    return this.data.write(this.repository.deletePart(id), () => {
-      this.data.cache.forget([id]);
-      this.data.listing.expect(undefined);
-      void this.settleList();
+    return this.data.write(this.repository.deletePart(id), () => this.drop(id));
+  }
+
+  combineParts(id: string, otherId: string): Promise<StockChange> {
+    return this.data.write(this.repository.combineParts(id, otherId), ({ part }) => {
+      this.data.cache.put([part]);
+      this.drop(part.id === id ? otherId : id);
     });
   }
 
@@ -153,6 +156,12 @@ export class Inventory {
       }));
       if (changes.defaultSort) this.query.dispatch(sorted(changes.defaultSort));
     });
+  }
+
+  private drop(id: string): void {
+    this.data.cache.forget([id]);
+    this.data.listing.expect(undefined);
+    void this.settleList();
   }
 
   private receive(part: Part): void {

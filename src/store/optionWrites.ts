@@ -26,11 +26,18 @@ export class OptionWrites {
     return this.write(this.data.repository.updateOption(id, input));
   }
 
-  merge(option: Option, heirId: string): Promise<Option> {
-    return this.write(this.data.repository.mergeOption(option.id, heirId), () => {
-      this.replaceInParts(option, heirId);
-      this.data.query.dispatch(choiceMerged({ id: option.id, kind: option.kind, heirId }));
-    });
+  /** Gives the number of the heir's parts that are then the same as another. */
+  async merge(option: Option, heirId: string): Promise<number> {
+    const { data } = this;
+    const merged = await data.write(
+      data.repository.mergeOption(option.id, heirId),
+      ({ options }) => {
+        this.replaceInParts(option, heirId);
+        data.query.dispatch(choiceMerged({ id: option.id, kind: option.kind, heirId }));
+        data.setCatalog({ options });
+      },
+    );
+    return merged.sameParts;
   }
 
   delete(option: Option): Promise<void> {
@@ -56,14 +63,10 @@ export class OptionWrites {
     return data.write(data.catalog.attempt(data.repository.reorderOption(move), moved));
   }
 
-  private async write(
-    written: Promise<WithOptions<{ option: Option }>>,
-    show?: () => void,
-  ): Promise<Option> {
-    const { option } = await this.data.write(written, ({ options }) => {
-      show?.();
-      this.data.setCatalog({ options });
-    });
+  private async write(written: Promise<WithOptions<{ option: Option }>>): Promise<Option> {
+    const { option } = await this.data.write(written, ({ options }) =>
+      this.data.setCatalog({ options }),
+    );
     return option;
   }
 

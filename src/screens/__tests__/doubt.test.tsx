@@ -115,6 +115,16 @@ const WRITES = {
     [{ 'field-quantity': '80' }, 'form-save'],
     pin('-4-20'),
   ],
+  Combine: [
+    [
+      ['add-part', bag('Ring', '3'), 'form-save', 'save-separate'],
+      inRow('Ring', 'part-name'),
+      'combine-part',
+      'dialog-confirm',
+    ],
+    { parts: 'Ring 3+5, Pin Gold 104-4' },
+    /Combined/,
+  ],
   Delete: [[PIN, 'delete-part', 'dialog-confirm'], { parts: 'Ring 5' }, /Part deleted/],
   'moving a row': [
     [nudge(() => screen.getByLabelText(/^Ring,/))],
@@ -150,7 +160,7 @@ const WRITES = {
   'a merge': [
     [COLORS, byLabel('Edit Gold'), { 'option-label': 'Brass' }, 'option-save', 'dialog-confirm'],
     { labels: 'Brass', parts: 'Pin Brass 104-4, Ring 5' },
-    SAVED,
+    /^Merged/,
   ],
   'deleting a label': [
     [COLORS, byLabel('Delete Gold'), 'dialog-confirm'],
@@ -241,7 +251,11 @@ describe.each(Object.entries(WRITES))(
     const outcomes = [
       [true, changes, message],
       // The backup is out, with or without its date.
-      [false, {}, name.includes('export') ? /^$/ : /^Couldn’t save/],
+      [
+        false,
+        name === 'Combine' ? onTop('Ring 3') : {},
+        name.includes('export') ? /^$/ : /^Couldn’t save/,
+      ],
     ];
 
     test.each(outcomes)(

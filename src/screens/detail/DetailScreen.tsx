@@ -26,6 +26,7 @@ import { PartLabels } from '../stock/PartLabels';
 import { Stepper } from '../stock/Stepper';
 import { TapNet } from '../stock/TapNet';
 import { WithPart } from '../stock/WithPart';
+import { CombineOffer } from './CombineOffer';
 import { History } from './History';
 
 export function DetailScreen({ id }: { id: string }): ReactElement {
@@ -97,6 +98,7 @@ function Detail({ id }: { id: string }): ReactElement | null {
             <TapNet net={part.tapNet} />
           </View>
         </Card>
+        <CombineOffer partId={id} />
         <Card title={t('detail.details')}>
           {OPTION_KINDS.map((kind) => (
             <Fact

@@ -16,13 +16,17 @@ import { ConfirmDialog } from '../messages/ConfirmDialog';
 import { ReadFailure } from '../messages/ReadFailure';
 import { useStockToast } from '../stock/useStockToast';
 
-const MovementRow = memo(function MovementRow(movement: Movement): ReactElement {
+const MovementRow = memo(function MovementRow({
+  isFirst,
+  ...movement
+}: Movement & { isFirst: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reason = movement.reason === 'initial' && !isFirst ? 'combined' : movement.reason;
   return (
     <View testID="movement-row" accessible style={styles.row}>
       <View style={styles.words}>
-        <AppText>{t(`reasons.${movement.reason}`)}</AppText>
+        <AppText>{t(`reasons.${reason}`)}</AppText>
         <AppText size="caption" tone="secondary">
           {formatMoment(t, movement.at)}
         </AppText>
@@ -90,7 +94,10 @@ export const History = memo(function History({
       ) : null}
       {value?.movements.map((movement, index) => (
         <View key={movement.id} style={styles.entry}>
-          <MovementRow {...movement} />
+          <MovementRow
+            {...movement}
+            isFirst={!value.isCut && movement === value.movements.at(-1)}
+          />
           {index === 0 && canUndo(movement) ? (
             <Touchable
               testID="undo-movement"

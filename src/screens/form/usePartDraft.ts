@@ -53,6 +53,14 @@ export interface PartFormState {
   bringBack(bag: PartDraft): boolean;
 }
 
+/** Choosing a value again is no change. */
+const valuesOf = (draft: PartDraft): PartDraft => ({
+  ...draft,
+  unit: draft.unit ?? null,
+  typed: {},
+  kept: [],
+});
+
 /** What is typed into the part form. `original` is the part that is being edited. */
 export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
   const { t } = useTranslation();
@@ -82,9 +90,7 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
     editor,
     setEditor,
     focus,
-    isDirty:
-      typedKinds(draft).length > 0 ||
-      !isEqual({ ...draft, typed: {}, kept: baseline.kept }, { ...baseline, typed: {} }),
+    isDirty: typedKinds(draft).length > 0 || !isEqual(valuesOf(draft), valuesOf(baseline)),
     isInRun: baseline.kept.length > 0,
     update: setDraft,
     isTyping: () => TEXT_FIELDS.some((field) => refs[field].current?.isFocused()),

@@ -12,6 +12,7 @@ import { Button } from '@/ui/components/Button';
 import { Live } from '@/ui/components/Live';
 import { Sheet } from '@/ui/components/Sheet';
 import { space, TARGET } from '@/ui/theme';
+import { showToast } from '@/ui/toasts';
 
 import { CommonOptions } from '../options/CommonOptions';
 import { OptionFields } from '../options/OptionFields';
@@ -54,7 +55,13 @@ export function OptionSheet({
     rival && {
       from: option.label,
       into: rival.label,
-      run: () => inventory.options.merge(option, rival.id),
+      async run() {
+        const count = await inventory.options.merge(option, rival.id);
+        showToast({
+          message: t('lists.merged', { from: option.label, into: rival.label }),
+          ...(count > 0 && { footnote: t('lists.nowSame', { count }), tone: 'warning' }),
+        });
+      },
     };
 
   function store(input: OptionInput): void {

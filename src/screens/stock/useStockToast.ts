@@ -6,7 +6,7 @@ import { useReport } from '@/hooks/useSubmit';
 import { fromTo, signed, withUnit } from '@/i18n/format';
 import { showToast, type Toast } from '@/ui/toasts';
 
-type StockMessage = 'form.saved' | 'form.keptOwned' | 'stock.countMatches';
+type StockMessage = 'form.saved' | 'form.keptOwned' | 'stock.countMatches' | 'combine.done';
 
 interface StockToast {
   /** Says what a part holds now. */
