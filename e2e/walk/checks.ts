@@ -1,4 +1,6 @@
 // After every step, the screen in front must agree with the record.
+import escapeRegExp from 'lodash/escapeRegExp';
+
 import { expect } from '../support/app';
 import { canReorder, countChips, isNarrowed, KINDS, messagesOf } from './record';
 import { eventually, expectRows } from './rows';
@@ -52,10 +54,11 @@ async function detail({ app, record }) {
     .slice(-HISTORY_SHOWN)
     .reverse();
   await expect(app.id('movement-row')).toHaveText(
-    entries.map(
-      ({ reason, delta, note }) =>
-        new RegExp(`^${reasons[reason]}.*${note ?? ''}[${signed(delta).replace(/^./, '$&]')}→`),
-    ),
+    entries.map(({ reason, delta, note, unit, unitBefore }) => {
+      const word = unitWord(record, { unit, quantity: Math.abs(delta) }) ?? '';
+      const change = unit === unitBefore ? `${escapeRegExp(signed(delta))} ?${word}→` : '\\D → \\d';
+      return new RegExp(`^${reasons[reason]}.*${note ?? ''}${change}`);
+    }),
   );
 }
 

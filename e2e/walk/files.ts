@@ -93,14 +93,17 @@ export function expectExport(file, record) {
     ...Object.fromEntries(KINDS.map((kind) => [kind, labelOf(part[`${kind}Id`])])),
     history: file.movements
       .filter(({ partId }) => partId === part.id)
-      .map((movement) => pick(movement, 'reason', 'delta', 'note')),
+      .map((movement) => pick(movement, 'reason', 'delta', 'note', 'unit')),
   }));
   expect({
     parts,
     options: Object.fromEntries(KINDS.map((kind) => [kind, labelsOf(kind)])),
     ...pick(file.settings, 'language', 'defaultSort'),
   }).toEqual({
-    parts: record.parts.map((part) => pick(part, ...FIELDS, 'history')),
+    parts: record.parts.map((part) => ({
+      ...pick(part, FIELDS),
+      history: part.history.map(({ unitBefore: _, ...entry }) => entry),
+    })),
     ...pick(record, 'options', 'language', 'defaultSort'),
   });
 }

@@ -54,7 +54,7 @@ async function typeBag(walk) {
   const quantity = someQuantity(dice);
   if (!edited || dice.oneIn(3)) await type(walk, 'name', dice.pick(freeNames(record)));
   await type(walk, 'quantity', quantity);
-  if (edited && quantity !== edited.quantity) {
+  if (edited && quantity !== edited.quantity && record.form.draft.unit === edited.unit) {
     await expect(app.text(signed(quantity - edited.quantity))).toBeVisible();
   }
   if (dice.oneIn(3)) await type(walk, 'note', dice.pick(NOTES));
@@ -68,7 +68,7 @@ async function save({ app, record, dice }, button) {
   }
   await app.id(button).tap();
   if (!edited) return addParts(record, [{ ...draft }]);
-  changeStock(record, edited, 'correction', draft.quantity - edited.quantity);
+  changeStock(record, edited, 'correction', draft.quantity - edited.quantity, null, draft.unit);
   Object.assign(edited, draft);
 }
 
@@ -183,13 +183,20 @@ export const formActions = {
   },
   chooseUnit: {
     on: 'form',
-    weight: 1,
+    weight: 3,
     async run(walk) {
       const { form } = walk.record;
       form.draft.unit = walk.dice.pickOther([null, ...UNITS], form.draft.unit);
       walk.say(form.draft.unit);
       await walk.app.id('field-unit').tap();
       await finishSheet(walk, `unit-${form.draft.unit ?? 'pieces'}`);
+      // A length may have been converted.
+      if (form.edited)
+        await type(
+          walk,
+          'quantity',
+          walk.dice.pick([form.edited.quantity, someQuantity(walk.dice)]),
+        );
     },
   },
   chooseBySearch: {

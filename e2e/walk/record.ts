@@ -97,14 +97,26 @@ export function touch(record, part) {
   part.updated = ++record.clock;
 }
 
-export function changeStock(record, part, reason, delta, note = null) {
-  part.quantity += delta;
-  if (delta !== 0) part.history.push({ reason, delta, note });
+export function changeStock(record, part, reason, delta, note = null, unit = part.unit) {
+  const { history } = part;
+  if (delta !== 0) {
+    history.push({ reason, delta, note, unit, unitBefore: part.unit });
+  } else if (part.quantity > 0) {
+    // The unit alone: the entries since the part got its last one follow.
+    for (const entry of history.toReversed()) {
+      if (entry.unit !== part.unit) break;
+      entry.unit = unit;
+      if (entry.unitBefore !== part.unit) break;
+      entry.unitBefore = unit;
+    }
+  }
+  Object.assign(part, { quantity: part.quantity + delta, unit });
   touch(record, part);
 }
 
 export function undoNewest(record, part) {
-  part.quantity -= part.history.pop().delta;
+  const { delta, unitBefore } = part.history.pop();
+  Object.assign(part, { quantity: part.quantity - delta, unit: unitBefore });
   touch(record, part);
 }
 
@@ -114,7 +126,17 @@ export function addParts(record, drafts) {
   const parts = drafts.map((draft) => ({
     ...draft,
     updated,
-    history: draft.quantity ? [{ reason: 'initial', delta: draft.quantity, note: null }] : [],
+    history: draft.quantity
+      ? [
+          {
+            reason: 'initial',
+            delta: draft.quantity,
+            note: null,
+            unit: draft.unit,
+            unitBefore: draft.unit,
+          },
+        ]
+      : [],
   }));
   record.parts.unshift(...parts);
 }

@@ -58,9 +58,7 @@ export function checkName(typed: string): Checked<string> {
   return STORED_TEXT.name(isBlank(typed) ? '' : typed);
 }
 
-/** An option's `stored` label may stay, even if it could no longer be entered. */
-export function checkLabel(typed: string, stored?: string): Checked<string> {
-  if (typed === stored) return { value: stored };
+export function checkLabel(typed: string): Checked<string> {
   const checked = STORED_TEXT.label(isBlank(typed) ? '' : typed);
   return checked.value && isUnsetWord(checked.value) ? refused('labelReserved') : checked;
 }

@@ -1,6 +1,6 @@
 import { checkCount, MAX_QUANTITY } from './fields';
 import { refused, type Checked } from './problem';
-import type { Movement, Reason } from './types';
+import type { Movement, Reason, Stock, Unit } from './types';
 
 /** Taps on one part this close together become one movement. */
 export const TAP_WINDOW_MS = 1500;
@@ -34,6 +34,22 @@ export function directionOf(delta: number): Direction {
 
 export function deltaOf(direction: Direction, amount: number): number {
   return direction === 'replenish' ? amount : -amount;
+}
+
+export function stockBefore({ quantityAfter: after, delta, unit, convertedFrom }: Movement): Stock {
+  return {
+    quantity: after - delta,
+    unit: convertedFrom === 'pieces' ? null : (convertedFrom ?? unit),
+  };
+}
+
+export function stockAfter({ quantityAfter: quantity, unit }: Movement): Stock {
+  return { quantity, unit };
+}
+
+/** A movement's `convertedFrom`. */
+export function conversionOf(before: Unit | null, after: Unit | null): Movement['convertedFrom'] {
+  return before === after ? null : (before ?? 'pieces');
 }
 
 /** Taking back the first stock would leave a part at 0 with no history. */

@@ -7,8 +7,8 @@ import type { OptionInput, OptionKind } from './types';
 export interface OptionDraft {
   label: string;
   hex: string;
-  /** The label of the option that is being edited. */
-  storedLabel?: string;
+  /** An option that exists keeps its swatch under any label. */
+  isStored?: boolean;
 }
 
 export const EMPTY_OPTION_DRAFT: OptionDraft = { label: '', hex: '' };
@@ -16,7 +16,7 @@ export const EMPTY_OPTION_DRAFT: OptionDraft = { label: '', hex: '' };
 /** A new colour's swatch follows its label, until the user sets or clears it. */
 export function withLabel(draft: OptionDraft, kind: OptionKind, label: string): OptionDraft {
   const swatchOf = (text: string): string => commonSwatchOf(text) ?? '';
-  const follows = kind === 'color' && !draft.storedLabel && draft.hex === swatchOf(draft.label);
+  const follows = kind === 'color' && !draft.isStored && draft.hex === swatchOf(draft.label);
   return { ...draft, label, hex: follows ? swatchOf(label) : draft.hex };
 }
 
@@ -24,7 +24,7 @@ export function checkOptionDraft(
   draft: OptionDraft,
   kind: OptionKind,
 ): DraftCheck<keyof OptionInput, OptionInput> {
-  const label = checkLabel(draft.label, draft.storedLabel);
+  const label = checkLabel(draft.label);
   const hex = checkHex(draft.hex, kind);
   return {
     problems: { label: label.problem, hex: hex.problem },

@@ -1,12 +1,12 @@
 // What the part form holds while the user types, and the pure checks that turn it into input.
 import uniq from 'lodash/uniq';
 
-import { checkName, checkNote, checkTypedCount, isBlank } from './fields';
+import { checkCount, checkName, checkNote, checkTypedCount, isBlank } from './fields';
 import { checkOptionDraft, type OptionDraft } from './optionDraft';
 import { refused, type Checked, type DraftCheck } from './problem';
 import { OPTION_KINDS } from './types';
-import type { Attributes, OptionKind, Part, PartInput, Unit } from './types';
-import { splitUnit } from './units';
+import type { Attributes, OptionKind, Part, PartInput, Stock, Unit } from './types';
+import { convertLength, splitUnit } from './units';
 
 export interface PartDraft extends Attributes {
   name: string;
@@ -57,8 +57,19 @@ export function checkUnit(draft: PartDraft, namesakes: readonly Part[]): Checked
   return draft.lastUnit ? refused('unitOpen') : { value: null };
 }
 
-export function withChosenUnit(draft: PartDraft, unit: Unit | null): PartDraft {
-  return { ...draft, unit, quantity: splitUnit(draft.quantity).number };
+/** What Quantity shows for a stock in another unit: blank where only the user can say. */
+function numberIn(stock: Stock, unit: Unit | null): string {
+  return String(checkCount(convertLength(stock, unit) ?? stock.quantity, 0).value ?? '');
+}
+
+/** In an edit, a number that the user hasn't changed is converted. */
+export function withChosenUnit(draft: PartDraft, unit: Unit | null, original?: Part): PartDraft {
+  const follows = original && draft.quantity === numberIn(original, draft.unit ?? null);
+  return {
+    ...draft,
+    unit,
+    quantity: follows ? numberIn(original, unit) : splitUnit(draft.quantity).number,
+  };
 }
 
 export function withChosenOption(draft: PartDraft, kind: OptionKind, id: string | null): PartDraft {

@@ -15,7 +15,7 @@ export const UNITS = ['g', 'cm', 'm', 'pair', 'pack', 'strand'] as const;
 export type Unit = (typeof UNITS)[number];
 
 /** The version of the backup format and of the Settings row. */
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
 
 export interface Part {
   id: string;
@@ -30,6 +30,8 @@ export interface Part {
   createdAt: string;
   updatedAt: string;
 }
+
+export type Stock = Pick<Part, 'quantity' | 'unit'>;
 
 export type Attributes = Pick<Part, `${OptionKind}Id`>;
 
@@ -73,6 +75,9 @@ export interface Movement {
   note: string | null;
   at: string;
   quantityAfter: number;
+  unit: Unit | null;
+  /** Set on a conversion: the unit of the quantity before it. */
+  convertedFrom: Unit | 'pieces' | null;
 }
 
 /** A part after a write, with the movement that it logged, if any. */

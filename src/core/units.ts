@@ -2,7 +2,7 @@
 import { checkTypedCount, plainCode } from './fields';
 import { fold } from './folding';
 import { refused, type Checked } from './problem';
-import { UNITS, type Unit } from './types';
+import { UNITS, type Stock, type Unit } from './types';
 
 const WORDS: Record<Unit, string> = {
   g: 'g gr gram grams gramme grammes グラム',
@@ -39,6 +39,14 @@ export function splitUnit(typed: string): { number: string; unit?: Unit | null }
 export function checkAmountIn(unit: Unit | null, typed: string, min: 0 | 1): Checked<number> {
   const split = splitUnit(typed);
   return checkTypedCount(split.unit === unit ? split.number : typed, min);
+}
+
+const CENTIMETRES: Partial<Record<Unit, number>> = { cm: 1, m: 100 };
+
+/** A length in the other unit of length. It may not be whole. */
+export function convertLength({ quantity, unit }: Stock, to: Unit | null): number | undefined {
+  const [from, into] = [unit, to].map((one) => one && CENTIMETRES[one]);
+  return from && into ? (quantity * from) / into : undefined;
 }
 
 const OTHER_MEASURES =

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { isBlank, isUnsetWord } from '@/core/fields';
 import { labelKey } from '@/core/folding';
 import type { Option, OptionKind } from '@/core/types';
 
@@ -8,18 +7,12 @@ import { useCatalog } from './useInventory';
 
 export type OptionsById = ReadonlyMap<string, Option>;
 
-/** Older data may hold a label that is invisible, or that reads "Unset". Quotes show it is one. */
-function asShown(option: Option): Option {
-  const { label } = option;
-  return isBlank(label) || isUnsetWord(label) ? { ...option, label: `“${label}”` } : option;
-}
-
 // Shared by every screen, since there may be thousands.
 const indexes = new WeakMap<Option[], OptionsById>();
 
 export function useOptionsById(): OptionsById {
   const options = useCatalog('options');
-  const byId = indexes.get(options) ?? new Map(options.map((one) => [one.id, asShown(one)]));
+  const byId = indexes.get(options) ?? new Map(options.map((one) => [one.id, one]));
   indexes.set(options, byId);
   return byId;
 }

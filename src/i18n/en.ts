@@ -140,7 +140,6 @@ export const en = {
       pack: 'Packs',
       strand: 'Strands',
     },
-    unconverted: 'Changing the unit doesn’t convert the number.',
   },
   records: { parts: 'Parts', options: 'List entries', movements: 'History entries' },
   sorts: {
@@ -277,6 +276,9 @@ export const en = {
     addToOwned: 'Add {{amount}} to this one: {{change}}',
     addNew: '+ Add new…',
     correction: 'Correction {{delta}} ({{before}} → {{after}})',
+    conversion: 'Correction {{change}}',
+    unitOnly: 'Only the unit changes: {{change}}',
+    askLength: '{{before}} is {{after}}. Enter a whole number of {{unit}}, up to 99,999.',
     saveNext: 'Save & next',
     done: 'Done',
     saved: 'Saved ({{quantity}} in stock)',

@@ -4,8 +4,9 @@ import memoize from 'lodash/memoize';
 import truncate from 'lodash/truncate';
 
 import type { CsvWords } from '@/core/csv/write';
+import { stockAfter, stockBefore } from '@/core/ledger';
 import type { FilePlace, Problem } from '@/core/problem';
-import type { Part, Unit } from '@/core/types';
+import type { Movement, Stock, Unit } from '@/core/types';
 
 export function withCommas(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -38,7 +39,24 @@ export function fromTo(t: TFunction, before: number, after: number, unit: Unit |
   return `${withCommas(before)} → ${withUnit(t, after, unit)}`;
 }
 
-export function inStock(t: TFunction, { quantity, unit }: Pick<Part, 'quantity' | 'unit'>): string {
+/** "340 → 334 g", or across units "9 m → 900 cm". */
+export function describeChange(t: TFunction, before: Stock, after: Stock): string {
+  if (before.unit === after.unit) return fromTo(t, before.quantity, after.quantity, after.unit);
+  const named = ({ quantity, unit }: Stock): string =>
+    unit
+      ? withUnit(t, quantity, unit)
+      : t('units.amount', { amount: quantity, unit: unitName(t, unit) });
+  return `${named(before)} → ${named(after)}`;
+}
+
+/** "−6 g". A conversion has no difference, and reads "9 m → 900 cm". */
+export function describeMovement(t: TFunction, movement: Movement): string {
+  const { delta, unit, convertedFrom } = movement;
+  if (convertedFrom) return describeChange(t, stockBefore(movement), stockAfter(movement));
+  return (delta < 0 ? '−' : '+') + withUnit(t, Math.abs(delta), unit);
+}
+
+export function inStock(t: TFunction, { quantity, unit }: Stock): string {
   return t('stock.inStock', { quantity: withUnit(t, quantity, unit) });
 }
 

@@ -146,7 +146,6 @@ export const ja: Translated<Messages> = {
       pack: '袋',
       strand: '連',
     },
-    unconverted: '単位を変えても、在庫数は換算されません。',
   },
   records: { parts: 'パーツ', options: 'カテゴリ・色・サイズ', movements: '履歴' },
   sorts: {
@@ -278,6 +277,9 @@ export const ja: Translated<Messages> = {
     addToOwned: 'このパーツに補充（+{{amount}}）：{{change}}',
     addNew: '＋ 新しく追加…',
     correction: '在庫数を{{before}}から{{after}}に修正します（{{delta}}）',
+    conversion: '在庫数を換算します：{{change}}',
+    unitOnly: '単位だけを直します：{{change}}',
+    askLength: '{{before}}は{{after}}です。{{unit}}での数を、99,999までの整数で入力してください。',
     saveNext: '保存して次へ',
     done: '完了',
     saved: '保存しました（在庫数 {{quantity}}）',

@@ -60,7 +60,7 @@ export async function addCsvParts(
   }));
   const movements = parts
     .filter(({ quantity }) => quantity > 0)
-    .map(({ id, quantity }): Movement => ({
+    .map(({ id, quantity, unit }): Movement => ({
       id: environment.makeUuid(),
       partId: id,
       delta: quantity,
@@ -68,6 +68,8 @@ export async function addCsvParts(
       note: null,
       at,
       quantityAfter: quantity,
+      unit,
+      convertedFrom: null,
     }));
   await PARTS.insert(sql, parts);
   await MOVEMENTS.insert(sql, movements);

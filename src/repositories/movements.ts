@@ -1,9 +1,9 @@
 // Every quantity change goes through this file, which writes the part and its movement together.
 import { checkCount, checkNote } from '@/core/fields';
-import { canUndo, directionOf, quantityAfter } from '@/core/ledger';
+import { canUndo, directionOf, quantityAfter, stockBefore } from '@/core/ledger';
 import type { Tap, TapRun } from '@/core/ledger';
 import { isStorageFailure, ProblemError, valueOrThrow } from '@/core/problem';
-import type { Environment, Movement, Part, StockChange } from '@/core/types';
+import type { Environment, Movement, Part, StockChange, Unit } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
 import { requirePart } from './partQueries';
@@ -19,22 +19,24 @@ const HISTORY_LENGTH = 50;
  * for a change that is a transaction by itself.
  */
 const STOCK_CHANGES = `
-  CREATE TEMP VIEW IF NOT EXISTS stock_changes (partId, shift, id, delta, reason, note, at, writeId) AS
-  SELECT NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL;
+  CREATE TEMP VIEW IF NOT EXISTS stock_changes
+    (partId, shift, id, delta, reason, note, at, convertedFrom, writeId)
+  AS SELECT NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL;
 
   CREATE TEMP TRIGGER IF NOT EXISTS change_stock INSTEAD OF INSERT ON stock_changes BEGIN
     SELECT RAISE(ABORT, 'constraint failed: no such part') WHERE NEW.partId NOT IN (SELECT id FROM parts);
     UPDATE parts SET quantity = quantity + NEW.shift, updatedAt = NEW.at WHERE id = NEW.partId;
     DELETE FROM movements WHERE id = NEW.id;
-    INSERT INTO movements (id, partId, delta, reason, note, at, quantityAfter)
-    SELECT NEW.id, id, NEW.delta, NEW.reason, NEW.note, NEW.at, quantity
+    INSERT INTO movements (id, partId, delta, reason, note, at, quantityAfter, unit, convertedFrom)
+    SELECT NEW.id, id, NEW.delta, NEW.reason, NEW.note, NEW.at, quantity, unit, NEW.convertedFrom
     FROM parts WHERE id = NEW.partId AND NEW.delta <> 0;
     UPDATE settings SET lastWriteId = NEW.writeId WHERE NEW.writeId NOT NULL;
   END;
 `;
-const CHANGE_STOCK = 'INSERT INTO stock_changes VALUES (?, ?, ?, ?, ?, ?, ?, ?)';
+const CHANGE_STOCK = 'INSERT INTO stock_changes VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)';
 
-type Entry = Omit<Movement, 'quantityAfter'>;
+type Entry = Omit<Movement, 'quantityAfter' | 'unit' | 'convertedFrom'> &
+  Partial<Pick<Movement, 'convertedFrom'>>;
 
 /** Once for each connection. Unprepared, a first tap is lost if the app is closed right after it. */
 export async function prepareStockChanges(sql: Sql): Promise<void> {
@@ -48,8 +50,18 @@ function changeStock(
   entry: Entry,
   writeId: string | null = null,
 ): Promise<void> {
-  const { partId, id, delta, reason, note, at } = entry;
-  return sql.change(CHANGE_STOCK, [partId, shift, id, delta, reason, note, at, writeId]);
+  const { partId, id, delta, reason, note, at, convertedFrom = null } = entry;
+  return sql.change(CHANGE_STOCK, [
+    partId,
+    shift,
+    id,
+    delta,
+    reason,
+    note,
+    at,
+    convertedFrom,
+    writeId,
+  ]);
 }
 
 async function logMovement(
@@ -59,7 +71,14 @@ async function logMovement(
 ): Promise<StockChange> {
   const quantity = valueOrThrow(quantityAfter(part.quantity, entry.delta));
   const note = valueOrThrow(checkNote(entry.note));
-  const movement = { ...entry, partId: part.id, note, quantityAfter: quantity };
+  const movement = {
+    convertedFrom: null,
+    ...entry,
+    partId: part.id,
+    note,
+    quantityAfter: quantity,
+    unit: part.unit,
+  };
   await changeStock(sql, movement.delta, movement);
   return { part: { ...part, quantity, updatedAt: entry.at }, movement };
 }
@@ -85,6 +104,18 @@ export async function setQuantity(
 ): Promise<StockChange> {
   const delta = valueOrThrow(checkCount(quantity, 0)) - part.quantity;
   return delta === 0 ? { part, movement: null } : logMovement(sql, part, { ...entry, delta });
+}
+
+/** The part's unit was a mistake, and so was that of its entries since it got that unit. */
+export function mendUnit(sql: Sql, part: Part, unit: Unit | null): Promise<void> {
+  return sql.change(
+    `UPDATE movements SET unit = ?, convertedFrom = nullif(convertedFrom, ?)
+     WHERE partId = ? AND seq >= (
+       SELECT max(CASE WHEN unit IS NOT ? THEN seq + 1 WHEN convertedFrom NOT NULL THEN seq ELSE 0 END)
+       FROM movements WHERE partId = ?
+     )`,
+    [unit, unit ?? 'pieces', part.id, part.unit, part.id],
+  );
 }
 
 type Request = Pick<Movement, 'partId' | 'reason' | 'note'>;
@@ -124,6 +155,7 @@ export async function undoMovement(
   if (newest?.id !== id) throw new ProblemError({ code: 'undoTooLate' });
   if (!canUndo(newest)) throw new ProblemError({ code: 'undoInitial' });
   await changeStock(sql, -newest.delta, { ...newest, delta: 0, at: now() });
+  await sql.change('UPDATE parts SET unit = ? WHERE id = ?', [stockBefore(newest).unit, partId]);
   return requirePart(sql, partId);
 }
 

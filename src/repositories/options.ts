@@ -44,13 +44,9 @@ export async function countOptionUse(sql: Sql): Promise<Map<string, number>> {
   return new Map(rows.map(({ id, parts }) => [id, parts]));
 }
 
-function checkInput(
-  kind: OptionKind,
-  { label, hex }: OptionInput,
-  storedLabel?: string,
-): OptionInput {
+function checkInput(kind: OptionKind, { label, hex }: OptionInput): OptionInput {
   return {
-    label: valueOrThrow(checkLabel(label, storedLabel)),
+    label: valueOrThrow(checkLabel(label)),
     hex: valueOrThrow(checkHex(hex, kind)),
   };
 }
@@ -120,7 +116,7 @@ export async function createOption(
 
 export async function updateOption(sql: Sql, id: string, input: OptionInput): Promise<Option> {
   const stored = await requireOption(sql, id);
-  const option = { ...stored, ...checkInput(stored.kind, input, stored.label) };
+  const option = { ...stored, ...checkInput(stored.kind, input) };
   await refuseTaken(sql, option.kind, option.label, id);
   await OPTIONS.update(sql, option);
   return option;

@@ -1,10 +1,11 @@
 import { checkName, checkNote } from '@/core/fields';
+import { conversionOf } from '@/core/ledger';
 import { ProblemError, valueOrThrow } from '@/core/problem';
 import type { Environment, OptionKind, Part, PartInput, StockChange } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
 import { topIndex } from './customOrder';
-import { setQuantity } from './movements';
+import { mendUnit, setQuantity } from './movements';
 import { ensureOption, requireOption } from './options';
 import { requirePart } from './partQueries';
 import { PARTS } from './tables';
@@ -67,10 +68,16 @@ export async function savePart(
 ): Promise<StockChange> {
   const described = await checkDescription(sql, environment, input);
   const at = environment.now();
-  const part = input.id
-    ? await redescribe(sql, await requirePart(sql, input.id), described, at)
-    : await createEmpty(sql, environment.makeUuid(), described, at);
+  const entry = { id: environment.makeUuid(), note: null, at };
+  if (!input.id) {
+    const part = await createEmpty(sql, environment.makeUuid(), described, at);
+    return setQuantity(sql, part, input.quantity ?? 0, { ...entry, reason: 'initial' });
+  }
+  const stored = await requirePart(sql, input.id);
+  const part = await redescribe(sql, stored, described, at);
   const quantity = input.quantity ?? part.quantity;
-  const reason = input.id ? 'correction' : 'initial';
-  return setQuantity(sql, part, quantity, { id: environment.makeUuid(), reason, note: null, at });
+  const convertedFrom = conversionOf(stored.unit, part.unit);
+  if (convertedFrom && quantity === part.quantity && quantity > 0)
+    await mendUnit(sql, stored, part.unit);
+  return setQuantity(sql, part, quantity, { ...entry, reason: 'correction', convertedFrom });
 }

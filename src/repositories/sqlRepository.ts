@@ -27,7 +27,7 @@ export function createRepository(
   environment: Environment,
   firstLanguage: Language,
 ): Repository {
-  // By part. Any other movement ends a part's run, and a new connection ends them all.
+  // By part. Any other change to a part ends its run, and a new connection ends them all.
   const tapRuns = new Map<string, TapRun>();
   const queue = new DatabaseQueue(() => {
     tapRuns.clear();
@@ -60,7 +60,7 @@ export function createRepository(
   const changeStock = <T extends StockChange>(job: (sql: Sql) => Promise<T>): Promise<T> =>
     write(async (sql) => {
       const change = await job(sql);
-      if (change.movement) tapRuns.delete(change.part.id);
+      tapRuns.delete(change.part.id);
       return change;
     });
   const changeOption = (

@@ -68,6 +68,8 @@ export const MOVEMENTS = table<Movement>('movements', {
   note: true,
   at: true,
   quantityAfter: true,
+  unit: true,
+  convertedFrom: true,
 });
 
 /** Numbers the rows 1 to n in the given order. */

@@ -86,6 +86,7 @@ export function sampleBackup(size: SampleSize): Backup {
   const movements: Movement[] = [];
   const parts = Array.from({ length: size.parts }, (_, index): Part => {
     const id = uuid();
+    const unit = index % 5 === 4 ? (UNITS[index % UNITS.length] ?? null) : null;
     let quantity = 0;
     for (let turn = 0; turn < movementsPerPart; turn++) {
       const delta = quantity > 0 && random(2) ? -1 - random(quantity) : 1 + random(300);
@@ -93,7 +94,7 @@ export function sampleBackup(size: SampleSize): Backup {
       const reason = turn === 0 ? 'initial' : directionOf(delta);
       const at = minute(index + turn);
       const entry = { delta, reason, note: null, at, quantityAfter: quantity } as const;
-      movements.push({ id: uuid(), partId: id, ...entry });
+      movements.push({ id: uuid(), partId: id, ...entry, unit, convertedFrom: null });
     }
     return {
       id,
@@ -102,7 +103,7 @@ export function sampleBackup(size: SampleSize): Backup {
       colorId: random(10) ? pick(colors).id : null,
       sizeId: pick(sizes).id,
       quantity,
-      unit: index % 5 === 4 ? (UNITS[index % UNITS.length] ?? null) : null,
+      unit,
       note: null,
       customIndex: index + 1,
       createdAt: minute(index),
@@ -117,4 +118,9 @@ export function sampleBackup(size: SampleSize): Backup {
     movements,
     settings: { defaultSort: 'custom', language, schemaVersion: SCHEMA_VERSION },
   };
+}
+
+/** A backup without conversions, as its file spells it. */
+export function fileText(backup: Backup): string {
+  return JSON.stringify(backup).replaceAll(',"convertedFrom":null', '');
 }

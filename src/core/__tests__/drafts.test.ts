@@ -66,7 +66,7 @@ test.each([
   [EMPTY_OPTION_DRAFT, 'category', 'Gold', ''],
   [{ label: 'Gold', hex: '#D4AF37' }, 'color', 'Goldstone', ''],
   [{ label: 'Gol', hex: '#111111' }, 'color', 'Gold', '#111111'],
-  [{ label: 'Gold', hex: '#D4AF37', storedLabel: 'Gold' }, 'color', 'Brass', '#D4AF37'],
+  [{ label: 'Gold', hex: '#D4AF37', isStored: true }, 'color', 'Brass', '#D4AF37'],
 ])('%j as a %s called %s has the swatch %j', (draft, kind, label, hex) => {
   expect(withLabel(draft, kind, label).hex).toBe(hex);
 });

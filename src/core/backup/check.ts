@@ -3,6 +3,7 @@ import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 
 import { labelKey } from '../folding';
+import { mendedLabels } from '../oldLabels';
 import { ProblemError, type Problem } from '../problem';
 import {
   OPTION_KINDS,
@@ -13,6 +14,7 @@ import {
   type RecordCounts,
 } from '../types';
 import { checkRecords, placeOf } from './records';
+import { settleUnits } from './units';
 
 type RecordList = keyof RecordCounts;
 
@@ -108,13 +110,15 @@ export function checkBackup(data: unknown, environment: Environment): CheckedBac
       note: null,
       at: environment.now(),
       quantityAfter: part.quantity,
+      unit: part.unit,
+      convertedFrom: null,
     }));
+  const movements = backup.movements.concat(closing);
+  settleUnits(backup.parts, movements);
+  const labels = mendedLabels(backup.options);
+  const options = backup.options.map((one) => ({ ...one, label: labels.get(one.id) ?? one.label }));
   return {
-    backup: {
-      ...backup,
-      options: withSafeIndexes(backup.options),
-      movements: backup.movements.concat(closing),
-    },
+    backup: { ...backup, options: withSafeIndexes(options), movements },
     reconciledParts: closing.length,
   };
 }

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import identity from 'lodash/identity';
 import sumBy from 'lodash/sumBy';
 
 import { ProblemError } from '../problem';
@@ -10,18 +11,27 @@ const SUM_GROWTH = 4;
 
 const encoder = new TextEncoder();
 
+/** Only a conversion from no stock needs its old unit written: no earlier entry gives that. */
+function inFile(movement: Movement): object {
+  const { delta, quantityAfter, convertedFrom } = movement;
+  return { ...movement, convertedFrom: (delta === quantityAfter && convertedFrom) || undefined };
+}
+
 /** The file in pieces, since a phone can't hold several whole copies of a large one. */
 function piecesOf(backup: Backup): Uint8Array[] {
   const pieces: Uint8Array[] = [];
   const add = (text: string): number => pieces.push(encoder.encode(text));
   add(`{"schemaVersion":${backup.schemaVersion}`);
-  for (const section of ['parts', 'options', 'movements'] as const) {
-    add(`,"${section}":[`);
-    chunk<object>(backup[section], RECORDS_PER_PIECE).forEach((records, index) =>
-      add((index > 0 ? ',' : '') + JSON.stringify(records).slice(1, -1)),
+  function addSection<T>(name: string, all: T[], written: (record: T) => unknown = identity): void {
+    add(`,"${name}":[`);
+    chunk(all, RECORDS_PER_PIECE).forEach((records, index) =>
+      add((index > 0 ? ',' : '') + JSON.stringify(records.map(written)).slice(1, -1)),
     );
     add(']');
   }
+  addSection('parts', backup.parts);
+  addSection('options', backup.options);
+  addSection('movements', backup.movements, inFile);
   add(`,"settings":${JSON.stringify(backup.settings)}}`);
   return pieces;
 }
@@ -46,7 +56,8 @@ function shortened(
   const bytesAt: number[] = [];
   movements.forEach((movement, index) => {
     const depth = depths[index] ?? 0;
-    bytesAt[depth] = (bytesAt[depth] ?? 0) + encoder.encode(JSON.stringify(movement)).length + 1;
+    bytesAt[depth] =
+      (bytesAt[depth] ?? 0) + encoder.encode(JSON.stringify(inFile(movement))).length + 1;
   });
   let kept = bytesAt.length - 1;
   for (let saved = -parts.length * SUM_GROWTH; saved < excess && kept > 0; kept--) {
@@ -59,7 +70,9 @@ function shortened(
     if (depth > kept || quantityAfter === 0) return [];
     const isOwnSum = delta === quantityAfter;
     return [
-      isOwnSum ? movement : { ...movement, delta: quantityAfter, reason: 'initial', note: null },
+      isOwnSum
+        ? movement
+        : { ...movement, delta: quantityAfter, reason: 'initial', note: null, convertedFrom: null },
     ];
   });
   return { kept, rest };

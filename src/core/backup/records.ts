@@ -43,6 +43,7 @@ const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
 const date = ruled(z.string(), checkDate);
 const note = ruled(orNull(z.string()), STORED_TEXT.note);
 const quantity = ruled(z.number(), (value) => checkCount(value, 0));
+const unit = orNull(z.enum(UNITS));
 
 const partFields = {
   id,
@@ -56,7 +57,7 @@ const partFields = {
   createdAt: date,
   updatedAt: date,
 };
-const partShape: z.ZodMiniType<Part> = z.object({ ...partFields, unit: orNull(z.enum(UNITS)) });
+const partShape: z.ZodMiniType<Part> = z.object({ ...partFields, unit });
 // To version 1, "unit" is an unknown key like any other.
 const partShapeOfVersion1: z.ZodMiniType<Part> = ruled(z.object(partFields), (part) => ({
   value: { ...part, unit: null },
@@ -80,7 +81,7 @@ const optionShape: z.ZodMiniType<Option> = ruled(
   ['hex'],
 );
 
-const movementShape: z.ZodMiniType<Movement> = z.object({
+const movementFields = {
   id,
   partId: id,
   delta: ruled(z.int(), (value) => (value === 0 ? refused('deltaZero') : { value })),
@@ -88,7 +89,20 @@ const movementShape: z.ZodMiniType<Movement> = z.object({
   note,
   at: date,
   quantityAfter: quantity,
+};
+const movementShape: z.ZodMiniType<Movement> = z.object({
+  ...movementFields,
+  unit,
+  convertedFrom: orNull(z.enum([...UNITS, 'pieces'])),
 });
+
+/** Before version 3, a movement takes its part's unit. */
+function earlierMovementShape(parts: Part[]): z.ZodMiniType<Movement> {
+  const units = new Map(parts.map((part) => [part.id, part.unit]));
+  return ruled(z.object(movementFields), (movement) => ({
+    value: { ...movement, unit: units.get(movement.partId) ?? null, convertedFrom: null },
+  }));
+}
 
 const settingsShape = z.object({
   defaultSort: z.enum(SORTS),
@@ -156,11 +170,13 @@ export function checkRecords(data: unknown): Backup {
 
   const each = <T>(section: Exclude<keyof typeof file, 'settings'>, shape: z.ZodMiniType<T>): T[] =>
     file[section].map((one, index) => shaped(shape, one, () => placeOf(section, index, one)));
+  const options = each('options', optionShape);
+  const parts = each('parts', schemaVersion === 1 ? partShapeOfVersion1 : partShape);
   return {
     schemaVersion: SCHEMA_VERSION,
-    options: each('options', optionShape),
-    parts: each('parts', schemaVersion === 1 ? partShapeOfVersion1 : partShape),
-    movements: each('movements', movementShape),
+    options,
+    parts,
+    movements: each('movements', schemaVersion < 3 ? earlierMovementShape(parts) : movementShape),
     settings: { ...settings, schemaVersion: SCHEMA_VERSION },
   };
 }

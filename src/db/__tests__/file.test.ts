@@ -13,7 +13,11 @@ import Database from 'better-sqlite3';
 
 import { NO_FILTER } from '@/core/filter';
 import { openFileRepository } from '@/testing/fileStorage';
-import { version1Upgraded as sample, version2 } from '@/testing/releasedSamples';
+import {
+  version1Upgraded as sample,
+  version2Upgraded,
+  version3Stored,
+} from '@/testing/releasedSamples';
 import { partInput, sampleBackup } from '@/testing/sampleData';
 
 import { SCHEMA_STEPS } from '../schema';
@@ -37,7 +41,8 @@ async function open(onConnect = () => {}) {
 test.each([
   [1, sample],
   [2, sample],
-  [3, version2],
+  [3, version2Upgraded],
+  [4, version3Stored],
 ])('a version %d database opens whole, and its stored keys work', async (version, data) => {
   copyFileSync(`src/testing/fixtures/database-v${version}.db`, path);
   const repository = await open();
@@ -47,13 +52,37 @@ test.each([
     { ...NO_FILTER, search: 'gold １２ｍｍ かにかん' },
     'name',
   );
-  expect(found).toEqual([sample.parts[1]]);
+  expect(found).toEqual([data.parts[1]]);
   const byNote = await repository.findMatches({ ...NO_FILTER, search: 'ニッケル' }, 'name');
   expect(byNote.partial).toEqual([sample.parts[1].id]);
   expect(await repository.findNamesakes('SILK-CORD')).toHaveLength(1);
   await expect(repository.createOption('color', { label: 'ＲＥＤ', hex: null })).rejects.toThrow(
     'labelTaken',
   );
+  await repository.close();
+});
+
+test('labels that are invisible or read Unset are mended, and keep their parts', async () => {
+  const database = new Database(path);
+  const labels = ['Unset', '“unset”', '\u200b', '\u2060'];
+  const rename = database.prepare(
+    'UPDATE options SET label = @label, labelKey = lower(@label) WHERE id = @id',
+  );
+  const ids = sample.options
+    .filter(({ kind }) => kind !== 'size')
+    .sort((a, b) => a.kind.localeCompare(b.kind))
+    .map(({ id }) => id);
+  ids.forEach((id, place) => rename.run({ id, label: labels[place] }));
+  database.close();
+  const repository = await open();
+  const { parts, options } = await repository.exportAll();
+  expect(parts).toEqual(sample.parts);
+  expect(ids.map((id) => options.find((one) => one.id === id).label)).toEqual([
+    '“Unset” 2',
+    '“unset”',
+    '“ ”',
+    '“ ” 3',
+  ]);
   await repository.close();
 });
 

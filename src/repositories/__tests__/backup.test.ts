@@ -7,8 +7,15 @@ import { NO_FILTER } from '@/core/filter';
 import { OPTION_KINDS, SORTS, UNITS } from '@/core/types';
 import { ledgerFaults } from '@/testing/ledgerFaults';
 import { MemoryStorage } from '@/testing/memoryStorage';
-import { version1, version1Upgraded, version2 as sample } from '@/testing/releasedSamples';
-import { partInput, sampleBackup } from '@/testing/sampleData';
+import {
+  version1,
+  version1Upgraded,
+  version2,
+  version2Upgraded as sample,
+  version3,
+  version3Stored,
+} from '@/testing/releasedSamples';
+import { fileText, partInput, sampleBackup } from '@/testing/sampleData';
 
 let storage, repository;
 
@@ -45,7 +52,31 @@ test.each([
   expect(await repository.exportAll()).toEqual(version1Upgraded);
 });
 
-describe('files that mean the same as the version 2 sample', () => {
+test("a version 2 file imports whole, and its movements take their part's unit", async () => {
+  await importFile(JSON.stringify(version2));
+  expect(await repository.exportAll()).toEqual(sample);
+});
+
+test('a version 3 file imports whole, and exports as itself', async () => {
+  await importFile(JSON.stringify(version3));
+  const backup = await repository.exportAll();
+  expect(backup).toEqual(version3Stored);
+  expect(JSON.parse(Buffer.concat(encodeBackup(backup, Infinity).pieces))).toEqual(version3);
+});
+
+test.each([
+  [{ unit: 'strand' }, ['g>strand']],
+  [{ unit: 'g' }, ['g']],
+  [{ unit: 'strand', quantity: 1 }, ['g>pack', 'pack>strand']],
+])('a part edited in the file to %j ends its history with %j', async (changes, units) => {
+  const [first, ...others] = version3.parts;
+  await importFile(JSON.stringify({ ...version3, parts: [{ ...first, ...changes }, ...others] }));
+  const { movements } = await repository.readHistory(sample.parts[0].id);
+  const brief = ({ convertedFrom, unit }) => [convertedFrom, unit].filter(Boolean).join('>');
+  expect(movements.map(brief).reverse()).toEqual(['g', 'g', 'g', 'g', ...units]);
+});
+
+describe('files that mean the same as the sample', () => {
   const reverseKeys = (_, value) =>
     value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
 
@@ -95,7 +126,7 @@ describe('a refused file changes nothing', () => {
         edited((f) => (f.parts[2].unit = 'kg')),
         { title: 'Silk cord', field: 'unit' },
       ],
-      ['fileNewer', '{"schemaVersion":3,"parts":{}}'],
+      ['fileNewer', '{"schemaVersion":4,"parts":{}}'],
       ['valueType', edited((f) => (f.schemaVersion = '1')), { field: 'schemaVersion' }],
       ['valueMissing', edited((f) => delete f.movements), { field: 'movements' }],
       ['valueType', edited((f) => (f.parts[1].quantity = '0')), at('parts', 2, 'quantity')],
@@ -167,13 +198,15 @@ test('a quantity edited in the file wins, and a movement closes the difference',
   expect(ledgerFaults(backup)).toEqual([]);
 });
 
-test('text that can no longer be entered still imports whole', async () => {
+test('text that can no longer be entered still imports, with its labels mended', async () => {
   const content = edited((file) => {
     file.parts[0].name = file.parts[0].note = file.options[0].label = '\u200b';
     file.options[1].label = 'Unset';
   });
   await importFile(content);
-  expect(await repository.exportAll()).toEqual(JSON.parse(content));
+  const mended = JSON.parse(content);
+  [mended.options[0].label, mended.options[1].label] = ['“ ”', '“Unset”'];
+  expect(await repository.exportAll()).toEqual(mended);
 });
 
 test.each([2 ** 53 - 1, 2 ** 53])(
@@ -193,11 +226,11 @@ test.each([2 ** 53 - 1, 2 ** 53])(
 
 describe('the exported file', () => {
   const backup = sampleBackup({ parts: 30, movementsPerPart: 80, language: 'ja' });
-  const size = Buffer.byteLength(JSON.stringify(backup));
+  const size = Buffer.byteLength(fileText(backup));
 
   test('is the whole backup when that fits', () => {
     const { pieces, keptPerPart } = encodeBackup(backup, size);
-    expect(Buffer.concat(pieces).toString()).toBe(JSON.stringify(backup));
+    expect(Buffer.concat(pieces).toString()).toBe(fileText(backup));
     expect(keptPerPart).toBeUndefined();
   });
 
@@ -226,7 +259,7 @@ describe('the exported file', () => {
 
 test('a backup of several batches comes back whole', async () => {
   const backup = sampleBackup({ parts: 2100, movementsPerPart: 3 });
-  await importFile(JSON.stringify(backup));
+  await importFile(fileText(backup));
   const { parts, movements } = await repository.exportAll();
   expect(JSON.stringify(parts)).toBe(JSON.stringify(backup.parts));
   expect(movements).toEqual(backup.movements);

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { checkBackup, encodeBackup } from '@/core/fileFormats';
 import { ledgerFaults } from '@/testing/ledgerFaults';
 import { MemoryStorage } from '@/testing/memoryStorage';
 import { partInput } from '@/testing/sampleData';
@@ -49,7 +50,7 @@ function expectedHistory(entries, action, now) {
   const merges = action.kind === 'tap' && last?.open && now - last.tappedAt <= 1500;
   const net = merges ? last.delta + delta : delta;
   const earlier = merges ? entries.slice(0, -1) : entries;
-  if (net === 0) return earlier;
+  if (net === 0) return closed(earlier);
   const reason =
     { create: 'initial', edit: 'correction', count: 'correction' }[action.kind] ?? direction(net);
   const entry = { delta: net, reason, open: action.kind === 'tap', tappedAt: now };
@@ -130,4 +131,43 @@ test('any sequence of changes, clock jumps and failures matches the model', asyn
     { seed: 20270106, numRuns: 200 },
   );
   expect(Math.min(...Object.values(outcomes))).toBeGreaterThan(50);
+});
+
+test('an Undo straight after any change gives back the number and the unit, also across a backup', async () => {
+  const change = fc.record({
+    kind: fc.constantFrom('edit', 'edit', 'edit', 'tap', 'count'),
+    quantity: fc.constantFrom(0, 0, 2, 250, undefined),
+    unit: fc.constantFrom(null, 'm', 'cm'),
+    then: fc.constantFrom('keep', 'keep', 'undo', 'restore and undo'),
+  });
+  let conversions = 0;
+  await fc.assert(
+    fc.asyncProperty(fc.array(change, { maxLength: 25, size: 'max' }), async (changes) => {
+      const storage = new MemoryStorage();
+      const repository = storage.open();
+      const { id } = (await repository.savePart(partInput('Chain'))).part;
+      const stock = async () =>
+        (await repository.getParts([id])).map((part) => [part.quantity, part.unit])[0];
+      for (const { kind, quantity, unit, then } of changes) {
+        const before = await stock();
+        storage.wait(2000);
+        if (kind === 'tap') await repository.tapQuantity(id, 1);
+        else if (kind === 'count') await repository.countStock(id, quantity ?? 9, null);
+        else await repository.savePart(partInput('Chain', 0, { id, quantity, unit }));
+        const after = await stock();
+
+        const backup = await repository.exportAll();
+        const file = JSON.parse(Buffer.concat(encodeBackup(backup, Infinity).pieces));
+        const restored = checkBackup(file, storage.environment).backup;
+        expect([ledgerFaults(backup), restored]).toEqual([[], backup]);
+        if (then === 'keep' || after[0] === before[0]) continue;
+        if (then !== 'undo') await repository.importAll(restored);
+        await repository.undoMovement(backup.movements.at(-1));
+        expect(await stock()).toEqual(before);
+        if (after[1] !== before[1]) conversions++;
+      }
+    }),
+    { seed: 20270106, numRuns: 100 },
+  );
+  expect(conversions).toBeGreaterThan(50);
 });

@@ -8,8 +8,8 @@ import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 
-import { version2 as sample } from '@/testing/releasedSamples';
-import { sampleBackup } from '@/testing/sampleData';
+import { version2Upgraded as sample } from '@/testing/releasedSamples';
+import { fileText, sampleBackup } from '@/testing/sampleData';
 
 const isAndroid = Platform.OS === 'android';
 const onAndroid = isAndroid ? test : () => {};
@@ -51,7 +51,9 @@ test('a backup is read and written in pieces, and Delete all data removes the co
   await press('export-backup');
   expect(whole.flatMap((spy) => spy.mock.calls)).toEqual([]);
   expect(lastShared().size).toBeGreaterThan(2 ** 20);
-  expect(JSON.parse(await lastShared().text()).movements).toEqual(backup.movements);
+  expect(JSON.parse(await lastShared().text()).movements).toEqual(
+    JSON.parse(fileText(backup)).movements,
+  );
   expect(screen.queryByText('Never')).toBeNull();
 
   await press('delete-all');
@@ -88,7 +90,7 @@ onAndroid('Save to a folder writes the backup there, and cancelling is no error'
   expect(screen.queryByTestId('toast')).toBeNull();
   expect(screen.getByText('Never')).toBeOnTheScreen();
   await press('save-backup');
-  expect(JSON.parse(await folder.list()[0].text())).toEqual(sample);
+  expect(JSON.parse(await folder.list()[0].text())).toEqual(JSON.parse(fileText(sample)));
   expect(screen.getByTestId('toast')).toHaveTextContent(/^Saved parts-backup-/);
   expect(screen.getByTestId('save-backup')).toHaveTextContent(/the Download folder itself/);
 

@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 const unitShown = () => screen.getByTestId('field-unit');
 
-test('the unit stands with the quantity everywhere but in the history', async () => {
+test('the unit stands with the quantity everywhere', async () => {
   expect(row('Clasp').queryByTestId('unit', { includeHiddenElements: true })).toBeNull();
   const unit = () => row('Hook').getByTestId('unit', { includeHiddenElements: true });
   expect(unit()).toHaveTextContent('pairs');
@@ -35,7 +35,7 @@ test('the unit stands with the quantity everywhere but in the history', async ()
   await press(screen.getByText('Save: add 3 pairs'));
   expect(screen.getByTestId('toast')).toHaveTextContent(/1 → 4 pairs/);
   await press(row('Hook').getByTestId('part-name'));
-  expect(screen.getAllByTestId('movement-row')[0]).toHaveTextContent(/\+3→ 4$/);
+  expect(screen.getAllByTestId('movement-row')[0]).toHaveTextContent(/\+3 pairs→ 4 pairs$/);
 });
 
 test('Copy keeps the unit, and after Save & next the unit is open until a tap', async () => {
@@ -88,4 +88,46 @@ test('stock is offered to an owned part only in its own unit', async () => {
     { quantity: 3, unit: null },
     { quantity: 2, unit: 'pair' },
   ]);
+});
+
+async function editCord(quantity, unit) {
+  await press('add-part');
+  await type('field-name', 'Cord');
+  await type('field-quantity', quantity + unit);
+  await press('form-save');
+  await press(row('Cord').getByTestId('part-name'));
+  await press('edit-part');
+}
+
+async function chooseUnit(unit) {
+  await press('field-unit');
+  await press(`unit-${unit}`);
+}
+
+test.each([
+  [9, 'm', 'cm', '900', 'Correction 9 m → 900 cm'],
+  [200, 'cm', 'm', '2', 'Correction 200 cm → 2 m'],
+  [250, 'cm', 'm', '', /^250 cm is 2.5 m. Enter a whole number of m/],
+  [1000, 'm', 'cm', '', /^1,000 m is 100,000 cm/],
+  [9, 'm', 'pieces', '9', 'Only the unit changes: 9 m → 9 pcs'],
+])('%d %s switched to %s is %j, and back', async (quantity, unit, other, number, told) => {
+  await editCord(quantity, unit);
+  await chooseUnit(other);
+  expect(screen.getByTestId('field-quantity')).toHaveDisplayValue(number);
+  expect(screen.getByTestId('edited-stock')).toHaveTextContent(told);
+  await chooseUnit(unit);
+  expect(screen.getByTestId('field-quantity')).toHaveDisplayValue(String(quantity));
+});
+
+test('a conversion shows both units and no difference, and its Undo brings the old unit back', async () => {
+  await editCord(250, 'cm');
+  await type('field-quantity', '2');
+  await chooseUnit('m');
+  await press('form-save');
+  expect(screen.getAllByTestId('movement-row')[0]).toHaveTextContent(/^Correction.*M250 cm → 2 m$/);
+  await press('undo-movement');
+  expect(screen.getByText(/from 2 m to 250 cm/)).toBeOnTheScreen();
+  await press('dialog-confirm');
+  expect(screen.getByTestId('detail-quantity')).toHaveAccessibleName(/^250 cm in stock/);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Undone: 2 m → 250 cm/);
 });

@@ -118,7 +118,7 @@ function Detail({ id }: { id: string }): ReactElement | null {
             style={styles.move}
           />
         </Card>
-        <History partId={id} unit={part.unit} />
+        <History partId={id} />
       </Page>
       {sheet === 'adjust' ? <AdjustSheet partId={id} onClose={closeSheet} /> : null}
       {sheet === 'delete' ? (

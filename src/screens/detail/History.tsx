@@ -2,10 +2,10 @@ import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { canUndo } from '@/core/ledger';
-import type { Movement, Unit } from '@/core/types';
+import { canUndo, stockBefore } from '@/core/ledger';
+import type { Movement } from '@/core/types';
 import { useLookup } from '@/hooks/useLookup';
-import { formatMoment, signed, withUnit } from '@/i18n/format';
+import { describeMovement, formatMoment, withUnit } from '@/i18n/format';
 import type { Lookups } from '@/repositories/repository';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
@@ -33,38 +33,35 @@ const MovementRow = memo(function MovementRow({
         {movement.note ? <AppText size="detail">{movement.note}</AppText> : null}
       </View>
       <View style={styles.numbers}>
-        <AppText tone={movement.delta > 0 ? 'gain' : 'danger'} bold>
-          {signed(movement.delta)}
+        <AppText
+          tone={movement.convertedFrom ? 'text' : movement.delta > 0 ? 'gain' : 'danger'}
+          bold
+        >
+          {describeMovement(t, movement)}
         </AppText>
-        <AppText size="caption" tone="secondary">
-          {t('detail.left', { quantity: movement.quantityAfter })}
-        </AppText>
+        {movement.convertedFrom ? null : (
+          <AppText size="caption" tone="secondary">
+            {t('detail.left', { quantity: withUnit(t, movement.quantityAfter, movement.unit) })}
+          </AppText>
+        )}
       </View>
     </View>
   );
 });
 
-function UndoDialog({
-  movement,
-  unit,
-  onClose,
-}: {
-  movement: Movement;
-  unit: Unit | null;
-  onClose(): void;
-}): ReactElement {
+function UndoDialog({ movement, onClose }: { movement: Movement; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { undo } = useStockToast();
-  const { quantityAfter, delta } = movement;
+  const restored = stockBefore(movement);
   return (
     <ConfirmDialog
       title={t('detail.undoTitle', {
-        entry: `${t(`reasons.${movement.reason}`)} ${signed(delta)}`,
+        entry: `${t(`reasons.${movement.reason}`)} ${describeMovement(t, movement)}`,
       })}
       message={t('detail.undoMessage', {
         moment: formatMoment(t, movement.at),
-        before: withUnit(t, quantityAfter, unit),
-        after: withUnit(t, quantityAfter - delta, unit),
+        before: withUnit(t, movement.quantityAfter, movement.unit),
+        after: withUnit(t, restored.quantity, restored.unit),
       })}
       confirmLabel={t('common.undo')}
       onConfirm={() => undo(movement)}
@@ -73,13 +70,7 @@ function UndoDialog({
   );
 }
 
-export const History = memo(function History({
-  partId,
-  unit,
-}: {
-  partId: string;
-  unit: Unit | null;
-}): ReactElement {
+export const History = memo(function History({ partId }: { partId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { value, problem, retry } = useLookup(
@@ -117,9 +108,7 @@ export const History = memo(function History({
           {t('detail.historyCut', { shown: value.movements.length })}
         </AppText>
       ) : null}
-      {undoing ? (
-        <UndoDialog movement={undoing} unit={unit} onClose={() => setUndoing(undefined)} />
-      ) : null}
+      {undoing ? <UndoDialog movement={undoing} onClose={() => setUndoing(undefined)} /> : null}
     </Card>
   );
 });
@@ -130,5 +119,5 @@ const useStyles = themedStyles((palette) => ({
   // Its target is taller than its word, and supplies the space that the card's gap would.
   undo: { alignSelf: 'flex-start', marginTop: -space.xs, marginBottom: -space.md },
   words: { flex: 1 },
-  numbers: { alignItems: 'flex-end' },
+  numbers: { maxWidth: '60%', alignItems: 'flex-end' },
 }));

@@ -14,14 +14,13 @@ import {
 import { isBlank } from '@/core/fields';
 import { OPTION_KINDS, type Part, type Unit } from '@/core/types';
 import { useLatest } from '@/hooks/useLatest';
-import { signed, withUnit } from '@/i18n/format';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
-import { Live } from '@/ui/components/Live';
 import { Page } from '@/ui/components/Page';
 import { sheetGone } from '@/ui/sheetGone';
 
 import { AttributeSelect } from './AttributeSelect';
+import { EditedStock } from './EditedStock';
 import { useFormCancel } from './FormCancel';
 import { LeaveGuard } from './LeaveGuard';
 import { NameHelp } from './NameHelp';
@@ -68,7 +67,7 @@ export function PartForm(props: Props): ReactElement {
   const unit = owned.unit.value;
 
   function chooseUnit(chosen: Unit | null): void {
-    form.update((old) => withChosenUnit(old, chosen));
+    form.update((old) => withChosenUnit(old, chosen, original));
     if (isBlank(draft.quantity)) void sheetGone().then(() => form.focus('quantity'));
   }
 
@@ -162,22 +161,13 @@ export function PartForm(props: Props): ReactElement {
             <UnitButton
               unit={unit}
               lastUnit={draft.lastUnit}
-              hasStock={Boolean(original?.quantity)}
+
               onChange={chooseUnit}
             />
           }
         >
-          {original && quantity !== undefined && quantity !== original.quantity ? (
-            <Live
-              size="detail"
-              tone="link"
-              bold
-              text={t('form.correction', {
-                before: original.quantity,
-                after: withUnit(t, quantity, unit ?? null),
-                delta: signed(quantity - original.quantity),
-              })}
-            />
+          {original ? (
+            <EditedStock before={original} quantity={quantity} unit={unit ?? null} />
           ) : null}
           {leave ? null : (
             <OwnedParts

@@ -14,13 +14,11 @@ interface Props {
   /** Undefined while it is open. The last bag's unit and pieces then stand side by side. */
   unit: Unit | null | undefined;
   lastUnit: Unit | null;
-  /** The part has stock already, which another unit leaves as it is. */
-  hasStock: boolean;
   onChange: (unit: Unit | null) => void;
 }
 
 /** Small, at the end of Quantity: someone who counts only pieces should hardly notice it. */
-export function UnitButton({ unit, lastUnit, hasStock, onChange }: Props): ReactElement {
+export function UnitButton({ unit, lastUnit, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
   const nameOf = (one: Unit | null): string => t(`units.names.${one ?? 'pieces'}`);
@@ -68,11 +66,6 @@ export function UnitButton({ unit, lastUnit, hasStock, onChange }: Props): React
                 />
               ))}
             </ChipGroup>
-            {hasStock ? (
-              <AppText size="detail" tone="secondary">
-                {t('units.unconverted')}
-              </AppText>
-            ) : null}
           </View>
         </Sheet>
       ) : null}
@@ -84,5 +77,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.xs },
   open: { paddingHorizontal: space.sm },
   button: { alignItems: 'center', paddingHorizontal: space.xs },
-  choices: { gap: space.md, paddingBottom: space.sm },
+  choices: { paddingBottom: space.sm },
 });

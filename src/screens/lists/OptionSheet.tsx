@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { withLabel, type OptionDraft } from '@/core/optionDraft';
 import { labelKey } from '@/core/folding';
 import type { Option, OptionInput, OptionKind } from '@/core/types';
-import { useCatalog, useInventory } from '@/hooks/useInventory';
+import { useInventory } from '@/hooks/useInventory';
 import { useOptionsByLabel } from '@/hooks/useOptions';
 import { useSubmit } from '@/hooks/useSubmit';
 import { Button } from '@/ui/components/Button';
@@ -38,12 +38,10 @@ export function OptionSheet({
   const { t } = useTranslation();
   const inventory = useInventory();
   const { submit, isBusy } = useSubmit();
-  // As it is stored: the list shows some old labels in quotation marks.
-  const storedLabel = useCatalog('options').find(({ id }) => id === option?.id)?.label;
   const [initial] = useState<OptionDraft>({
-    label: storedLabel ?? '',
+    label: option?.label ?? '',
     hex: option?.hex ?? '',
-    storedLabel,
+    isStored: option !== undefined,
   });
   const [draft, setDraft] = useState(initial);
   const [hasTriedSave, setTriedSave] = useState(false);

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { stockAfter } from '@/core/ledger';
 import type { Movement, Part, StockChange } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useReport } from '@/hooks/useSubmit';
-import { fromTo, signed, withUnit } from '@/i18n/format';
+import { describeChange, fromTo, signed, withUnit } from '@/i18n/format';
 import { showToast, type Toast } from '@/ui/toasts';
 
 type StockMessage = 'form.saved' | 'form.keptOwned' | 'stock.countMatches' | 'combine.done';
@@ -40,7 +41,7 @@ export function useStockToast(): StockToast {
 
   async function undo(movement: Movement): Promise<void> {
     const part = await inventory.undo(movement);
-    const change = fromTo(t, movement.quantityAfter, part.quantity, part.unit);
+    const change = describeChange(t, stockAfter(movement), part);
     showToast(about(part, t('stock.undone', { change })));
   }
 
