@@ -71,13 +71,14 @@ for (const [width, height] of [
   [390, 844],
   [320, 568],
 ]) {
-  test(`at ${width} px the toast leaves the last row readable, takes its own taps, and its Undo takes the change back`, async ({
+  test(`at ${width} px the toast leaves Add still and the last row readable, and its Undo takes the change back`, async ({
     app,
     page,
   }) => {
     await page.setViewportSize({ width, height });
     await app.load(numbered(20));
     await app.startOnOwnClock();
+    const add = await app.id('add-part').boundingBox();
     await app.adjust('consume', 2);
     await app.id('adjust-save').hover();
     await app.freeze();
@@ -85,8 +86,8 @@ for (const [width, height] of [
     await page.clock.runFor(5000);
     await expect(app.id('toast')).toContainText('Part 05 → 3 (−2)');
     const toast = await app.id('toast').boundingBox();
-    await page.touchscreen.tap(toast.x + toast.width - 30, toast.y + toast.height / 2);
-    await page.touchscreen.tap(toast.x + 120, toast.y + toast.height / 2);
+    expect(toast.x).toBeGreaterThan(add.x + add.width);
+    expect(toast.y).toBeGreaterThan(add.y - 4);
     const undo = await app.id('undo').boundingBox();
     expect(undo.x + undo.width).toBeLessThan((await app.id('minus').first().boundingBox()).x);
 
@@ -96,6 +97,7 @@ for (const [width, height] of [
       .toBe(1);
     const last = await app.row('Part 19').boundingBox();
     expect(last.y + last.height).toBeLessThan(toast.y);
+    expect(await app.id('add-part').boundingBox()).toEqual(add);
     await app.id('undo').tap();
     await expect(app.id('toast')).toContainText('Undone: 3 → 5');
     await page.clock.runFor(10_000);
@@ -130,3 +132,37 @@ test('a long note can be read whole before saving', async ({ app }) => {
     .evaluate((one) => one.scrollHeight - one.clientHeight + one.scrollWidth - one.clientWidth);
   expect(hidden).toBeLessThanOrEqual(1);
 });
+
+for (const [locale, width, textScale] of [
+  ['ja', 320, 1],
+  ['ja', 320, 1.15],
+  ['en', 360, 2],
+]) {
+  test(`in ${locale} at ${width} px and ${textScale}× text, Undo is clear of −, and a tap dismisses the toast`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 640 });
+    const session = await page.context().newCDPSession(page);
+    await session.send('Page.setFontSizes', {
+      fontSizes: { standard: Math.round(16 * textScale) },
+    });
+    const backup = numbered(20);
+    await app.load({ ...backup, settings: { ...backup.settings, language: locale } });
+    await app.start();
+    await app.adjust('consume', 2, 'Part 0');
+    await app.finishSheet('adjust-save');
+    await app.calm();
+    const [undo, minus] = [
+      await app.id('undo').boundingBox(),
+      await app.id('minus').first().boundingBox(),
+    ];
+    expect(undo.x + undo.width).toBeLessThanOrEqual(minus.x);
+    await page.touchscreen.tap(width - 40, undo.y + undo.height / 2);
+    await expect(app.id('toast')).toHaveCount(0, { timeout: 2000 });
+    expect((await app.exported()).parts.map(({ quantity }) => quantity)).toEqual([
+      3,
+      ...Array(19).fill(5),
+    ]);
+  });
+}

@@ -14,6 +14,7 @@ export function quantityAfter(quantity: number, delta: number): Checked<number> 
   if (amount.problem) return amount;
   const value = quantity + delta;
   if (value < 0) return refused('notEnoughStock', { stock: quantity });
+  if (delta > 0 && quantity === MAX_QUANTITY) return refused('noRoom');
   if (value > MAX_QUANTITY) return refused('notEnoughRoom', { room: MAX_QUANTITY - quantity });
   return { value };
 }

@@ -1,12 +1,12 @@
 // What the part form holds while the user types, and the pure checks that turn it into input.
 import uniq from 'lodash/uniq';
 
-import { checkCount, checkName, checkNote, checkTypedCount, isBlank } from './fields';
+import { checkCount, checkName, checkNote, isBlank } from './fields';
 import { checkOptionDraft, type OptionDraft } from './optionDraft';
 import { refused, type Checked, type DraftCheck } from './problem';
 import { OPTION_KINDS } from './types';
 import type { Attributes, OptionKind, Part, PartInput, Stock, Unit } from './types';
-import { convertLength, splitUnit } from './units';
+import { checkNumber, convertLength, splitUnit } from './units';
 
 export interface PartDraft extends Attributes {
   name: string;
@@ -100,7 +100,7 @@ export function afterStoring(draft: PartDraft, bag: PartDraft, part: Part): Part
 }
 
 export function checkDraftQuantity(typed: string, original?: Part): Checked<number> {
-  if (!isBlank(typed)) return checkTypedCount(splitUnit(typed).number, 0);
+  if (!isBlank(typed)) return checkNumber(splitUnit(typed).number, 0);
   return original ? refused('quantityBlank') : { value: 0 };
 }
 

@@ -35,10 +35,20 @@ export function splitUnit(typed: string): { number: string; unit?: Unit | null }
   return number && unit !== undefined ? { number, unit } : { number: text };
 }
 
+/** What `splitUnit` leaves of a quantity. In "30 ft", the unit is at fault and not the number. */
+export function checkNumber(number: string, min: 0 | 1): Checked<number> {
+  return /^\d[\d.,]{0,20} ?(?:[a-zぁ-ヿ一-鿿]+\.?|["”'’])$/i.test(number)
+    ? refused('unitUnknown')
+    : checkTypedCount(number, min);
+}
+
 /** An amount of something that is counted in `unit`, which may be typed after it. */
 export function checkAmountIn(unit: Unit | null, typed: string, min: 0 | 1): Checked<number> {
-  const split = splitUnit(typed);
-  return checkTypedCount(split.unit === unit ? split.number : typed, min);
+  const { number, unit: typedUnit = unit } = splitUnit(typed);
+  const checked = checkNumber(number, min);
+  return typedUnit === unit && checked.problem?.code !== 'unitUnknown'
+    ? checked
+    : refused('unitOther');
 }
 
 const CENTIMETRES: Partial<Record<Unit, number>> = { cm: 1, m: 100 };

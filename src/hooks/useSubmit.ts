@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { isStorageFailure, problemOf } from '@/core/problem';
 import { describeProblem } from '@/i18n/format';
-import { dismissToast, showToast, shownFailure, withdrawUndo } from '@/ui/toasts';
+import { dismissToast, showToast, shownFailure, withdrawNews } from '@/ui/toasts';
 
 /** A write that fails shows a toast, and one that succeeds takes an earlier failure away. */
-export function useReport(): (write: Promise<unknown>) => Promise<void> {
+export function useReport(): (write: () => Promise<unknown>) => Promise<void> {
   const { t } = useTranslation();
   return useCallback(
     async (write) => {
-      // Its Undo would be taken for an Undo of this write.
-      withdrawUndo();
+      withdrawNews();
       // One that appears while this write is under way is about another, and stays.
       const earlier = shownFailure();
       try {
-        await write;
+        await write();
         dismissToast(earlier);
       } catch (error) {
         const cause = describeProblem(t, problemOf(error));
@@ -44,7 +43,7 @@ export function useSubmit(): Submitter {
       if (isLocked.current) return;
       isLocked.current = true;
       setBusy(true);
-      await report(task());
+      await report(task);
       isLocked.current = false;
       setBusy(false);
     },

@@ -21,7 +21,7 @@ export function useTap(): TapHandler {
       // Taps can arrive faster than the button is disabled.
       const quantity = part && quantityAfter(part.quantity, step).value;
       if (!part || quantity === undefined) return;
-      void report(inventory.tap(id, step));
+      void report(() => inventory.tap(id, step));
       tick();
       announce(t('stock.changed', { quantity: withUnit(t, quantity, part.unit), name: part.name }));
     },

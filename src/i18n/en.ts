@@ -14,9 +14,11 @@ const problems = {
   fraction: 'Only whole numbers are kept. Enter a whole number from {{min}} to 99,999',
   unitUnknown: 'The unit must be pieces, g, cm, m, pairs, packs or strands',
   unitOpen: 'Choose the unit for this part',
+  unitOther: 'This part’s unit is {{unit}}. Enter the amount in {{unit}}',
   unitsDiffer: 'The quantity has a different unit',
   notEnoughStock: 'Only {{stock}} in stock',
   notEnoughRoom: 'You can add up to {{room}} more (the limit is 99,999)',
+  noRoom: 'This part is at the limit of 99,999',
   reasonMismatch: 'Replenish adds stock and Consume takes it away',
   undoTooLate: 'This can’t be undone, as the stock has changed since.',
   undoInitial: 'The initial stock can’t be undone. Use Count to correct it.',
@@ -121,6 +123,7 @@ export const en = {
   units: {
     amount: '{{amount}} {{unit}}',
     pieces: 'pcs',
+    counter: '',
     choose: 'Choose',
     g: 'g',
     cm: 'cm',
@@ -208,8 +211,7 @@ export const en = {
   adjust: {
     mode: 'Kind of change',
     modes: { consume: 'Consume', replenish: 'Replenish', count: 'Count' },
-    amount: 'Amount',
-    counted: 'Counted',
+    amount: { consume: 'Used', replenish: 'Added', count: 'Counted' },
     save: {
       consume: 'Save: use {{amount}}',
       replenish: 'Save: add {{amount}}',

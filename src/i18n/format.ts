@@ -90,10 +90,14 @@ export function describeRefusal(
   unit: Unit | null,
 ): string | undefined {
   const { stock, room } = problem?.values ?? {};
-  const limit = stock ?? room;
-  if (!problem || typeof limit !== 'number') return describeProblem(t, problem);
-  const amount = withUnit(t, limit, unit);
-  return describeProblem(t, { ...problem, values: { stock: amount, room: amount } });
+  const amount = withUnit(t, Number(stock ?? room), unit);
+  return (
+    problem &&
+    describeProblem(t, {
+      ...problem,
+      values: { ...problem.values, stock: amount, room: amount, unit: unitName(t, unit) },
+    })
+  );
 }
 
 function describePlace(t: TFunction, { section, position, title, field }: FilePlace): string {

@@ -92,7 +92,13 @@ export class Inventory {
     return part;
   }
 
+  /** Adjust goes back to Consume. */
+  endAdjustRun(): void {
+    this.data.lastUsed = { ...this.data.lastUsed, run: undefined };
+  }
+
   tap(id: string, step: Step): Promise<void> {
+    this.endAdjustRun();
     return this.data.write(this.data.cache.tap(id, step));
   }
 

@@ -33,15 +33,16 @@ export function addWarning(line: string): void {
   showToast({ ...shown, message, tone: 'warning' });
 }
 
-/** An Undo that doesn't ask may be offered only while it is plain what it would take back. */
-export function withdrawUndo(): void {
-  if (currentToast.get()?.onUndo) currentToast.set(null);
+/** The next write outdates a toast's numbers, and its Undo would be taken for that write's. */
+export function withdrawNews(): void {
+  if (!shownFailure()) currentToast.set(null);
 }
 
+/** An Undo that doesn't ask may be offered only while it is plain what it would take back. */
 export function leaveScreen(): void {
   const shown = currentToast.get();
   if (shown?.isForNextScreen) currentToast.set({ ...shown, isForNextScreen: false });
-  else withdrawUndo();
+  else if (shown?.onUndo) currentToast.set(null);
 }
 
 export function shownFailure(): Toast | null {

@@ -47,8 +47,8 @@ test.each([
 test.each([
   ['7.5', 'fraction'],
   ['7.5g', 'fraction'],
-  ['10mm', 'wholeNumber'],
-  ['1kg', 'wholeNumber'],
+  ['10mm', 'unitUnknown'],
+  ['30 ft', 'unitUnknown'],
   ['g', 'wholeNumber'],
 ])('%s is refused as %s', (quantity, code) => {
   expect(checkPartDraft({ ...EMPTY_PART_DRAFT, quantity }).problems.quantity.code).toBe(code);

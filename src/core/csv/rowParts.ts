@@ -1,11 +1,11 @@
 // Reads one row of a spreadsheet as a part, by the app's field rules.
 import memoize from 'lodash/memoize';
 
-import { checkLabel, checkName, checkNote, checkTypedCount, isBlank, isUnsetWord } from '../fields';
+import { checkLabel, checkName, checkNote, isBlank, isUnsetWord } from '../fields';
 import { fold } from '../folding';
 import { refused, type Checked, type Problem } from '../problem';
 import type { CsvPart, Unit } from '../types';
-import { checkHeadingUnit, checkUnitWord, splitUnit } from '../units';
+import { checkHeadingUnit, checkNumber, checkUnitWord, splitUnit } from '../units';
 import { withoutApostrophe } from './apostrophes';
 import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
 import { headingOf, lengthUnitOf } from './headings';
@@ -20,13 +20,9 @@ export interface RowFault {
 function checkQuantity(cell: string): Checked<number> {
   if (isBlank(cell)) return { value: 0 };
   const text = splitUnit(cell).number;
-  if (/^\d+ ?[a-zぁ-ヿ一-鿿]+\.?$/i.test(text)) return refused('unitUnknown');
   // Not ".000", which is a thousand in much of Europe.
   const number = text.replace(/(?<=\d)[.,]00?$/, '');
-  return checkTypedCount(
-    /^\d{1,3}(\s\d{3})+$/.test(number) ? number.replace(/\s/g, ',') : number,
-    0,
-  );
+  return checkNumber(/^\d{1,3}(\s\d{3})+$/.test(number) ? number.replace(/\s/g, ',') : number, 0);
 }
 
 /** From its own column, from after the quantity, or else from the quantity's heading. */

@@ -108,7 +108,7 @@ test('any sequence of changes, clock jumps and failures matches the model', asyn
           outcomes.failed++;
         } else if (expected === null) {
           expect(result.problem.code).toMatch(
-            action.kind === 'undo' ? /^undo(TooLate|Initial)$/ : /^notEnough/,
+            action.kind === 'undo' ? /^undo(TooLate|Initial)$/ : /^notEnough|^noRoom/,
           );
           outcomes.refused++;
         } else {

@@ -1,5 +1,7 @@
+import { emitAppState } from '@/testing/jest/appState';
 import { press, renderApp, row, settle, type } from '@/testing/jest/renderApp';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 async function adjust(name, mode, amount) {
   await press(row(name).getByTestId('quantity'));
@@ -68,4 +70,61 @@ test('a count that agrees takes no note, and says why', async () => {
   await type('adjust-amount', '400');
   await settle();
   expect(screen.getByTestId('adjust-note')).toHaveDisplayValue('Stocktake');
+});
+
+describe.each(['count', 'replenish'])('after a save with %s', (mode) => {
+  const visit = (there, back) => async () => (await press(there), press(back));
+  test.each([
+    ['a search', mode, () => type('search', 'pin')],
+    [
+      "the part's screen",
+      mode,
+      async () => (await press('part-name'), act(() => router.back()), settle()),
+    ],
+    ['a +', 'consume', () => press('plus')],
+    ['another tab', 'consume', visit('tab-lists', 'tab-parts')],
+    ['the form', 'consume', visit('add-part', 'form-cancel')],
+    ['the background', 'consume', () => emitAppState('change', 'background')],
+    ['ten minutes', 'consume', () => jest.setSystemTime(Date.now() + 601_000)],
+  ])('and %s, Adjust opens on %s', async (_, expected, between) => {
+    await renderApp({ Pin: 40 });
+    await adjust('Pin', mode, '166');
+    await press('adjust-save');
+    await between();
+    await press('quantity');
+    expect(screen.getByTestId(`adjust-${expected}`)).toBeChecked();
+  });
+});
+
+test.each([
+  ['consume', 'Used', '−', 'Save: use 6'],
+  ['replenish', 'Added', '+', 'Save: add 6'],
+  ['count', 'Counted', '=', 'Save: set to 6'],
+])('%s reads %s, %s and %s', async (mode, label, sign, save) => {
+  await renderApp({ Pin: 40 });
+  await adjust('Pin', mode, '6');
+  expect(screen.getByTestId('adjust-amount')).toHaveAccessibleName(label);
+  expect(screen.getByTestId('adjust-sign', { includeHiddenElements: true })).toHaveTextContent(
+    sign,
+  );
+  expect(screen.getByTestId('adjust-save')).toHaveTextContent(save);
+});
+
+test('"Undone" goes with the next tap', async () => {
+  await renderApp({ Pin: 48 });
+  await use('Pin', '1');
+  await press('undo');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Undone: 47 → 48/);
+  await press('minus');
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test.each([
+  ['1m', 'This part’s unit is pcs. Enter the amount in pcs'],
+  ['30 ft', 'This part’s unit is pcs. Enter the amount in pcs'],
+  ['1', 'This part is at the limit of 99,999'],
+])('adding %s to a full part names the cause', async (amount, cause) => {
+  await renderApp({ Pin: 99_999 });
+  await adjust('Pin', 'replenish', amount);
+  expect(screen.getByText(cause)).toBeOnTheScreen();
 });

@@ -13,7 +13,6 @@ import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ChipChoice } from '@/ui/components/Chip';
 import { EmptyView } from '@/ui/components/EmptyView';
-import { FloatingAdd } from '@/ui/components/FloatingAdd';
 import { FIRST_DOCK_ROOM, ListDock } from '@/ui/components/ListDock';
 import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
@@ -44,7 +43,7 @@ export function ListsScreen(): ReactElement {
 
   function move(id: string, to: number): void {
     const step = moveBetween(ids, ids.indexOf(id), to);
-    if (step) void report(inventory.options.move(step));
+    if (step) void report(() => inventory.options.move(step));
   }
 
   function showAdded({ id, label }: Option): void {
@@ -69,7 +68,11 @@ export function ListsScreen(): ReactElement {
     );
   }
 
-  const add = { testID: 'add-option', onPress: () => setEditing({}) };
+  const add = {
+    testID: 'add-option',
+    'aria-label': t(`lists.add.${kind}`),
+    onPress: () => setEditing({}),
+  };
 
   function renderBody(): ReactElement {
     if (problem) return <ReadFailure problem={problem} onRetry={retry} />;
@@ -114,11 +117,11 @@ export function ListsScreen(): ReactElement {
         />
       </View>
       {renderBody()}
-      <ListDock room={dockRoom} onNeedsRoom={setDockRoom}>
-        {ids.length > 0 && !problem ? (
-          <FloatingAdd {...add} aria-label={t(`lists.add.${kind}`)} />
-        ) : null}
-      </ListDock>
+      <ListDock
+        add={ids.length > 0 && !problem ? add : undefined}
+        room={dockRoom}
+        onNeedsRoom={setDockRoom}
+      />
       {editing ? (
         <OptionSheet
           kind={kind}

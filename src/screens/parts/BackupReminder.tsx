@@ -7,7 +7,7 @@ import { useReport } from '@/hooks/useSubmit';
 import { AppText } from '@/ui/components/AppText';
 import { GlyphButton } from '@/ui/components/Button';
 import { Touchable } from '@/ui/components/Touchable';
-import { space, themedStyles } from '@/ui/theme';
+import { cardStyle, corner, FLOATING_SHADOW, space, themedStyles } from '@/ui/theme';
 
 export function BackupReminder({ onExport }: { onExport: () => void }): ReactElement | null {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function BackupReminder({ onExport }: { onExport: () => void }): ReactEle
         glyph="✕"
         label={t('transfer.postpone')}
         testID="reminder-dismiss"
-        onPress={() => void report(inventory.all.postponeBackup())}
+        onPress={() => void report(() => inventory.all.postponeBackup())}
       />
     </View>
   );
@@ -37,11 +37,10 @@ export function BackupReminder({ onExport }: { onExport: () => void }): ReactEle
 
 const useStyles = themedStyles((palette) => ({
   line: {
+    ...cardStyle(palette, corner.md),
     flexDirection: 'row',
-    borderTopWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.page,
+    boxShadow: FLOATING_SHADOW,
     pointerEvents: 'auto',
   },
-  offer: { flex: 1, paddingLeft: space.lg },
+  offer: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xs },
 }));

@@ -30,11 +30,10 @@ interface Props {
   /** A part to bring into view, by its place among the listing's ids. */
   arrival?: { index: number };
   onAdjust: (id: string) => void;
-  onScroll: (offset: number) => void;
 }
 
 export const PartList = memo(function PartList(props: Props): ReactElement {
-  const { listing, layout, arrival, onAdjust, onScroll } = props;
+  const { listing, layout, arrival, onAdjust } = props;
   const { ids, query } = listing;
   const { t } = useTranslation();
   const inventory = useInventory();
@@ -48,7 +47,7 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
       const order = inventory.watch.list.get().listing?.ids ?? [];
       const from = order.indexOf(id);
       const step = moveBetween(order, from, toIndex(from));
-      if (step) void report(inventory.movePart(step));
+      if (step) void report(() => inventory.movePart(step));
       return step && toIndex(from);
     },
     [inventory, report],
@@ -68,13 +67,7 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
     [kit],
   );
 
-  const follow = useCallback(
-    (offset: number, topRow: number) => {
-      inventory.showRow(topRow);
-      onScroll(offset);
-    },
-    [inventory, onScroll],
-  );
+  const follow = useCallback((topRow: number) => inventory.showRow(topRow), [inventory]);
 
   useEffect(() => inventory.readAhead(), [inventory, ids]);
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,6 @@ import { addWarning } from '@/ui/toasts';
 import { ReadFailure } from '../messages/ReadFailure';
 import { AdjustSheet } from '../stock/AdjustSheet';
 import { TransferDialog } from '../transfer/TransferDialog';
-import { AddOverList, type ScrollFollower } from './AddOverList';
 import { BackupReminder } from './BackupReminder';
 import { ClearFiltersButton } from './ClearFiltersButton';
 import { ListStatus } from './ListStatus';
@@ -45,8 +44,6 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   const { listing, arrival, problem } = usePartList();
   const [adjustedId, setAdjustedId] = useState<string>();
   const [dockRoom, setDockRoom] = useState(FIRST_DOCK_ROOM);
-  const add = useRef<ScrollFollower>(null);
-  const trackScroll = useCallback((offset: number) => add.current?.(offset), []);
   const palette = usePalette();
   const textScale = useTextScale();
   const { width } = useWindowDimensions();
@@ -58,6 +55,8 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
       listing && listing.matchCount + listing.hidden === 0 && listing.query.filter.search;
     router.navigate(isUnowned ? '/add-part?from=search' : '/add-part');
   }
+
+  const add = { testID: 'add-part', 'aria-label': t('parts.addLabel'), onPress: addPart };
 
   // A change of language must not repeat the warning.
   const warnHidden = useLatest((name: string) => addWarning(t('parts.hiddenArrival', { name })));
@@ -81,7 +80,6 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
             footerHeight={dockRoom}
             arrival={arrival}
             onAdjust={setAdjustedId}
-            onScroll={trackScroll}
           />
           {hasRows ? null : (
             <View style={StyleSheet.absoluteFill}>
@@ -102,14 +100,13 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
       <ListDock
         room={dockRoom}
         onNeedsRoom={setDockRoom}
-        footer={
+        add={listing?.total && !problem ? add : undefined}
+        notice={
           <BackupReminder
             onExport={() => transfer.exportBackup(CAN_SAVE_TO_FOLDER ? 'folder' : 'share')}
           />
         }
-      >
-        {listing?.total && !problem ? <AddOverList ref={add} onPress={addPart} /> : null}
-      </ListDock>
+      />
       {adjustedId ? (
         <AdjustSheet partId={adjustedId} onClose={() => setAdjustedId(undefined)} />
       ) : null}

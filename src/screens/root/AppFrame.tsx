@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useColorScheme, View } from 'react-native';
 
+import { useAdjustRunEnd } from '@/hooks/useAdjustRunEnd';
 import { useDoubtNotice } from '@/hooks/useDoubtNotice';
 import { InventoryProvider } from '@/providers/InventoryProvider';
 import { LanguageProvider } from '@/providers/LanguageProvider';
@@ -25,6 +26,7 @@ const formCancel = (): ReactElement => <FormCancel />;
 function Screens(): ReactElement {
   const { t } = useTranslation();
   useDoubtNotice();
+  useAdjustRunEnd();
   return (
     <Stack
       screenLayout={withFaultBoundary}

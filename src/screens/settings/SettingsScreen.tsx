@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement {
   const { value: counts } = useLookup(countRecords);
   const [isDeleting, setDeleting] = useState(false);
   const save = (changes: Partial<Preferences>): void =>
-    void report(inventory.savePreferences(changes));
+    void report(() => inventory.savePreferences(changes));
 
   return (
     <>

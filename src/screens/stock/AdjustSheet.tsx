@@ -10,7 +10,7 @@ import { useInventory, useLivePart } from '@/hooks/useInventory';
 import { useSubmit } from '@/hooks/useSubmit';
 import { describeProblem, describeRefusal, fromTo, inStock, signed, withUnit } from '@/i18n/format';
 import type { LivePart } from '@/store/partCache';
-import { AppText } from '@/ui/components/AppText';
+import { AppText, Glyph } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ChipChoice, SlimChip } from '@/ui/components/Chip';
 import { Field, type FieldHandle } from '@/ui/components/Field';
@@ -19,6 +19,13 @@ import { Sheet } from '@/ui/components/Sheet';
 
 import { PartLabels } from './PartLabels';
 import { useStockToast } from './useStockToast';
+
+/** The choice shows in three ways where the eye is: the label, the sign, and Save. */
+const LOOKS = {
+  consume: { sign: '−', tone: 'danger', button: 'danger' },
+  replenish: { sign: '+', tone: 'gain', button: 'gain' },
+  count: { sign: '=', tone: 'link', button: 'primary' },
+} as const;
 
 function Result({ part, result }: { part: LivePart; result?: number }): ReactElement {
   const { t } = useTranslation();
@@ -52,6 +59,8 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
 
   const { problems, input, result } = checkAdjustDraft(draft, part);
   const agrees = result === part.quantity;
+  const look = LOOKS[draft.mode];
+  const counter = part.unit ? '' : t('units.counter');
 
   function save(): void {
     if (!input) return;
@@ -88,9 +97,12 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
       header={<PartLabels part={part} />}
       actions={
         <Button
+          kind={look.button}
           label={
             input
-              ? t(`adjust.save.${input.mode}`, { amount: withUnit(t, input.amount, part.unit) })
+              ? t(`adjust.save.${input.mode}`, {
+                  amount: withUnit(t, input.amount, part.unit) + counter,
+                })
               : t('common.save')
           }
           testID="adjust-save"
@@ -111,7 +123,18 @@ function Adjust({ part, onClose }: { part: LivePart; onClose: () => void }): Rea
       <Field
         ref={amountField}
         testID="adjust-amount"
-        label={t(draft.mode === 'count' ? 'adjust.counted' : 'adjust.amount')}
+        label={t(`adjust.amount.${draft.mode}`)}
+        before={
+          <Glyph
+            testID="adjust-sign"
+            tone={look.tone}
+            bold
+            allowFontScaling={false}
+            style={styles.sign}
+          >
+            {look.sign}
+          </Glyph>
+        }
         inputMode="numeric"
         autoComplete="off"
         value={draft.amount}
@@ -147,6 +170,7 @@ export function AdjustSheet({
 }
 
 const styles = StyleSheet.create({
-  result: { width: '56%' },
+  sign: { fontSize: 28, lineHeight: 32, width: 20, marginRight: -6, textAlign: 'center' },
+  result: { width: '50%' },
   lastNote: { alignSelf: 'flex-start', marginVertical: -4 },
 });

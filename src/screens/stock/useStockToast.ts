@@ -52,7 +52,11 @@ export function useStockToast(): StockToast {
       const { quantity, unit } = part;
       if (!movement) return tell(part, 'stock.countMatches');
       const news = `${fromTo(t, quantity - movement.delta, quantity, unit)} (${signed(movement.delta)})`;
-      showToast({ ...about(part, news), ...extra, onUndo: () => void report(undo(movement)) });
+      showToast({
+        ...about(part, news),
+        ...extra,
+        onUndo: () => void report(() => undo(movement)),
+      });
     },
   };
 }

@@ -10,6 +10,7 @@ const TONES = {
   secondary: 'text',
   tinted: 'link',
   plain: 'link',
+  gain: 'onAction',
   danger: 'onAction',
   plainDanger: 'danger',
 } satisfies Record<string, Tone>;
@@ -70,6 +71,7 @@ const useGrounds = themedStyles((palette) => ({
   secondary: { backgroundColor: palette.inset },
   tinted: { backgroundColor: palette.actionTint },
   plain: {},
+  gain: { backgroundColor: palette.gain },
   danger: { backgroundColor: palette.danger },
   plainDanger: {},
 }));

@@ -29,7 +29,8 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   isRequired?: boolean;
   /** Grows, so that a long line can be read whole. */
   wraps?: boolean;
-  /** Stands on the input's right. */
+  /** These stand on the input's left and right. */
+  before?: ReactNode;
   beside?: ReactNode;
   /** Shown under the field while it has no error. */
   children?: ReactNode;
@@ -40,7 +41,7 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 
 export function Field(props: Props): ReactElement {
   const { label, error, isRequired, wraps, beside, children, keepsRoom, ref, ...rest } = props;
-  const { selectTextOnFocus, remark, ...inputProps } = rest;
+  const { selectTextOnFocus, remark, before, ...inputProps } = rest;
   const { t } = useTranslation();
   const styles = useStyles();
   const frame = useRef<View>(null);
@@ -95,6 +96,7 @@ export function Field(props: Props): ReactElement {
     <View ref={frame} onLayout={() => isFocused && reveal()} style={styles.frame}>
       <FieldLabel text={isRequired ? `${label} *` : label} remark={remark} />
       <View style={styles.line}>
+        {before}
         <TextInput
           {...inputProps}
           {...(wraps && WRAPPING)}

@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { signal } from '../signal';
-import { cardStyle, corner, FLOATING_SHADOW, space, TARGET, themedStyles } from '../theme';
+import { cardStyle, corner, FLOATING_SHADOW, space, themedStyles } from '../theme';
 import { currentToast, dismissToast, leaveScreen } from '../toasts';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -12,8 +12,16 @@ import { Touchable } from './Touchable';
 /** The screen in front has a host, and so has a sheet over it. The newest shows the toast. */
 const hosts = signal<string[]>([]);
 
+const MARGINS = { marginHorizontal: space.md, marginVertical: space.xs };
+
 /** A sheet shows failures only: news of the last part would be taken for news of this one. */
-export function ToastHost({ isInSheet }: { isInSheet?: boolean }): ReactElement | null {
+export function ToastHost({
+  isInSheet,
+  style = MARGINS,
+}: {
+  isInSheet?: boolean;
+  style?: ViewStyle;
+}): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const id = useId();
@@ -33,7 +41,7 @@ export function ToastHost({ isInSheet }: { isInSheet?: boolean }): ReactElement 
   if (!toast || !isNewest || (isInSheet && toast.tone !== 'danger')) return null;
   const tone = toast.tone ? 'text' : 'onInverse';
   return (
-    <View testID="toast" style={[styles.toast, styles[toast.tone ?? 'plain']]}>
+    <View testID="toast" style={[styles.toast, styles[toast.tone ?? 'plain'], style]}>
       {/* On the left, so that a tap which comes too late can't land on a + beneath. */}
       {toast.onUndo ? (
         <Touchable
@@ -44,12 +52,16 @@ export function ToastHost({ isInSheet }: { isInSheet?: boolean }): ReactElement 
           }}
           style={styles.undo}
         >
-          <AppText size="detail" tone={toast.tone ? 'link' : 'linkOnInverse'} bold>
+          <AppText size="fine" tone={toast.tone ? 'link' : 'linkOnInverse'} bold>
             {t('common.undo')}
           </AppText>
         </Touchable>
       ) : null}
-      <View style={styles.words}>
+      <Touchable
+        accessibilityHint={t('common.close')}
+        onPress={() => dismissToast(toast)}
+        style={styles.words}
+      >
         {toast.title ? (
           <AppText size="caption" tone={tone} numberOfLines={1} ellipsizeMode="middle">
             {toast.title}
@@ -63,7 +75,7 @@ export function ToastHost({ isInSheet }: { isInSheet?: boolean }): ReactElement 
             {toast.footnote}
           </AppText>
         ) : null}
-      </View>
+      </Touchable>
     </View>
   );
 }
@@ -72,22 +84,19 @@ const useStyles = themedStyles((palette) => ({
   toast: {
     ...cardStyle(palette, corner.md),
     flexDirection: 'row',
-    minHeight: TARGET,
-    marginHorizontal: space.md,
-    marginVertical: space.xs,
     boxShadow: FLOATING_SHADOW,
     // It takes the taps on it, so that none reaches a row that it hides.
     pointerEvents: 'auto',
   },
   words: {
     flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
   undo: {
     maxWidth: '40%',
-    paddingHorizontal: space.md,
+    minWidth: '24%',
+    alignItems: 'center',
     borderRightWidth: 1,
     borderColor: palette.secondary,
   },

@@ -17,7 +17,7 @@ export const LiftContext = createContext<Lift | null>(null);
 
 export interface Scrolling {
   ref: RefObject<FlashListRef<string> | null>;
-  onScroll?: (offset: number, topRow: number) => void;
+  onScroll?: (topRow: number) => void;
   /** All rows are in, and it can be scrolled to any of them. */
   onReady(): void;
   typeOf?: (id: string) => string;
@@ -70,9 +70,7 @@ export function RecyclingList({ data, renderItem, scrollEnabled }: Props): React
       renderScrollComponent={SCROLLER}
       scrollEnabled={scrollEnabled}
       contentContainerStyle={{ paddingBottom: footerHeight }}
-      onScroll={(event) =>
-        onScroll?.(event.nativeEvent.contentOffset.y, ref.current?.getFirstVisibleIndex() ?? 0)
-      }
+      onScroll={() => onScroll?.(ref.current?.getFirstVisibleIndex() ?? 0)}
       onLoad={() => {
         setMeasured(true);
         onReady();
