@@ -7,7 +7,7 @@ import { labelKey } from './folding';
 import { checkUnit, type PartDraft } from './partDraft';
 import type { Checked } from './problem';
 import { isSameBag, sameKey } from './sameness';
-import { nameKey } from './search/spelling';
+import { nameKey } from './search/keys';
 import type { Option, OptionKind, Part, Unit } from './types';
 
 /** Stands for a label that no stored part can have yet. */

@@ -18,6 +18,9 @@ const FILED_UNDER = new Map(
   FAMILIES.split(' ').flatMap((family) => [...family].map((kana) => [kana, family[0]])),
 );
 
+/** However a number is joined to what is before it: DB0200, DB-201, DB 010. After kana, - is ー. */
+const BEFORE_NUMBER = /(?:(?<=[a-z])\.?[ #-]*|(?<=\d)[ -]+|(?<=[ぁ-鿿]-?)[ #]*)(?=\d)/g;
+
 function byValue(_: string, whole: string, fraction = ''): string {
   const digits = whole.replace(/^0+/, '');
   const magnitude = String(digits.length).padStart(3, '0');
@@ -33,6 +36,9 @@ function byDictionary(_: string, kana: string, longMarks: string): string {
 export function sortKey(name: string): string {
   const folded = fold(name);
   const primary = folded
+    .replace(/(?<![a-z\d])\.(?=\d)/g, '0.')
+    .replace(BEFORE_NUMBER, ' ')
+    .replace(/(?<=\d)[ -](?=[a-z])/g, '')
     .replace(/(\d+)(?:\.(\d+))?/g, byValue)
     .replace(/([ぁ-ゖ])(-*)/g, byDictionary);
   // Voicing only breaks ties.

@@ -1,6 +1,6 @@
 // The search rule's tests and the filter, as SQL.
 import { UNSET, type Choices } from '@/core/filter';
-import type { Test } from '@/core/search/rule';
+import type { Test } from '@/core/search/tests';
 import { OPTION_KINDS } from '@/core/types';
 import type { Bindable } from '@/db/connection';
 

@@ -1,8 +1,12 @@
 // Which parts a search and a filter give, and in what order.
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 
 import type { PartFilter } from '@/core/filter';
-import type { Search, Test } from '@/core/search/rule';
+import { distanceFrom } from '@/core/search/measurements';
+import type { Search } from '@/core/search/rule';
+import type { Test } from '@/core/search/tests';
 import type { Part, Sort } from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
 
@@ -14,6 +18,8 @@ import { PARTS } from './tables';
 interface Groups {
   /** For each rank, its ids with commas between. */
   groups: (string | null)[];
+  /** The best rank, among those that the filter hides too. */
+  best: number | null;
   hidden: number;
   total: number;
   parts: Part[];
@@ -46,6 +52,7 @@ async function readGroups(
      )
      SELECT json_object(
        'groups', json_array(${groups}),
+       'best', min(rank),
        'hidden', count(*) FILTER (WHERE NOT passes),
        'total', (SELECT count(*) FROM parts),
        'parts', (
@@ -60,22 +67,51 @@ async function readGroups(
 
 const idsOf = (group: string | null | undefined): string[] => group?.split(',') ?? [];
 
+/** By a part's size, or by the measurements in its name where its size has none. */
+async function nearestFirst(sql: Sql, ids: string[], wanted: string): Promise<string[]> {
+  const keys = await firstValue<string>(
+    sql,
+    `SELECT json_group_object(parts.id, json_array(ifnull(options.nameKey, ''), parts.nameKey))
+     FROM parts LEFT JOIN options ON options.id = sizeId
+     WHERE parts.id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  const keysById: Record<string, string[]> = JSON.parse(keys ?? '');
+  const distanceOf = memoize((key: string) => distanceFrom(wanted, key));
+  return sortBy(ids, (id) => keysById[id]?.map(distanceOf).find(Number.isFinite));
+}
+
 export async function findMatches(
   sql: Sql,
   search: Search | undefined,
   request: Request,
-): Promise<Matches> {
-  const { groups, ...rest } = search
+): Promise<Omit<Matches, 'lookalikes'>> {
+  const { groups, best, ...rest } = search
     ? await readGroups(sql, request, search.matches, [search.exact])
     : await readGroups(sql, request, { all: [] }, []);
   const [exact, partial] = [idsOf(groups[0]), idsOf(groups[1])];
-  const matches = { ...rest, exact, partial, closest: [], hidden: search ? rest.hidden : 0 };
-  if (!search?.closest.length || exact.length + partial.length + rest.hidden > 0) return matches;
+  const hasExact = best === 0;
+  const matches = {
+    ...rest,
+    search,
+    exact,
+    partial,
+    hasExact,
+    closest: [],
+    hidden: search ? rest.hidden : 0,
+  };
+  const tried = search?.closest.filter(({ omission }) => omission !== 'word' || best === null);
+  if (!search || !tried?.length || hasExact) return matches;
 
-  const tests = search.closest.map(({ test }) => test);
+  // The matches take the first rank, so that no part stands in two answers.
+  const tests = [search.matches, ...tried.map(({ test }) => test)];
   const near = await readGroups(sql, request, { any: tests }, tests);
-  const closest = search.closest
-    .map(({ leftOut }, rank) => ({ leftOut, ids: idsOf(near.groups[rank]) }))
-    .filter(({ ids }) => ids.length > 0);
+  const closest: Matches['closest'] = [];
+  for (const [place, { leftOut, omission }] of tried.entries()) {
+    const ids = idsOf(near.groups[place + 1]);
+    if (ids.length === 0) continue;
+    const inOrder = omission === 'size' ? await nearestFirst(sql, ids, leftOut.spelled) : ids;
+    closest.push({ leftOut: leftOut.typed, ids: inOrder });
+  }
   return { ...matches, closest, parts: near.parts };
 }

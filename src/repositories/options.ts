@@ -18,7 +18,7 @@ export function listOptions(sql: Sql): Promise<Option[]> {
 }
 
 export async function listKeyedLabels(sql: Sql): Promise<KeyedLabel[]> {
-  const label = "json_object('id', id, 'kind', kind, 'searchKey', searchKey)";
+  const label = "json_object('id', id, 'kind', kind, 'nameKey', nameKey, 'searchKey', searchKey)";
   return JSON.parse(
     (await firstValue<string>(sql, `SELECT json_group_array(${label}) FROM options`)) ?? '',
   );

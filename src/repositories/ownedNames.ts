@@ -2,7 +2,7 @@
 import { fold } from '@/core/folding';
 import { sameKey } from '@/core/sameness';
 import { searchFor } from '@/core/search/rule';
-import { nameKey } from '@/core/search/spelling';
+import { nameKey } from '@/core/search/keys';
 import type { Part } from '@/core/types';
 import type { Sql } from '@/db/connection';
 
@@ -25,7 +25,7 @@ export async function suggestNames(sql: Sql, typed: string): Promise<string[]> {
   if (!search) return [];
   const { source, params } = conditionOf(search.matches);
   const rows = await sql.rows<Pick<Part, 'name'>>(
-    `SELECT name FROM (SELECT name, foldedName, nameKey, searchKey, '' AS noteKey, createdAt FROM parts)
+    `SELECT name FROM (SELECT name, foldedName, searchKey, '' AS noteKey, createdAt FROM parts)
      WHERE ${source} GROUP BY name
      ORDER BY instr(foldedName, ?) = 1 DESC, length(name), max(createdAt) DESC LIMIT ${SUGGESTIONS}`,
     [...params, fold(typed)],

@@ -2,6 +2,7 @@ import type { PartWithHistory } from '@/core/combining';
 import type { PartFilter } from '@/core/filter';
 import type { Direction, Step } from '@/core/ledger';
 import type { Move } from '@/core/ordering';
+import type { Search } from '@/core/search/rule';
 import type {
   Backup,
   Doubt,
@@ -22,7 +23,9 @@ export interface Matches {
   /** Without a search, all that pass the filter. */
   exact: string[];
   partial: string[];
-  /** Only when nothing matches: the parts that would, but for one word. */
+  /** Counting those that the filter hides. */
+  hasExact: boolean;
+  /** Only when nothing is exact: the parts that would, but for one word. */
   closest: { leftOut: string; ids: string[] }[];
   /** The first few of all those, whole, if they were asked for. */
   parts: Part[];
@@ -30,6 +33,9 @@ export interface Matches {
   hidden: number;
   /** All parts, matching or not. */
   total: number;
+  search?: Search;
+  /** The parts that only their note tells from another. */
+  lookalikes: ReadonlySet<string>;
 }
 
 export interface History {

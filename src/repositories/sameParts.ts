@@ -29,6 +29,15 @@ export async function countSameParts(sql: Sql, { id, kind }: Option): Promise<nu
   );
 }
 
+export async function findLookalikes(sql: Sql): Promise<Set<string>> {
+  const groups = `SELECT group_concat(id) FILTER (WHERE note NOT NULL) AS ids FROM parts
+    WHERE sameKey IN (SELECT sameKey FROM parts WHERE note NOT NULL)
+    GROUP BY ${IDENTITY} HAVING count(*) > 1`;
+  return new Set(
+    (await firstValue<string>(sql, `SELECT group_concat(ids) FROM (${groups})`))?.split(','),
+  );
+}
+
 export async function combineParts(
   sql: Sql,
   { makeUuid, now }: Environment,

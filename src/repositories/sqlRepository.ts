@@ -16,7 +16,7 @@ import * as options from './options';
 import { findNamesakes, suggestNames } from './ownedNames';
 import * as parts from './partQueries';
 import type { Catalog, Matches, Repository, WithOptions } from './repository';
-import { combineParts, countSameParts, findSameParts } from './sameParts';
+import { combineParts, countSameParts, findLookalikes, findSameParts } from './sameParts';
 import { savePart } from './savePart';
 import { ensureSettings, readCatalog, savePreferences } from './settings';
 import * as wholeStore from './wholeStore';
@@ -39,9 +39,10 @@ export function createRepository(
 
   // Read for the first search after a write, so that the next ones take one statement.
   let labels: KeyedLabel[] | undefined;
+  let lookalikes: Set<string> | undefined;
   const write = <T>(job: (sql: Sql) => Promise<T>): Promise<T> =>
     queue.write((sql) => {
-      labels = undefined;
+      labels = lookalikes = undefined;
       return job(sql);
     });
 
@@ -54,7 +55,8 @@ export function createRepository(
     const search = isBlank(filter.search)
       ? undefined
       : searchFor(filter.search, (labels ??= await options.listKeyedLabels(sql)));
-    return findMatches(sql, search, { filter, sort, firstParts });
+    lookalikes ??= await findLookalikes(sql);
+    return { ...(await findMatches(sql, search, { filter, sort, firstParts })), lookalikes };
   }
 
   const changeStock = <T extends StockChange>(job: (sql: Sql) => Promise<T>): Promise<T> =>

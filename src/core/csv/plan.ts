@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 
 import { labelKey } from '../folding';
 import { identityKey } from '../sameness';
-import { nameKey } from '../search/spelling';
+import { nameKey } from '../search/keys';
 import { OPTION_KINDS, type CsvPart, type Option } from '../types';
 import type { CsvLayout, CsvRow } from './columns';
 import { rowSorter, sumCheck } from './rowKinds';

@@ -1,32 +1,31 @@
-// The search rule, as tests on a part's keys and labels. SQL runs them on parts, and
-// `searchLabels` on a menu.
-import range from 'lodash/range';
+// The search rule, as tests on a part's keys and labels.
+import sortBy from 'lodash/sortBy';
 
 import { isBlank } from '../fields';
-import { fold } from '../folding';
+import { fold, foldWidth } from '../folding';
 import { OPTION_KINDS, type OptionKind } from '../types';
-import { asPart, asWhole, compoundsOf, joinedWords, type PartKey } from './keys';
-import { otherStemsOf, scriptOf } from './spelling';
-import { termsOf, withoutJoiningKana, type Term } from './terms';
+import { AS_PART, asWhole, type PartKey } from './keys';
+import { spansOf, termsOf, type Span, type Term } from './terms';
+import type { Test } from './tests';
 
 /** More than a row can show, so nothing past it could tell two parts apart. */
-const MAX_SEARCH = 200;
-const LONGEST_COMPOUND = 6;
+const LONGEST_SEARCH = 200;
 /** A longer search that matches nothing was pasted, and no one word is to blame. */
 const MOST_TERMS_FOR_CLOSEST = 10;
-/** The start of a syllable, which an IME shows until the vowel comes. */
-const PENDING_ROMAJI = /^([b-df-hj-np-tv-z])\1?[hsy]?$/;
-
-export type Test =
-  | { key: PartKey; holds: string }
-  | { kind: OptionKind; ids: string[] }
-  | { all: Test[] }
-  | { any: Test[] };
+/** What is left out first. */
+const OMISSIONS = ['size', 'label', 'word'] as const;
 
 export interface KeyedLabel {
   id: string;
   kind: OptionKind;
+  nameKey: string;
   searchKey: string;
+}
+
+export interface Closest {
+  leftOut: Pick<Span, 'typed' | 'spelled'>;
+  omission: (typeof OMISSIONS)[number];
+  test: Test;
 }
 
 export interface Search {
@@ -34,16 +33,16 @@ export interface Search {
   matches: Test;
   /** Of those that match, the exact ones. */
   exact: Test;
-  /** For when nothing matches, best first. */
-  closest: { leftOut: string; test: Test }[];
+  /** For when nothing is exact, best first. */
+  closest: Closest[];
 }
+
+type Reading = { span: Span; test: Test };
 
 const holdsAny = (key: string, needles: string[]): boolean =>
   needles.some((needle) => key.includes(needle));
 
-const inKey = (key: PartKey, needles: string[]): Test => ({
-  any: needles.map((holds) => ({ key, holds })),
-});
+const inKey = (key: PartKey, needles: string[]): Test[] => needles.map((holds) => ({ key, holds }));
 
 function hasLabel(labels: readonly KeyedLabel[]): Test[] {
   return OPTION_KINDS.flatMap((kind) => {
@@ -52,111 +51,80 @@ function hasLabel(labels: readonly KeyedLabel[]): Test[] {
   });
 }
 
-/** The word is somewhere in the name, the labels or the note. */
-function isSomewhere(term: Term, isCutOut: boolean, labels: readonly KeyedLabel[]): Test {
-  // スペーサー finds スペーサ.
-  const word = term.word.replace(/(?<=...)-$/, '');
-  // The T of Tピン is not just any t.
-  const own = isCutOut && /^[a-z]$/.test(word) ? asWhole(word) : asPart(word);
-  const stems = otherStemsOf(term.typed);
-  // 0.6mm is in 0.6×20mm.
-  const side = /^ [\d.]+ (?=[cm]m$)/.exec(word)?.map((number) => `${number}x `) ?? [];
-  const needles = [...own, ...stems.flatMap(asWhole), ...side];
-  return {
+/** Each term is in some span whose test passes. */
+function covering(terms: Term[], readings: Reading[]): Test {
+  const testsOf = (term: Term): Test[] =>
+    readings.filter(({ span }) => span.terms.includes(term)).map(({ test }) => test);
+  return { all: terms.map((term) => ({ any: testsOf(term) })) };
+}
+
+/** The span is somewhere in the name, the labels or the note. */
+function partialReadings(spans: Span[], labels: readonly KeyedLabel[]): Reading[] {
+  const somewhere = (needles: string[]): Test => ({
     any: [
-      // The short key first, which is all that most parts cost.
-      { all: [inKey('nameKey', [word, ...stems, ...side]), inKey('searchKey', needles)] },
+      ...inKey('searchKey', needles),
       ...hasLabel(labels.filter(({ searchKey }) => holdsAny(searchKey, needles))),
-      inKey('noteKey', needles),
+      ...inKey('noteKey', needles),
     ],
-  };
+  });
+  return spans.flatMap((span) =>
+    span.kind ? { span, test: { all: AS_PART[span.kind](span).map(somewhere) } } : [],
+  );
 }
 
-/** Each word, alone or joined with its neighbours, is whole in the name or in a label that the words make up. */
-function isExact(terms: Term[], labels: readonly KeyedLabel[]): Test {
-  const words = terms.map(({ word }) => word);
-  const spans = [
-    ...words.map((_, place) => [place, place] as const),
-    ...compoundsOf(words, LONGEST_COMPOUND),
-  ].map(([first, last]) => {
-    const text = words.slice(first, last + 1).join('');
-    return { first, last, text, needles: asWhole(text) };
+/** The span is whole in the name, or in a label that the search makes up. */
+function wholeReadings(spans: Span[], labels: readonly KeyedLabel[]): Reading[] {
+  const wholes = spans
+    .filter(({ isCompound }) => isCompound)
+    .map((span) => ({ span, needles: asWhole(span.spelled) }));
+  const longestFirst = sortBy(wholes, ({ span }) => -span.spelled.length);
+  const madeUp = labels.filter(({ nameKey, searchKey }) => {
+    const inside = longestFirst.filter(({ needles }) => holdsAny(searchKey, needles));
+    return inside.reduce((rest, { span }) => rest.replaceAll(span.spelled, ''), nameKey) === '';
   });
-
-  const madeUp = labels.flatMap((label) => {
-    const inside = spans.filter(({ needles }) => holdsAny(label.searchKey, needles));
-    if (inside.length === 0) return [];
-    const longestFirst = inside.map(({ text }) => text).sort((a, b) => b.length - a.length);
-    const rest = longestFirst.reduce(
-      (left, text) => left.replaceAll(text, ''),
-      joinedWords(label.searchKey),
-    );
-    return rest === '' ? { label, inside } : [];
+  return wholes.map(({ span, needles }) => {
+    const inLabels = hasLabel(madeUp.filter(({ searchKey }) => holdsAny(searchKey, needles)));
+    return { span, test: { any: [...inLabels, ...inKey('searchKey', needles)] } };
   });
-
-  return {
-    all: range(words.length).map((place) => {
-      const covers = ({ first, last }: (typeof spans)[number]): boolean =>
-        first <= place && place <= last;
-      return {
-        any: [
-          ...hasLabel(madeUp.filter(({ inside }) => inside.some(covers)).map(({ label }) => label)),
-          inKey(
-            'searchKey',
-            spans.filter(covers).flatMap(({ needles }) => needles),
-          ),
-        ],
-      };
-    }),
-  };
 }
 
-/** What could be the one word too many: a term, or a stretch that was cut into several. Last first. */
-function omissionsOf(terms: Term[]): Term[][] {
-  const stretches = [...new Set(terms.map(({ stretch }) => stretch))].reverse();
-  return stretches.flatMap((stretch) => {
-    const own = terms.filter((term) => term.stretch === stretch);
-    return own.length > 1 ? [...own.map((term) => [term]).reverse(), own] : [own];
-  });
+function omissionOf(span: Span, labels: readonly KeyedLabel[]): Closest['omission'] | undefined {
+  const kinds = labels.filter(({ nameKey }) => nameKey === span.spelled).map(({ kind }) => kind);
+  if (span.kind === 'measurement' || kinds.includes('size')) return 'size';
+  if (kinds.length > 0) return 'label';
+  return span.isWord ? 'word' : undefined;
 }
 
 /** Undefined for a blank search. `labels` are all those that the user owns. */
 export function searchFor(typed: string, labels: readonly KeyedLabel[]): Search | undefined {
   if (isBlank(typed)) return undefined;
-  const search = typed.trim().slice(0, MAX_SEARCH);
+  const text = foldWidth(typed.trim().slice(0, LONGEST_SEARCH));
   const terms = termsOf(
-    search,
-    labels.map(({ searchKey }) => joinedWords(searchKey)),
+    text,
+    labels.map(({ nameKey }) => nameKey),
   );
-  const inName: Test = { key: 'foldedName', holds: fold(search) };
-  if (terms.length === 0) return { matches: inName, exact: { any: [] }, closest: [] };
+  const needed = terms.filter(({ isOptional }) => !isOptional);
+  const inName: Test = { key: 'foldedName', holds: fold(text) };
+  if (needed.length === 0) return { matches: inName, exact: { any: [] }, closest: [] };
 
-  const isCutOut = (term: Term): boolean =>
-    terms.filter(({ stretch }) => stretch === term.stretch).length > 1;
-  const [before, last] = [terms.at(-2), terms.at(-1)];
-  const isPending =
-    last &&
-    before?.stretch === last.stretch &&
-    scriptOf(before.word) !== 'other' &&
-    PENDING_ROMAJI.test(last.typed);
-  const needed = (isPending ? terms.slice(0, -1) : terms)
-    .flatMap((term) => (isCutOut(term) ? withoutJoiningKana(term) : term))
-    .map((term) => ({
-      term,
-      test: isSomewhere(term, isCutOut(term), labels),
-    }));
-
-  const omissions =
-    terms.length > MOST_TERMS_FOR_CLOSEST ? [] : omissionsOf(needed.map(({ term }) => term));
+  const spans = spansOf(text, terms);
+  const partial = partialReadings(spans, labels);
+  const closest = (terms.length > MOST_TERMS_FOR_CLOSEST ? [] : spans).flatMap((leftOut) => {
+    const omission = omissionOf(leftOut, labels);
+    const kept = needed.filter((term) => !leftOut.terms.includes(term));
+    // A single letter is in nearly everything.
+    const isTelling = !/^[a-z]?$/i.test(
+      kept.map(({ start, end }) => text.slice(start, end)).join(''),
+    );
+    return omission && isTelling ? { leftOut, omission, test: covering(kept, partial) } : [];
+  });
   return {
-    matches: { any: [{ all: needed.map(({ test }) => test) }, inName] },
-    exact: isExact(terms, labels),
-    closest: omissions.flatMap((omitted) => {
-      const kept = needed.filter(({ term }) => !omitted.includes(term));
-      // A single letter is in nearly everything.
-      if (/^[a-z]?$/.test(kept.map(({ term }) => term.word).join(''))) return [];
-      const leftOut = omitted.map((term) => term.typed).join('');
-      return { leftOut, test: { all: kept.map(({ test }) => test) } };
-    }),
+    matches: { any: [covering(needed, partial), inName] },
+    exact: covering(terms, wholeReadings(spans, labels)),
+    closest: sortBy(
+      closest.reverse(),
+      ({ omission }) => OMISSIONS.indexOf(omission),
+      ({ leftOut }) => leftOut.terms.length,
+    ),
   };
 }

@@ -1,63 +1,109 @@
-// Cuts what was typed into the words to look for.
-import { SCRIPT_RUN, scriptOf, SEPARATORS, tidy, wordsOf } from './spelling';
+// Cuts a search into terms. A cut only adds readings, since every span of terms is tried as well.
+import range from 'lodash/range';
 
-const MAX_TERMS = 24;
+import { spell } from './keys';
+import { canJoin, SEPARATOR, tokensOf, type Piece, type Token } from './tokens';
 
-/** What a label's edge never falls inside: a measurement, a Latin word, or a syllable. */
-const UNCUTTABLE =
-  /\d(?:[\d./×]*\d)?(?:mm|cm)?|[a-z]+|[^][ぁぃぅぇぉゃゅょァィゥェォャュョー\u3099-\u309c-]*/giu;
+const TOKENS_READ = 24;
+const CUTS_TRIED = 8;
+const LONGEST_COMPOUND = 6;
 
+/** What a cut never falls inside: a number, a Latin word, or a syllable. */
+const UNCUTTABLE = /\d+|[a-z]+|[^][ぁぃぅぇぉゃゅょァィゥェォャュョー\u3099-\u309c-]*/giu;
 /** As in ゴールドの丸カン and 白いパール. */
-const JOINING_KANA = /^[のい](?![ぁ-ゖー])|(?<=[ァ-ー])の$/;
+const JOINING_KANA = /(?<=[^\sぁ-ゖ])[のい](?=[^\sぁ-ゖー])/g;
+/** The start of a syllable, which an IME shows until the vowel comes. */
+const PENDING_ROMAJI = /(?<=[ぁ-鿿])([b-df-hj-np-tv-z])\1?[hsy]?$/g;
 
 export interface Term {
-  /** As it was typed. */
-  typed: string;
-  word: string;
-  /** Which of the stretches between spaces and commas it was cut from. */
-  stretch: number;
+  start: number;
+  end: number;
+  /** The token that it is, or was cut from. */
+  token: Token;
+  /** A partial match does without it. */
+  isOptional: boolean;
 }
 
-const spelled = (text: string): string => wordsOf(text).join('');
-const endsOf = (text: string, pattern: RegExp): number[] =>
-  Array.from(text.matchAll(pattern), (found) => found.index + found[0].length);
+/** Terms that stand side by side, read as one. */
+export interface Span extends Piece {
+  terms: Term[];
+  typed: string;
+  /** The kind that it has as a whole, if it has one. */
+  kind?: Token['kind'];
+  /** It may be written as one word. */
+  isCompound: boolean;
+  /** It is one term, or all that stands between two spaces or commas. */
+  isWord: boolean;
+}
 
-/** Where the labels that occur in the stretch start and end. */
-function labelEdges(stretch: string, labels: readonly string[]): number[] {
-  const whole = spelled(stretch);
+const piecesOf = (tokens: Token[]): Piece[] => tokens.flatMap(({ pieces }) => pieces);
+
+/** Where, inside a token, one of the labels starts or ends. */
+function labelEdges(text: string, tokens: Token[], labels: readonly string[]): number[] {
+  const whole = spell(piecesOf(tokens));
   const edges = new Set<number>();
-  for (const label of labels.filter(Boolean)) {
-    for (let at = whole.indexOf(label); at >= 0; at = whole.indexOf(label, at + 1)) {
+  for (const label of labels) {
+    for (let at = whole.indexOf(label); label && at >= 0; at = whole.indexOf(label, at + 1)) {
       edges.add(at).add(at + label.length);
     }
   }
-  if (edges.size === 0) return [];
-  return endsOf(stretch, UNCUTTABLE).filter((end) =>
-    edges.has(spelled(stretch.slice(0, end)).length),
+  return tokens.flatMap(({ kind, script, start, end }, place) => {
+    if (edges.size === 0 || (kind !== 'code' && script === 'other')) return [];
+    const before = tokens.slice(0, place);
+    return [...text.slice(start, end).matchAll(UNCUTTABLE)]
+      .map(({ index }) => start + index)
+      .filter(
+        (cut) =>
+          cut > start &&
+          edges.has(spell(piecesOf([...before, ...tokensOf(text.slice(start, cut))])).length),
+      );
+  });
+}
+
+/** `text` is in plain width. `labels` are those that the user owns, as `nameKey` gives them. */
+export function termsOf(text: string, labels: readonly string[]): Term[] {
+  const tokens = tokensOf(text).slice(0, TOKENS_READ);
+  const optional = new Map(
+    [...text.matchAll(JOINING_KANA), ...text.matchAll(PENDING_ROMAJI)].map((found) => [
+      found.index,
+      found.index + found[0].length,
+    ]),
   );
+  const cuts = [...new Set([...[...optional].flat(), ...labelEdges(text, tokens, labels)])]
+    .slice(0, CUTS_TRIED)
+    .sort((a, b) => a - b);
+  return tokens.flatMap((token) => {
+    const starts = [token.start, ...cuts.filter((cut) => token.start < cut && cut < token.end)];
+    return starts
+      .map((start, place) => ({ start, end: starts[place + 1] ?? token.end }))
+      .filter(({ start, end }) => tokensOf(text.slice(start, end)).length > 0)
+      .map(({ start, end }) => ({ start, end, token, isOptional: optional.get(start) === end }));
+  });
 }
 
-/** Japanese is typed without spaces, so a change of script or the edge of a label parts it too. */
-function cut(stretch: string, labels: readonly string[]): string[] {
-  const scriptEnds = endsOf(stretch, SCRIPT_RUN);
-  if (scriptEnds.length === 1 && scriptOf(stretch) === 'other') return [stretch];
-  const ends = [...new Set([...scriptEnds, ...labelEdges(stretch, labels)])].sort((a, b) => a - b);
-  return ends.map((end, index) => stretch.slice(ends[index - 1], end));
-}
-
-/** Nothing, where the term only joins two others. */
-export function withoutJoiningKana(term: Term): Term[] {
-  const typed = term.typed.replace(JOINING_KANA, '');
-  return typed ? [{ ...term, typed, word: spelled(typed) }] : [];
-}
-
-/** `labels` are those that the user owns, as `nameKey` gives them. */
-export function termsOf(search: string, labels: readonly string[]): Term[] {
-  return tidy(search)
-    .split(SEPARATORS)
-    .flatMap((text, stretch) =>
-      cut(text, labels).map((typed) => ({ typed, word: spelled(typed), stretch })),
-    )
-    .filter(({ word }) => word !== '')
-    .slice(0, MAX_TERMS);
+/** The shortest first. */
+export function spansOf(text: string, all: Term[]): Span[] {
+  const spans = range(1, all.length + 1).flatMap((length) =>
+    range(all.length - length + 1).map((first) => all.slice(first, first + length)),
+  );
+  const stretches = text.split(SEPARATOR);
+  return spans
+    .filter((terms) => new Set(terms.map(({ token }) => token)).size <= LONGEST_COMPOUND)
+    .map((terms) => {
+      const typed = text.slice(terms[0]?.start, terms.at(-1)?.end);
+      const tokens = tokensOf(typed);
+      const pieces = piecesOf(tokens);
+      const eachPair = (holds: (a: Term, b: Term) => boolean): boolean =>
+        terms.slice(1).every((term, place) => holds(terms[place] ?? term, term));
+      const isOneKind = tokens.length === 1 || tokens.every(({ kind }) => kind === 'code');
+      return {
+        terms,
+        typed,
+        literal: pieces.map(({ literal }) => literal).join(''),
+        spelled: spell(pieces),
+        kind: isOneKind ? tokens[0]?.kind : undefined,
+        isCompound: eachPair((a, b) => canJoin(a.token, b.token)),
+        isWord: tokens.length === 1 || stretches.includes(typed),
+      };
+    });
 }

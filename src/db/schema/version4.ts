@@ -6,6 +6,8 @@ import type { Sql } from '../connection';
 const CHANGES = `
   ALTER TABLE parts ADD COLUMN sameKey TEXT NOT NULL DEFAULT '';
   CREATE INDEX parts_by_same_key ON parts (sameKey);
+  CREATE INDEX parts_with_note ON parts (sameKey) WHERE note NOT NULL;
+  ALTER TABLE options ADD COLUMN nameKey TEXT NOT NULL DEFAULT '';
 
   ALTER TABLE movements ADD COLUMN unit TEXT
     CHECK (unit IN ('g', 'cm', 'm', 'pair', 'pack', 'strand'));

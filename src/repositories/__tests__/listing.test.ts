@@ -23,7 +23,14 @@ const customIds = async () => (await find({}, 'custom')).exact;
 const names = async (filter = {}, sort = 'name') =>
   (await repository.listParts({ ...NO_FILTER, ...filter }, sort)).map((part) => part.name);
 
-test.each(cases.nameOrder.map((order) => [order]))('names sort as %j', async (order) => {
+test.each(
+  [
+    ...cases.nameOrder,
+    ['DB 010', 'DB0200', 'DB-201', 'DB2031', 'DB-2035'],
+    ['Cord .5mm', 'Cord 1 mm', 'Cord2mm'],
+    ['シルバー 3mm', 'シルバー4mm', 'シルバー #5'],
+  ].map((order) => [order]),
+)('names sort as %j', async (order) => {
   for (const name of [...order].reverse()) await add(name);
   expect(await names()).toEqual(order);
 });

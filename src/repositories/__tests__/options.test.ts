@@ -60,7 +60,7 @@ test('options keep the order that the user gives them', async () => {
 
 test.each([
   ['6mm 10mm 3mm 4mm', '3mm 4mm 6mm 10mm'],
-  ['1cm 2mm 12mm 1" 0.5センチ 3cm 1×2cm', '2mm 0.5センチ 1cm 1×2cm 12mm 1" 3cm'],
+  ['1cm 2mm 12mm 1” 0.5センチ 3cm 1×2cm', '2mm 0.5センチ 1cm 1×2cm 12mm 1” 3cm'],
   ['丸小 6mm 丸大 0.7mm SS12 SS8', '丸小 0.7mm 6mm SS8 SS12 丸大'],
 ])('sizes added as %s stand as %s', async (added, order) => {
   for (const label of added.split(' ')) await create('size', label);

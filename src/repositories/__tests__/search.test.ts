@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { NO_FILTER } from '@/core/filter';
 import { searchLabels } from '@/core/search/labels';
 import { SORTS } from '@/core/types';
+import nearAnswers from '@/testing/fixtures/search-near.json';
 import answers from '@/testing/fixtures/search.json';
 import cases from '@/testing/fixtures/text.json';
 import vocabulary from '@/testing/fixtures/vocabulary.json';
@@ -40,9 +41,10 @@ const MORE_ANSWERS = {
   '丸かん ごーるど ５ミリ': { exact: [1] },
   'gold antique 14 mm': { exact: [2] },
   '丸カン 0.7 x 4mm': { exact: [0] },
-  '丸カン 4mm': { partial: [0] },
+  '丸カン 4mm': { partial: [0], closest: [1] },
   'jumpring gold': { exact: [3], partial: [2] },
-  'delica db 2': { exact: [9] },
+  'delica db 2': { exact: [9], partial: [7, 8] },
+  DB02: { exact: [9], partial: [8] },
   'DB-22': { exact: [7] },
   'drawer a-1': { partial: [4] },
   星チャームS: { exact: [15] },
@@ -62,11 +64,50 @@ test.each([...Object.entries(answers.results), ...Object.entries(MORE_ANSWERS)])
   },
 );
 
+test.each(Object.entries(nearAnswers.results))('%s gives %j', async (search, expected) => {
+  const { either, exact = [], partial = [], closestFirst = [] } = expected;
+  const found = await (await own(nearAnswers.parts))(search);
+  if (either) expect([...found.exact, ...found.partial]).toEqual(either);
+  else expect(found).toMatchObject({ exact, partial });
+  expect(found.closest.slice(0, closestFirst.length)).toEqual(closestFirst);
+  expect(found.closest.filter((place) => found.partial.includes(place))).toEqual([]);
+});
+
+test('a size is left out first, then a label, and another word only if nothing is partial', async () => {
+  const search = await own([
+    { name: 'Bead', color: 'Gold', size: '5mm' },
+    { name: 'Ring', color: 'Red', size: '5mm' },
+    { name: 'Ring', color: 'Gold', size: '4mm' },
+  ]);
+  expect(await search('5mm gold ring')).toMatchObject({
+    closest: [2, 1, 0],
+    leftOut: ['5mm', 'gold', 'ring'],
+  });
+  await repository.savePart(partInput('Golden ring 5mm'));
+  expect((await search('5mm gold ring')).leftOut).toEqual(['5mm', 'gold']);
+});
+
 const MORE_SEARCHES = [
   { name: 'Square drop', finds: ['squaredrop', 'square-drop'], misses: ['red'] },
   { name: 'Gold Silverlined', finds: ['silver-lined', 'silver lined'], misses: [] },
   { name: '5328 4mm', finds: ['#5328', '4 mm', '4.0mm', '4ミリ'], misses: ['84', '53284'] },
-  { name: 'DB0200', finds: ['b0', 'db0', '020'], misses: ['db2000', 'db20'] },
+  {
+    name: 'DB0200',
+    finds: ['b0', 'db0', '020', 'db20', 'db-02'],
+    misses: ['db2000', 'db0020', 'dbs200'],
+  },
+  {
+    name: 'Toho TR112100M',
+    finds: ['TR-11-2100', 'tr 11 2100', 'tr-11-2100-m'],
+    misses: ['tr-21'],
+  },
+  {
+    name: '丸カン 線径0.7mm×外径4mm',
+    finds: ['0.7x4mm', '丸カン 4'],
+    misses: ['0.7x5mm', 'いt', 'のr'],
+  },
+  { name: 'Head pin 2” 1/2in', finds: ['2 inch', 'pin 2"', '12.7mm'], misses: ['2mm'] },
+  { name: 'Seed 11/0', finds: ['11 seed'], misses: ['1/0 seed'] },
   { name: 'Wire 0.2mm', finds: ['.2mm wire', '0.20mm'], misses: ['2mm wire'] },
   {
     name: 'チェコ・ファイヤー ポリッシュ',
@@ -242,4 +283,94 @@ test('a part is exact for its own name, colour and size, and never with another 
     ),
     { seed: 20270106, numRuns: 250 },
   );
+});
+
+describe('on generated parts', () => {
+  const joined = (units, minLength, maxLength) =>
+    fc.array(fc.constantFrom(...units), { minLength, maxLength }).map((all) => all.join(''));
+  const word = fc
+    .oneof(
+      joined('ber ri es s le af ro se gla ch x in'.split(' '), 2, 4).filter(
+        (one) => !/^(in|x$)/.test(one),
+      ),
+      joined('ダ イ ヤ ヤー カッ ト ア カ ヴィ ン ファ ー の い'.split(' '), 2, 5).filter(
+        (one) => one[0] !== 'ー',
+      ),
+      joined([...'丸金古美小'], 1, 3),
+    )
+    .map((one) => [one]);
+  const digits = joined([...'00129'], 1, 4);
+  const code = fc
+    .tuple(
+      fc.constantFrom([], ['DB'], ['PC']),
+      fc.array(digits, { minLength: 1, maxLength: 2 }),
+      fc.constantFrom([], ['G']),
+    )
+    .map((pieces) => pieces.flat());
+  const joiner = fc.constantFrom('', '-', ' ');
+
+  test('a part is found by the start of any word or code, however joined, alone or with another', async () => {
+    const part = fc.record({
+      tokens: fc.tuple(word, code, word),
+      field: fc.constantFrom('name', 'note', 'color'),
+      joiners: fc.tuple(joiner, joiner),
+    });
+    await fc.assert(
+      fc.asyncProperty(
+        part,
+        fc.nat(2),
+        fc.nat(),
+        async ({ tokens, field, joiners }, place, cut) => {
+          repository = new MemoryStorage().open();
+          const [stored, typed] = joiners.map((one) => tokens.map((pieces) => pieces.join(one)));
+          const rest = stored.slice(1).join(' ');
+          const search = await own([
+            field === 'name' ? { name: stored.join(' ') } : { name: stored[0], [field]: rest },
+          ]);
+          const start = typed[place].slice(0, 1 + (cut % typed[place].length));
+          const other = typed[place === 0 ? 2 : 0];
+          for (const text of [start, `${other} ${start}`, `${start} ${other}`]) {
+            const { exact, partial } = await search(text);
+            expect([text, ...exact, ...partial]).toEqual([text, 0]);
+          }
+        },
+      ),
+      { seed: 20270106, numRuns: 400 },
+    );
+  });
+
+  test('adding a label never loses a match, or makes an exact one partial', async () => {
+    const parts = fc.array(fc.tuple(word, fc.oneof(word, code), word), {
+      minLength: 1,
+      maxLength: 5,
+    });
+    let matched = 0;
+    await fc.assert(
+      fc.asyncProperty(
+        parts,
+        joiner,
+        fc.array(fc.tuple(fc.nat(), fc.nat(2)), { minLength: 1, maxLength: 3 }),
+        async (owned, gap, cuts) => {
+          repository = new MemoryStorage().open();
+          const texts = owned.map((tokens) => tokens.map((pieces) => pieces.join('')));
+          const search = await own(texts.map(([a, b, color]) => ({ name: `${a} ${b}`, color })));
+          const text = texts[0].toReversed().join(gap);
+          let before = await search(text);
+          for (const [at, length] of cuts) {
+            const label = text.substr(at % text.length, length + 1);
+            await repository.ensureOption('size', { label: label.trim() || 'S', hex: null });
+            const after = await search(text);
+            expect(after.exact).toEqual(expect.arrayContaining(before.exact));
+            expect([...after.exact, ...after.partial]).toEqual(
+              expect.arrayContaining(before.partial),
+            );
+            matched += before.exact.length + before.partial.length;
+            before = after;
+          }
+        },
+      ),
+      { seed: 20270106, numRuns: 300 },
+    );
+    expect(matched).toBeGreaterThan(300);
+  });
 });

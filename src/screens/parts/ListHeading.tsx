@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { leftOutOf, NO_MATCHES } from '@/store/listRows';
+import { leftOutOf, NO_MATCHES, ONLY_PARTIAL } from '@/store/listRows';
 import { AppText } from '@/ui/components/AppText';
 import { space } from '@/ui/theme';
 
@@ -31,7 +31,9 @@ export function ListHeading({ row }: { row: string }): ReactElement {
       bold
       style={styles.heading}
     >
-      {word ? t('parts.closest', { word }) : t('parts.partial')}
+      {word
+        ? t('parts.closest', { word })
+        : t(row === ONLY_PARTIAL ? 'parts.onlyPartial' : 'parts.partial')}
     </AppText>
   );
 }
