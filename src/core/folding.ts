@@ -33,6 +33,8 @@ export function foldShapes(text: string): string {
 
 /** Takes out the differences between characters that search and sort ignore. */
 export function fold(text: string): string {
+  // Most words, and far quicker.
+  if (/^\w*$/.test(text)) return text.toLowerCase();
   // Decomposing would turn some quotes and these marks into a space and a mark, or two marks.
   const decomposed = foldShapes(text)
     .replace(/゛/g, '\u3099')

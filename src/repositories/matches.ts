@@ -6,7 +6,7 @@ import sortBy from 'lodash/sortBy';
 import type { PartFilter } from '@/core/filter';
 import { distanceFrom } from '@/core/search/measurements';
 import type { Search } from '@/core/search/rule';
-import type { Test } from '@/core/search/tests';
+import { anyOf, type Test } from '@/core/search/tests';
 import type { Part, Sort } from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
 
@@ -104,8 +104,8 @@ export async function findMatches(
   if (!search || !tried?.length || hasExact) return matches;
 
   // The matches take the first rank, so that no part stands in two answers.
-  const tests = [search.matches, ...tried.map(({ test }) => test)];
-  const near = await readGroups(sql, request, { any: tests }, tests);
+  const tests = tried.map(({ test }) => test);
+  const near = await readGroups(sql, request, anyOf(tests), [search.matches, ...tests]);
   const closest: Matches['closest'] = [];
   for (const [place, { leftOut, omission }] of tried.entries()) {
     const ids = idsOf(near.groups[place + 1]);
