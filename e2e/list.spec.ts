@@ -123,7 +123,7 @@ test('a search has exact, partial and closest answers, and says what a filter hi
     ),
   );
   await app.id('search').fill('丸カン シルバー 6mm');
-  await expect(app.id('closest-parts')).toHaveText('Closest parts, without “6mm”');
+  await expect(app.id('closest-parts')).toHaveText('Matches everything except “6mm”');
   await expectHeadingBetween(
     app,
     'closest-parts',
@@ -187,13 +187,13 @@ for (const [width, height, rows] of [
     }
   });
 
-  test(`at ${width} px only a category is ever cut`, async ({ app, page }) => {
+  test(`at ${width} px no label is cut`, async ({ app, page }) => {
     await page.setViewportSize({ width, height });
     const name = 'チェコビーズ ファイヤーポリッシュ ラウンドカット クリスタル ラスター AB No.60020';
     const [category, color] = ['Earring findings and ear wires', 'Transparent light sapphire AB'];
     await app.load(backupOf([name, 0, category, color, '線径0.7mm×外径4mm']));
     await expect(app.row(name)).toContainText(`${color} · 線径0.7mm×外径4mm`);
-    expect([[], [category]]).toContainEqual(await cutTexts(app.id('part-row')));
+    expect(await cutTexts(app.id('part-row'))).toEqual([]);
 
     await app.id('tab-lists').tap();
     await app.id('segment-color').tap();
@@ -226,4 +226,32 @@ test('many active filters wrap, and a choice found by search stays in view', asy
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(colors.length);
   await app.finishSheet('filter-apply');
   await expect(app.id('active-filter').last()).toBeInViewport({ ratio: 1 });
+});
+
+test('rows of several heights hold their places when the list scrolls back after a jump', async ({
+  app,
+}) => {
+  const long = ' in a name that is long enough for a second line';
+  await app.load(
+    backupOf(...Array.from({ length: 300 }, (_, i) => [`Part ${i}${i % 3 ? '' : long}`, 5])),
+  );
+  await app.scrollToRow(150);
+  const shifts = await (
+    await app.scroller()
+  ).evaluate(async (list) => {
+    const rest = () => new Promise((resolve) => setTimeout(resolve, 150));
+    const inView = (row) =>
+      row.getBoundingClientRect().top > 200 && row.getBoundingClientRect().top < 500;
+    const all = [];
+    for (let step = 0; step < 20; step++) {
+      await rest();
+      const row = [...list.querySelectorAll('[data-testid=part-row]')].find(inView);
+      const { top } = row.getBoundingClientRect();
+      list.scrollTop -= 100;
+      await rest();
+      all.push(Math.round(row.getBoundingClientRect().top - top));
+    }
+    return all;
+  });
+  expect(shifts).toEqual(Array(20).fill(100));
 });

@@ -183,7 +183,6 @@ export const en = {
     noMatches: 'No matching parts',
     noMatchesHint: 'Try a shorter search or fewer filters.',
     clearFilters: 'Clear filters',
-    allUnset: 'Color, size, category: Unset',
     updated: 'Updated',
     hiddenArrival: 'Your search or filter hides “{{name}}”.',
   },

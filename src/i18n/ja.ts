@@ -186,7 +186,6 @@ export const ja: Translated<Messages> = {
     noMatches: '該当するパーツがありません',
     noMatchesHint: 'キーワードを短くするか、条件を減らしてみてください。',
     clearFilters: '絞り込みを解除',
-    allUnset: '色・サイズ・カテゴリ：未設定',
     updated: '更新日',
     hiddenArrival: '検索・絞り込み中のため、「{{name}}」は一覧に表示されません。',
   },

@@ -18,7 +18,7 @@ const SCREENFUL = 14;
 const BLOCK = 40;
 
 /** The order of the rows. It changes only when the list settles, so rows hold still under taps. */
-export interface Listing extends Pick<Matches, 'hidden' | 'total'> {
+export interface Listing extends Pick<Matches, 'hidden' | 'total' | 'search' | 'lookalikes'> {
   query: ListQuery;
   /** Of parts and of headings. */
   ids: string[];
@@ -66,11 +66,19 @@ export class PartListing {
       await this.cache.load(rows.slice(first, first + SCREENFUL).filter(isPartRow));
       if (request !== this.requests) return;
       if (this.arriving === arriving) this.arriving = undefined;
-      const { hidden, total } = matches;
+      const { hidden, total, search, lookalikes } = matches;
       this.state.update((old) => {
         // The same array for the same order: a new one would end a drag.
         const ids = old.listing && isEqual(old.listing.ids, rows) ? old.listing.ids : rows;
-        const listing = { query, ids, hidden, total, matchCount: countMatches(matches) };
+        const listing = {
+          query,
+          ids,
+          hidden,
+          total,
+          search,
+          lookalikes,
+          matchCount: countMatches(matches),
+        };
         const isSame = old.listing?.query === query && isEqual(old.listing, listing);
         return isSame && !arrival ? old : { listing, arrival };
       });

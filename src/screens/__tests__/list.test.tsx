@@ -1,4 +1,4 @@
-import { names, press, renderApp, row, settle, type } from '@/testing/jest/renderApp';
+import { names, press, renderApp, row, settle, texts, type } from '@/testing/jest/renderApp';
 import { selectionAsync } from 'expo-haptics';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { checkBackup } from '@/core/backup/check';
 import { emitAppState } from '@/testing/jest/appState';
-import { sampleBackup } from '@/testing/sampleData';
+import { csvPart, sampleBackup } from '@/testing/sampleData';
 
 import { describeAttributes } from '../stock/attributes';
 
@@ -103,4 +103,34 @@ test('a filtered list offers no way to reorder', async () => {
   await press('filter-apply');
   expect(screen.queryByTestId('drag-handle')).toBeNull();
   expect(screen.getByLabelText(/^B,/).props.accessibilityActions).toBeUndefined();
+});
+
+const owning = (...parts) =>
+  renderApp({}, (_, repository) =>
+    repository.addCsvParts(parts.map((part) => ({ ...csvPart(part.name, 1), ...part }))),
+  );
+
+test('a row that matches by its note shows that line, and the nearest size follows', async () => {
+  await owning(
+    { name: 'Clasp', note: 'From the fair\nfits 8mm jump ring' },
+    { name: 'Jump ring', size: '6mm', note: 'Drawer A' },
+  );
+  expect(texts('row-note')).toEqual([]);
+  await type('search', 'jump ring 8mm');
+  expect(names()).toEqual(['Clasp', 'Jump ring']);
+  expect(texts('row-note')).toEqual(['fits 8mm jump ring']);
+  expect(screen.getByTestId('partial-matches')).toHaveTextContent(/^No exact match/);
+  expect(screen.getByTestId('closest-parts')).toHaveTextContent('Matches everything except “8mm”');
+  await type('search', 'clasp');
+  expect(texts('row-note')).toEqual([]);
+});
+
+test('rows that would read the same show their notes, and say Unset once', async () => {
+  await owning(
+    { name: 'Spacer', note: 'Drawer A' },
+    { name: 'Spacer', note: 'Travel kit' },
+    { name: 'Spacer', color: 'Gold', note: 'Bench' },
+  );
+  expect(texts('row-note')).toEqual(['Drawer A', 'Travel kit']);
+  expect(texts('part-row').map((text) => text.match(/Unset/g).length)).toEqual([1, 1, 1]);
 });

@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
+import memoize from 'lodash/memoize';
 import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canReorder } from '@/core/filter';
 import { moveBetween } from '@/core/ordering';
+import { matchedNoteLines } from '@/core/search/noteLines';
+import type { Part } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useOptionsById } from '@/hooks/useOptions';
 import { useReport } from '@/hooks/useSubmit';
 import { useTap } from '@/hooks/useTap';
+import { formatDay } from '@/i18n/format';
 import { isPartRow } from '@/store/listRows';
 import type { Listing } from '@/store/partListing';
 import { announce } from '@/ui/announce';
@@ -15,7 +19,7 @@ import { ReorderableList, type RowDrag } from '@/ui/list/ReorderableList';
 import { nudgedIndex } from '@/ui/moveActions';
 
 import { ListHeading } from './ListHeading';
-import { PartRow, type RowKit } from './PartRow';
+import { PartRow, ShownNoteContext, type RowKit } from './PartRow';
 import type { RowLayout } from './rowLayout';
 
 const typeOf = (id: string): string => (isPartRow(id) ? 'part' : 'heading');
@@ -34,7 +38,7 @@ interface Props {
 
 export const PartList = memo(function PartList(props: Props): ReactElement {
   const { listing, layout, arrival, onAdjust } = props;
-  const { ids, query } = listing;
+  const { ids, query, search, lookalikes } = listing;
   const { t } = useTranslation();
   const inventory = useInventory();
   const options = useOptionsById();
@@ -58,7 +62,14 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
       const index = move(id, (from) => nudgedIndex(from, nudge));
       if (index !== null) announce(t('common.moved', { position: index + 1 }));
     };
-    return { t, options, layout, onOpen: openPart, onTap, onAdjust, onNudge };
+    const dayOf = memoize(
+      (iso: string) => {
+        const shown = formatDay(t, iso);
+        return { shown, spoken: `${t('parts.updated')} ${shown}` };
+      },
+      (iso) => new Date(iso).toDateString() + new Date().getFullYear(),
+    );
+    return { t, options, layout, dayOf, onOpen: openPart, onTap, onAdjust, onNudge };
   }, [t, options, layout, onTap, onAdjust, move]);
 
   const renderRow = useCallback(
@@ -67,20 +78,35 @@ export const PartList = memo(function PartList(props: Props): ReactElement {
     [kit],
   );
 
+  const shownNote = useCallback(
+    (part: Part) =>
+      (lookalikes.has(part.id) ? [part.note] : search ? matchedNoteLines(search, part) : []).join(
+        '\n',
+      ),
+    [search, lookalikes],
+  );
+
   const follow = useCallback((topRow: number) => inventory.showRow(topRow), [inventory]);
+
+  // Headings are low, so they don't count.
+  const screenful =
+    layout.rowsInView + ids.slice(0, layout.rowsInView * 2).filter((id) => !isPartRow(id)).length;
 
   useEffect(() => inventory.readAhead(), [inventory, ids]);
 
   return (
-    <ReorderableList
-      ids={ids}
-      typeOf={typeOf}
-      renderRow={renderRow}
-      footerHeight={props.footerHeight}
-      topFor={query}
-      target={arrival}
-      onScroll={follow}
-      onMove={canReorder(query) ? (id, to) => move(id, () => to) : undefined}
-    />
+    <ShownNoteContext value={shownNote}>
+      <ReorderableList
+        ids={ids}
+        typeOf={typeOf}
+        renderRow={renderRow}
+        footerHeight={props.footerHeight}
+        topFor={query}
+        target={arrival}
+        onScroll={follow}
+        onMove={canReorder(query) ? (id, to) => move(id, () => to) : undefined}
+        screenful={screenful}
+      />
+    </ShownNoteContext>
   );
 });

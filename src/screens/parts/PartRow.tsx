@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { createContext, memo, use, type ReactElement } from 'react';
+import { View, type TextStyle } from 'react-native';
 
-import type { OptionKind } from '@/core/types';
+import type { Part } from '@/core/types';
 import { useLivePart } from '@/hooks/useInventory';
 import type { OptionsById } from '@/hooks/useOptions';
 import type { TapHandler } from '@/hooks/useTap';
-import { formatDay } from '@/i18n/format';
 import { AppText, Glyph } from '@/ui/components/AppText';
 import { Swatch } from '@/ui/components/Swatch';
 import { Touchable } from '@/ui/components/Touchable';
@@ -23,6 +22,7 @@ export interface RowKit {
   t: TFunction;
   options: OptionsById;
   layout: RowLayout;
+  dayOf: (iso: string) => { shown: string; spoken: string };
   onOpen: (id: string) => void;
   onTap: TapHandler;
   onAdjust: (id: string) => void;
@@ -34,7 +34,16 @@ interface Props extends RowDrag {
   kit: RowKit;
 }
 
-const DOT = ' · ';
+/** What a row shows of its note. Only rows that have one read it, so a search redraws no other. */
+export const ShownNoteContext = createContext<(part: Part) => string>(() => '');
+
+const Handle = memo(function Handle({ style }: { style: TextStyle }): ReactElement {
+  return (
+    <Glyph testID="drag-handle" tone="secondary" style={style}>
+      ≡
+    </Glyph>
+  );
+});
 
 /** Keeps no state of its own: FlashList hands a row's state on to another part. */
 export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Props): ReactElement {
@@ -44,37 +53,11 @@ export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Prop
   const card = [styles.card, isLifted && styles.lifted];
   if (!part) return <View style={card} />;
 
-  const labelOf = (kind: OptionKind): string | undefined => optionOf(options, part, kind)?.label;
-  const orUnset = (kind: OptionKind): ReactNode =>
-    labelOf(kind) ?? (
-      <AppText size="caption" tone="secondary">
-        {t('common.unset')}
-      </AppText>
-    );
-  const day = formatDay(t, part.updatedAt);
+  const labels = describeAttributes(t, options, part);
+  const note = part.note && use(ShownNoteContext)(part);
+  const day = kit.dayOf(part.updatedAt);
   const outOfStock = part.quantity === 0 ? t('common.outOfStock') : null;
-  // One line whatever it holds, so that a tap never changes the row's height.
-  const facts = (
-    <View style={styles.facts}>
-      {outOfStock ? (
-        <AppText size="fine" tone="danger" style={styles.fixed}>
-          {outOfStock + DOT}
-        </AppText>
-      ) : null}
-      <AppText size="fine" tone="secondary" numberOfLines={1} style={styles.category}>
-        {labelOf('category') ?? t('common.unset')}
-      </AppText>
-      <AppText size="fine" tone="secondary" style={styles.fixed}>
-        {DOT + day}
-      </AppText>
-    </View>
-  );
-  const spoken = [
-    part.name,
-    describeAttributes(t, options, part),
-    outOfStock,
-    `${t('parts.updated')} ${day}`,
-  ];
+  const spoken = [part.name, labels.join(' · '), note, outOfStock, day.spoken];
 
   return (
     <View testID="part-row" style={card}>
@@ -94,20 +77,29 @@ export const PartRow = memo(function PartRow({ id, kit, onLift, isLifted }: Prop
         <AppText testID="part-name" bold style={styles.name}>
           {part.name}
         </AppText>
-        <View style={styles.details}>
-          <AppText size="caption">
-            {orUnset('color')}
-            {DOT}
-            {orUnset('size')}
+        {note ? (
+          <AppText testID="row-note" size="caption" tone="secondary" style={styles.note}>
+            {note}
           </AppText>
-          {layout.isNarrow ? null : facts}
-        </View>
-        {layout.isNarrow ? facts : null}
-        {onLift || isLifted ? (
-          <Glyph testID="drag-handle" tone="secondary" style={styles.handle}>
-            ≡
-          </Glyph>
         ) : null}
+        <View style={styles.labels}>
+          <AppText size="caption">{labels[0]}</AppText>
+          {labels[1] ? (
+            <AppText size="fine" tone="secondary">
+              {labels[1]}
+            </AppText>
+          ) : null}
+        </View>
+        {/* Its height is fixed, since a tap changes it and must not change the row's. */}
+        <AppText
+          size="fine"
+          tone={outOfStock ? 'danger' : 'secondary'}
+          numberOfLines={layout.isNarrow ? undefined : 1}
+          style={styles.status}
+        >
+          {outOfStock ? outOfStock + (layout.isNarrow ? '\n' : ' · ') + day.shown : day.shown}
+        </AppText>
+        {onLift || isLifted ? <Handle style={styles.handle} /> : null}
         <TapNet net={part.tapNet} style={styles.net} />
       </Touchable>
       {/* Beside the face, not in it, so that a tap on a disabled button can't open the part. */}

@@ -46,8 +46,11 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
   const [dockRoom, setDockRoom] = useState(FIRST_DOCK_ROOM);
   const palette = usePalette();
   const textScale = useTextScale();
-  const { width } = useWindowDimensions();
-  const layout = useMemo(() => rowLayout(palette, textScale, width), [palette, textScale, width]);
+  const { width, height } = useWindowDimensions();
+  const layout = useMemo(
+    () => rowLayout(palette, textScale, { width, height }),
+    [palette, textScale, width, height],
+  );
   const hasRows = listing !== undefined && listing.ids.length > 0;
 
   function addPart(): void {

@@ -19,7 +19,7 @@ export function PartLabels({ part }: { part: Part }): ReactElement {
       <View testID="bag" style={styles.bag}>
         <Swatch hex={optionOf(options, part, 'color')?.hex} size={20} />
         <AppText size="detail" style={styles.words}>
-          {describeAttributes(t, options, part)}
+          {describeAttributes(t, options, part).join(' · ')}
         </AppText>
       </View>
       {part.note ? (

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import uniq from 'lodash/uniq';
 
 import type { Attributes, Option, OptionKind } from '@/core/types';
 import type { OptionsById } from '@/hooks/useOptions';
@@ -11,12 +12,12 @@ export function optionOf(
   return options.get(part[`${kind}Id`] ?? '');
 }
 
-// Colour and size tell bags apart, so they come first.
-const READING_ORDER = ['color', 'size', 'category'] as const;
-
-/** "Red · 4mm · Beads", or one phrase for a part that has none of them. */
-export function describeAttributes(t: TFunction, options: OptionsById, part: Attributes): string {
-  const labels = READING_ORDER.map((kind) => optionOf(options, part, kind)?.label);
-  if (!labels.some(Boolean)) return t('parts.allUnset');
-  return labels.map((label) => label ?? t('common.unset')).join(' · ');
+/** "Red · 4mm", which tells bags apart, and then "Beads". Unset is said once, however many are. */
+export function describeAttributes(t: TFunction, options: OptionsById, part: Attributes): string[] {
+  const [color, size, category] = (['color', 'size', 'category'] as const).map((kind) =>
+    optionOf(options, part, kind),
+  );
+  const labelOf = (option?: Option): string => option?.label ?? t('common.unset');
+  const first = uniq([color, size]).map(labelOf).join(' · ');
+  return category || (color && size) ? [first, labelOf(category)] : [first];
 }

@@ -1,15 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { createContext, useContext, useMemo, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import type { ReactElement, RefObject } from 'react';
 import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Lift } from './drag';
-import { FIRST_DRAWN, LIST_PROPS } from './listProps';
+import { LIST_PROPS } from './listProps';
+import { DRAW_DISTANCE, SmoothScroller } from './SmoothScroller';
 
-// A phone's own scroll view would not let go of the finger for a drag.
-const SCROLLER = Platform.OS === 'web' ? undefined : ScrollView;
 const SLIDE = Platform.OS === 'web' ? ({ transition: 'top 120ms' } as ViewStyle) : null;
+/** Few rows beyond the screen, since each search draws them all again. */
+const DRAWN_AT_TOP = 130;
 const VACATED = { opacity: 0 };
 
 /** While a row is lifted, those between `from` and `to` make room for it. */
@@ -18,8 +18,8 @@ export const LiftContext = createContext<Lift | null>(null);
 export interface Scrolling {
   ref: RefObject<FlashListRef<string> | null>;
   onScroll?: (topRow: number) => void;
-  /** All rows are in, and it can be scrolled to any of them. */
-  onReady(): void;
+  /** Its first rows have been measured. */
+  onLoad(): void;
   typeOf?: (id: string) => string;
   footerHeight: number;
 }
@@ -52,29 +52,26 @@ const keyOf = (id: string): string => id;
 
 /** What draggable-flatlist draws in place of its FlatList, which mounts every row anew. */
 export function RecyclingList({ data, renderItem, scrollEnabled }: Props): ReactElement {
-  const { ref, onScroll, onReady, typeOf, footerHeight } = useContext(
-    ScrollingContext,
-  ) as Scrolling;
-  // FlashList guesses the height of every row it is given before it has measured one.
-  const [isMeasured, setMeasured] = useState(false);
-  const rows = useMemo(() => (isMeasured ? data : data.slice(0, FIRST_DRAWN)), [data, isMeasured]);
+  const { ref, onScroll, onLoad, typeOf, footerHeight } = useContext(ScrollingContext) as Scrolling;
+  const [isScrolled, setScrolled] = useState(false);
   return (
     <FlashList
       {...LIST_PROPS}
       ref={ref}
-      data={rows}
+      data={data}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderItem}
       CellRendererComponent={Cell}
-      renderScrollComponent={SCROLLER}
+      renderScrollComponent={SmoothScroller}
+      drawDistance={isScrolled ? DRAW_DISTANCE : DRAWN_AT_TOP}
       scrollEnabled={scrollEnabled}
       contentContainerStyle={{ paddingBottom: footerHeight }}
-      onScroll={() => onScroll?.(ref.current?.getFirstVisibleIndex() ?? 0)}
-      onLoad={() => {
-        setMeasured(true);
-        onReady();
+      onScroll={({ nativeEvent }) => {
+        if (nativeEvent.contentOffset.y > 0 !== isScrolled) setScrolled(!isScrolled);
+        onScroll?.(ref.current?.getFirstVisibleIndex() ?? 0);
       }}
+      onLoad={onLoad}
     />
   );
 }

@@ -7,8 +7,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Drag, type Rows } from './drag';
 import { LiftedRow } from './LiftedRow';
+import { FIRST_DRAWN } from './listProps';
 import { LiftContext, RecyclingList, ScrollingContext, type Scrolling } from './RecyclingList';
 import { scrollToRow } from './scrollToRow';
+import { useIsPainted } from './useIsPainted';
 import { useTouchLock } from './useTouchLock';
 
 /**
@@ -27,6 +29,8 @@ interface Props extends Rows, Pick<Scrolling, 'typeOf'> {
   onScroll?: Scrolling['onScroll'];
   /** The list goes back to its top whenever this changes. */
   topFor?: unknown;
+  /** The rows that fill the screen from the top. They are painted before the rest are laid out. */
+  screenful?: number;
   /** A row to bring into view. A new object scrolls again. */
   target?: { index: number };
 }
@@ -36,9 +40,12 @@ const keyOf = (id: string): string => id;
 /** Rows that can be lifted and dragged into another order. */
 export function ReorderableList(props: Props): ReactElement {
   const { ids, renderRow, onMove, onScroll, topFor, target, typeOf, footerHeight } = props;
+  const { screenful = FIRST_DRAWN } = props;
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<string>>(null);
-  const [isReady, setReady] = useState(false);
+  const [isLoaded, setLoaded] = useState(false);
+  const isReady = useIsPainted(topFor) && isLoaded;
+  const rows = useMemo(() => (isReady ? ids : ids.slice(0, screenful)), [ids, isReady, screenful]);
   const [drag] = useState(() => new Drag());
   const lift = drag.lifted.useValue();
   const onLift = onMove && drag.lift;
@@ -59,7 +66,7 @@ export function ReorderableList(props: Props): ReactElement {
   }, [isReady, target]);
 
   const scrolling = useMemo<Scrolling>(
-    () => ({ ref: list, onScroll, onReady: () => setReady(true), typeOf, footerHeight }),
+    () => ({ ref: list, onScroll, onLoad: () => setLoaded(true), typeOf, footerHeight }),
     [onScroll, typeOf, footerHeight],
   );
   const renderItem = useCallback(
@@ -74,7 +81,7 @@ export function ReorderableList(props: Props): ReactElement {
           <LiftContext value={lift}>
             <DraggableFlatList
               ListComponent={RecyclingList}
-              data={ids}
+              data={rows}
               keyExtractor={keyOf}
               renderItem={renderItem}
               scrollEnabled={!lift}

@@ -7,8 +7,6 @@ export const LIST_PROPS = {
   // Left alone, it draws the first rows two at a time, with a layout for each pair.
   overrideProps: { initialDrawBatchSize: FIRST_DRAWN },
   drawDistance: 160,
-  // Left on, it keeps the old rows in place and hides a new top row.
-  maintainVisibleContentPosition: { disabled: true },
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: DISMISS_ON_DRAG,
 } as const;

@@ -1,0 +1,25 @@
+import { startTransition, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { Platform, ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollView as GestureScrollView } from 'react-native-gesture-handler';
+
+// A phone's own scroll view would not let go of the finger for a drag.
+const Scroller = Platform.OS === 'web' ? ScrollView : GestureScrollView;
+
+export const DRAW_DISTANCE = 700;
+
+/**
+ * The rows that a scroll asks for are still out of view, so React may draw them between frames.
+ * Once the scroll is about to catch up with them, they can't wait.
+ */
+export function SmoothScroller({ onScroll, ...rest }: ScrollViewProps): ReactElement {
+  const offsets = useRef({ latest: 0, drawn: 0 });
+  useLayoutEffect(() => {
+    offsets.current.drawn = offsets.current.latest;
+  });
+  const follow: typeof onScroll = (event) => {
+    const offset = (offsets.current.latest = event.nativeEvent.contentOffset.y);
+    if (Math.abs(offset - offsets.current.drawn) > DRAW_DISTANCE) onScroll?.(event);
+    else startTransition(() => onScroll?.(event));
+  };
+  return <Scroller {...rest} scrollEventThrottle={1} onScroll={follow} />;
+}
