@@ -63,9 +63,12 @@ for (const { language, colorScheme, width, textScale = 1 } of LOOKS) {
       await app.id('encoding-shift_jis').waitFor();
       await check('encoding');
       await app.id('encoding-shift_jis').click();
-      await app.id('column-note').click();
+      await app.id('csv-summary').waitFor();
       await check('csv');
-      await app.id('left-out').scrollIntoViewIfNeeded();
+      await app
+        .id('csv-row')
+        .first()
+        .evaluate((row) => row.scrollIntoView());
       await check('csv-rows');
       await app.finishSheet('dialog-cancel');
       await app.pickCsv(Buffer.from('品名,数量,使用数,残り,購入先\n丸カン,100,30,70,店A\n'));

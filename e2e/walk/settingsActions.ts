@@ -69,6 +69,11 @@ export const settingsActions = {
       const isUntidy = dice.oneIn(2);
       await app.pick('import-csv', csvFile(parts, isUntidy), 'stash.csv');
       if (isUntidy) await app.id('column-choice').filter({ hasText: 'quantity' }).tap();
+      if (parts.length > 1 && dice.oneIn(2)) {
+        say('without the last');
+        await app.id('has-header').evaluate((chip) => chip.scrollIntoView());
+        await app.id('csv-row').filter({ hasText: parts.pop().name }).tap();
+      }
       await finishSheet(walk, 'dialog-confirm');
       addParts(record, parts);
       setQuery(record, NOT_NARROWED);

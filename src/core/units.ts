@@ -12,7 +12,7 @@ const WORDS: Record<Unit, string> = {
   pack: 'pack packs pk pks packet packets bag bags 袋 パック',
   strand: 'strand strands 連',
 };
-const PIECES = 'pc pcs piece pieces ea each 個 本 粒 枚 ケ ヶ コ';
+const PIECES = 'pc pcs piece pieces ea each 個 本 粒 枚 点 ケ ヶ コ';
 
 const entriesOf = (words: string, unit: Unit | null): [string, Unit | null][] =>
   words.split(' ').map((word) => [fold(word), unit]);
@@ -64,10 +64,14 @@ const OTHER_MEASURES =
 /** "Pieces per bag" counts no bags. */
 const CONTAINER = /(?:\bper\b|\/|\bin (?:bag|pack|packet)\b).*/i;
 
-/** What a quantity column counts in, as in "Qty (g)", "Packs left" or 在庫袋数. */
+/** The one unit that a quantity's heading names, as in "Qty (g)", "Packs left" or 在庫袋数. */
 export function checkHeadingUnit(heading: string): Checked<Unit | null> {
   const text = plainCode(heading).replace(CONTAINER, '');
+  // "Qty (10g bags)" gives the size of a bag.
+  if (/\d ?(?:k?g|[cm]?m|グラム)(?![a-z])|\d ?gram/i.test(text)) return { value: null };
   if (OTHER_MEASURES.test(text)) return refused('unitUnknown');
   const words = text.match(/[a-z]+|[ァ-ー]+|[一-鿿](?=の?数|[)】]|$)/gi) ?? [];
-  return { value: words.map((word) => checkUnitWord(word).value).find(Boolean) ?? null };
+  const units = new Set(words.flatMap((word) => checkUnitWord(word).value ?? []));
+  const [unit = null] = units;
+  return { value: units.size === 1 ? unit : null };
 }

@@ -16,13 +16,19 @@ import { useInventory } from './useInventory';
 
 type Destination = 'share' | 'folder';
 
+/** The user's own choice, which may have been wrong. */
+export interface ChosenEncoding {
+  name: Exclude<Encoding, 'utf-8'>;
+  change(): void;
+}
+
 /** What the user has to read or decide before a transfer goes on. */
 export type Question =
   | { kind: 'backup'; preview: BackupPreview }
-  | { kind: 'csv'; preview: CsvPreview }
-  | { kind: 'encoding'; failed: Encoding; choose(encoding: Encoding): void }
+  | { kind: 'csv'; preview: CsvPreview; encoding?: ChosenEncoding }
+  | { kind: 'encoding'; failed?: ChosenEncoding['name']; choose(encoding: Encoding): void }
   | { kind: 'shortened'; keptPerPart: number; proceed(): void }
-  | { kind: 'refused'; problem: Problem };
+  | { kind: 'refused'; problem: Problem; encoding?: ChosenEncoding };
 
 export interface Transfer {
   question?: Question;
@@ -72,17 +78,16 @@ export function useTransfer(): Transfer {
     await inventory.all.recordExport().catch(() => undefined);
   }
 
-  async function previewCsv(file: PickedFile, encoding: Encoding): Promise<void> {
-    const { options } = inventory.watch.catalog.get();
+  async function previewCsv(file: PickedFile, name: Encoding): Promise<void> {
+    const choose = (next: Encoding): void => afterAnswer(checking, () => previewCsv(file, next));
+    const change = (): void => afterAnswer(checking, async () => ask({ kind: 'encoding', choose }));
+    const encoding = name === 'utf-8' ? undefined : { name, change };
     try {
-      ask({
-        kind: 'csv',
-        preview: await transfer.previewCsv(file, encoding, lookups, options),
-      });
+      ask({ kind: 'csv', preview: await transfer.previewCsv(file, name, lookups), encoding });
     } catch (error) {
-      if (codeOf(error) !== 'csvEncoding') throw error;
-      const choose = (next: Encoding): void => afterAnswer(checking, () => previewCsv(file, next));
-      ask({ kind: 'encoding', failed: encoding, choose });
+      if (codeOf(error) === 'csvEncoding')
+        ask({ kind: 'encoding', failed: encoding?.name, choose });
+      else ask({ kind: 'refused', problem: problemOf(error), encoding });
     }
   }
 

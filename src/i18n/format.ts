@@ -67,6 +67,12 @@ export function csvWords(t: TFunction): CsvWords {
   };
 }
 
+/** A, B … Z, AA, as a spreadsheet names its columns. */
+export function columnLetter(column: number): string {
+  const letter = String.fromCharCode(65 + (column % 26));
+  return column < 26 ? letter : columnLetter(Math.floor(column / 26) - 1) + letter;
+}
+
 /** The start of a file's cell, which can be of any length. */
 export function excerpt(cell: string, length = 30): string {
   return truncate(cell.slice(0, length * 2).replace(/\s+/g, ' '), { length, omission: '…' });

@@ -3,11 +3,11 @@ import { format } from 'date-fns/format';
 
 import type { CheckedBackup } from '@/core/backup/check';
 import type { Encoding, CsvLayout } from '@/core/csv/columns';
-import type { CsvPlan } from '@/core/csv/plan';
+import type { PlannedRow } from '@/core/csv/plan';
 import type { Csv } from '@/core/csv/read';
 import type { CsvWords } from '@/core/csv/write';
 import { ProblemError } from '@/core/problem';
-import type { Option, PickedFile, RecordCounts } from '@/core/types';
+import type { PickedFile, RecordCounts } from '@/core/types';
 import type { Lookups } from '@/repositories/repository';
 
 import { environment } from './device';
@@ -73,17 +73,16 @@ export async function previewBackup(file: PickedFile, lookups: Lookups): Promise
 
 export interface CsvPreview extends Csv {
   fileName: string;
-  plan(layout: CsvLayout): CsvPlan;
+  plan(layout: CsvLayout): PlannedRow[];
 }
 
 export async function previewCsv(
   file: PickedFile,
   encoding: Encoding,
   lookups: Lookups,
-  options: Option[],
 ): Promise<CsvPreview> {
   const { planCsv, readCsv } = await loadFormats();
   const csv = await readCsv(file, encoding);
-  const owned = { parts: await lookups.listCsvParts(), options };
+  const owned = await lookups.listCsvParts();
   return { ...csv, fileName: file.name, plan: (layout) => planCsv(csv.rows, layout, owned) };
 }

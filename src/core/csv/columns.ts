@@ -26,8 +26,6 @@ export interface CsvRow {
   number: number;
   /** Trimmed, and without the empty ones at the end. */
   cells: string[];
-  /** With those. */
-  width: number;
 }
 
 export const countFilled = ({ cells }: CsvRow): number => cells.filter(Boolean).length;
@@ -44,9 +42,11 @@ export interface CsvLayout {
   columns: Columns;
   /** Nothing may be imported until the user has chosen the quantity's column, or none. */
   asksForQuantity: boolean;
+  /** The file is this app's own export, whose cells mean just what they say. */
+  isExport?: boolean;
 }
 
-export const takesSeveral = (role: Role): boolean => role === 'note' || role === 'code';
+export const takesSeveral = (role: Role): boolean => ['note', 'code', 'size'].includes(role);
 
 /** A column feeds one field only. Undefined is None. */
 export function withColumn(layout: CsvLayout, role: Role, column: number | undefined): CsvLayout {

@@ -2,7 +2,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { plainCode } from '../fields';
-import { countFilled, type Columns, type CsvRow } from './columns';
+import { countFilled, type CsvRow } from './columns';
 import { headingOf, isPlainName, type Heading } from './headings';
 
 /** How far down a header is looked for. */
@@ -23,21 +23,9 @@ export function headerScore(row: CsvRow): number {
   return score >= (hasNumber(row) && !headings.some(isPlainName) ? 5 : 2) ? score : 0;
 }
 
-/** Further down more is asked, since a part's own cells can read "Beads" or "Stock". */
-export function isLaterHeader(
-  row: CsvRow,
-  columns: Columns,
-  read: (cell: string) => Heading,
-): boolean {
-  if (hasNumber(row) || countFilled(row) < 2) return false;
-  const known = row.cells.map(read).filter(({ isKnown }) => isKnown);
-  const roles = new Set(known.map(({ ranks }) => Object.keys(ranks)[0]));
-  const [name, quantity] = [columns.name, columns.quantity].map(
-    ([column = -1]) => row.cells[column],
-  );
-  const couldBePart = name && !read(name).isKnown && !roles.has('quantity');
-  const movesQuantity = Boolean(quantity && roles.has('quantity') && !read(quantity).mayBeQuantity);
-  return known.some(isPlainName) || (roles.size > 1 && !couldBePart) || movesQuantity;
+/** Further down it takes a plain heading for the name, since a part's cells can read "Beads". */
+export function isLaterHeader(row: CsvRow, read = headingOf): boolean {
+  return !hasNumber(row) && countFilled(row) > 1 && row.cells.map(read).some(isPlainName);
 }
 
 /** The first row that reads as a header, unless it turns out to be a title over a better one. */
@@ -47,7 +35,8 @@ export function findHeader(rows: CsvRow[]): number {
     const score = headerScore(row);
     const isBetter =
       !best || score > best.score || (countFilled(best.row) === 1 && countFilled(row) > 1);
-    if (score > 0 && isBetter) best = { row, place, score };
+    const isPart = best && isLaterHeader(best.row) && !isLaterHeader(row);
+    if (score > 0 && isBetter && !isPart) best = { row, place, score };
     // Parts have begun.
     else if (best && countFilled(best.row) > 1 && hasNumber(row)) break;
   }

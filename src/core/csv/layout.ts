@@ -42,9 +42,10 @@ export function findLayout(rows: CsvRow[]): CsvLayout {
   for (const role of ROLES) {
     const rankOf = (column: number): number | undefined => headings[column]?.ranks[role];
     const fitting = free.filter((column) => role !== 'quantity' && rankOf(column) !== undefined);
-    columns[role] = takesSeveral(role)
-      ? fitting
-      : fitting.filter((one) => one === minBy(fitting, rankOf));
+    columns[role] =
+      takesSeveral(role) && role !== 'size'
+        ? fitting
+        : fitting.filter((one) => one === minBy(fitting, rankOf));
     free = free.filter((column) => !columns[role].includes(column));
   }
   if (isSure) columns.quantity = counting;

@@ -1,75 +1,88 @@
-// Works out what importing a spreadsheet would add, and what it would leave out.
+// What each row of a spreadsheet would store, and why it might be better left out.
+import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import memoize from 'lodash/memoize';
 
 import { labelKey } from '../folding';
-import { identityKey } from '../sameness';
-import { nameKey } from '../search/keys';
-import { OPTION_KINDS, type CsvPart, type Option } from '../types';
-import type { CsvLayout, CsvRow } from './columns';
-import { rowSorter, sumCheck } from './rowKinds';
+import { identityKey, sameKey } from '../sameness';
+import type { CsvPart } from '../types';
+import { filledColumns, unusedColumns, type CsvLayout, type CsvRow } from './columns';
+import { isLaterHeader } from './headerRow';
+import { headingOf } from './headings';
+import { isNameOnly, isSplit, isTotal, spelledOut } from './rowKinds';
 import { partReader, type RowFault } from './rowParts';
 
-export interface LeftOut extends RowFault {
-  row: number;
-  /** The row's name, or else its first cell. */
-  title: string;
+type Doubt = 'total' | 'nameOnly' | 'split' | 'same' | 'namesake' | 'repeat';
+export type RowReason = Doubt | 'broken' | 'header' | 'underHeader' | 'aboveHeader';
+
+export interface PlannedRow extends CsvRow {
+  /** Without one, the row can't be ticked. */
+  part?: CsvPart;
+  reason?: RowReason;
+  fault?: RowFault;
+  /** The owned parts that it is the same as, or else shares its name with. */
+  owned?: CsvPart[];
+  /** The unused columns that tell it from the rows that it repeats. */
+  differsIn?: number[];
 }
 
-/** Every row that isn't empty is the header, or is in one of the four lists. */
-export interface CsvPlan {
-  parts: CsvPart[];
-  /** Rows that break a rule, or are no parts. */
-  faulty: LeftOut[];
-  /** Rows that match a part that is already owned. */
-  owned: LeftOut[];
-  aboveHeader: CsvRow[];
-  newOptions: number;
-  /** Parts to add that share their name with an owned one. */
-  namesakes: number;
-  /** Parts to add that are the same as an earlier row. */
-  repeats: number;
+function readRows(rows: CsvRow[], layout: CsvLayout): PlannedRow[] {
+  const titles = rows[layout.header]?.cells ?? [];
+  const [read, readHeading] = [partReader(titles, layout), memoize(headingOf)];
+  let above: string[] = [];
+  let isOtherTable = false;
+  return rows.slice(layout.header + 1).map((row): PlannedRow => {
+    const isRepeated = isEqual(row.cells, titles);
+    if (isRepeated || (layout.header >= 0 && isLaterHeader(row, readHeading))) {
+      isOtherTable = !isRepeated;
+      return { ...row, reason: 'header' };
+    }
+    if (isOtherTable) return { ...row, reason: 'underHeader' };
+    const cells = (above = spelledOut(row.cells, above, layout));
+    const split = isSplit(cells, titles, layout);
+    // The second half of a split quantity is no unit.
+    const { part, fault } = read(
+      split
+        ? cells.map((cell, at) =>
+            at === layout.columns.unit[0] ? cell.replace(/^\d+$/, '') : cell,
+          )
+        : cells,
+    );
+    if (!part) return { ...row, fault, reason: 'broken' };
+    if (isTotal(cells, layout)) return { ...row, part, reason: 'total' };
+    return {
+      ...row,
+      part,
+      reason: split ? 'split' : isNameOnly(cells, layout) ? 'nameOnly' : undefined,
+    };
+  });
 }
 
-export interface Owned {
-  parts: CsvPart[];
-  options: Option[];
-}
-
-export function planCsv(rows: CsvRow[], layout: CsvLayout, owned: Owned): CsvPlan {
-  const [keyOfLabel, keyOfName] = [memoize(labelKey), memoize(nameKey)];
-  const identity = (part: CsvPart): string =>
+/** Every row but the header, in the file's order. */
+export function planCsv(rows: CsvRow[], layout: CsvLayout, owned: CsvPart[]): PlannedRow[] {
+  const keyOfLabel = memoize(labelKey);
+  const identityOf = (part: CsvPart): string =>
     identityKey(part, (kind) => keyOfLabel(part[kind] ?? ''));
-  const ownedParts = new Set(owned.parts.map(identity));
-  const ownedNames = new Set(owned.parts.map(({ name }) => keyOfName(name)));
-  const [whyNoPart, read, isSum] = [
-    rowSorter(rows, layout),
-    partReader(rows, layout),
-    sumCheck(layout),
-  ];
-  const plan: Pick<CsvPlan, 'parts' | 'faulty' | 'owned'> = { parts: [], faulty: [], owned: [] };
-
-  for (const row of rows.slice(layout.header + 1)) {
-    const title = row.cells[layout.columns.name[0] ?? -1] || (row.cells.find(Boolean) ?? '');
-    const place = { row: row.number, title };
-    const code = whyNoPart(row);
-    const found = code ? { problem: { code } } : read(row);
-    if (!('part' in found)) plan.faulty.push({ ...place, ...found });
-    else if (isSum(row, found.part.quantity))
-      plan.faulty.push({ ...place, problem: { code: 'totalRow' } });
-    else if (!ownedParts.has(identity(found.part))) plan.parts.push(found.part);
-    else plan.owned.push({ ...place, problem: { code: 'alreadyOwned' } });
+  // The line break keeps a name such as "constructor" from being a key of every object.
+  const nameOf = ({ name }: CsvPart): string => `${sameKey(name)}\n`;
+  const [same, namesakes] = [groupBy(owned, identityOf), groupBy(owned, nameOf)];
+  const planned = readRows(rows, layout);
+  const alike: Record<string, PlannedRow[]> = {};
+  for (const row of planned) {
+    if (!row.part || row.reason) continue;
+    const identity = identityOf(row.part);
+    row.owned = same[identity] ?? namesakes[nameOf(row.part)];
+    if (row.owned) row.reason = same[identity] ? 'same' : 'namesake';
+    else (alike[identity] ??= []).push(row);
   }
 
-  const labels = new Set(owned.options.map(({ kind, label }) => kind + keyOfLabel(label)));
-  for (const part of plan.parts) {
-    for (const kind of OPTION_KINDS)
-      if (part[kind] !== null) labels.add(kind + keyOfLabel(part[kind]));
+  const unused = unusedColumns(filledColumns(rows, layout.header), layout.columns);
+  for (const repeats of Object.values(alike).filter(({ length }) => length > 1)) {
+    const differsIn = unused.filter(
+      (column) => new Set(repeats.map(({ cells }) => cells[column] ?? '')).size > 1,
+    );
+    for (const row of repeats) Object.assign(row, { reason: 'repeat', differsIn });
   }
-  return {
-    ...plan,
-    aboveHeader: rows.slice(0, Math.max(0, layout.header)),
-    newOptions: labels.size - owned.options.length,
-    namesakes: plan.parts.filter(({ name }) => ownedNames.has(keyOfName(name))).length,
-    repeats: plan.parts.length - new Set(plan.parts.map(identity)).size,
-  };
+  const titleRows = rows.slice(0, Math.max(0, layout.header));
+  return titleRows.map((row): PlannedRow => ({ ...row, reason: 'aboveHeader' })).concat(planned);
 }

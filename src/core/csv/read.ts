@@ -24,6 +24,10 @@ const SAMPLE_LENGTH = 65_536;
 /** Comes along when a table is copied from a chat or a web page. */
 const CODE_FENCE = /^```\w*\s*$/;
 
+/** After a byte order mark, as every release has written it. */
+const EXPORT_HEADER =
+  /^(Name,Category,Color,Size,Quantity,Note(,Unit)?|パーツ名,カテゴリ,色,サイズ,在庫数,メモ(,単位)?)$/;
+
 const WRONG_KINDS: Partial<Record<FileKind, ProblemCode>> = {
   workbook: 'csvIsWorkbook',
   backup: 'csvIsBackup',
@@ -49,7 +53,7 @@ function rowOf(number: number, cells: string[]): CsvRow {
   const isFilled = (cell: string): boolean =>
     cell !== '' && !isBlank(cell) && !CODE_FENCE.test(cell);
   const filled = cells.slice(0, findLastIndex(cells, isFilled) + 1);
-  return { number, cells: filled.map((cell) => cell.trim()), width: cells.length };
+  return { number, cells: filled.map((cell) => cell.trim()) };
 }
 
 function rowTooLong(row: number): ProblemError {
@@ -115,5 +119,6 @@ export async function readCsv(file: PickedFile, encoding: Encoding): Promise<Csv
   const count = rows.length - layout.header - 1;
   if (count === 0) throw new ProblemError({ code: 'csvEmpty' });
   if (count > ROW_LIMIT) throw new ProblemError({ code: 'csvTooLarge' });
-  return { rows, layout };
+  const isExport = bytes[0] === 0xef && EXPORT_HEADER.test(rows[0]?.cells.join() ?? '');
+  return { rows, layout: { ...layout, isExport } };
 }

@@ -1,19 +1,19 @@
 // Reads one row of a spreadsheet as a part, by the app's field rules.
 import memoize from 'lodash/memoize';
 
-import { checkLabel, checkName, checkNote, isBlank, isUnsetWord } from '../fields';
+import { checkLabel, checkName, checkNote, isBlank, isUnsetWord, plainCode } from '../fields';
 import { fold } from '../folding';
 import { refused, type Checked, type Problem } from '../problem';
 import type { CsvPart, Unit } from '../types';
 import { checkHeadingUnit, checkNumber, checkUnitWord, splitUnit } from '../units';
 import { withoutApostrophe } from './apostrophes';
-import { CSV_FIELDS, type CsvField, type CsvLayout, type CsvRow } from './columns';
+import { CSV_FIELDS, type CsvField, type CsvLayout } from './columns';
 import { headingOf, lengthUnitOf } from './headings';
 
 export interface RowFault {
-  field?: CsvField;
+  field: CsvField;
   /** What the field held. */
-  cell?: string;
+  cell: string;
   problem: Problem;
 }
 
@@ -43,14 +43,18 @@ function checkOption(cell: string): Checked<string | null> {
   return isBlank(cell) || isUnsetWord(cell) ? { value: null } : checkLabel(cell);
 }
 
+/** A bare number takes the unit of its heading. */
+function sizeOf(cell: string, unit?: string): string {
+  return unit && /^[\d.x×]*\d$/.test(plainCode(cell)) ? plainCode(cell) + unit : cell;
+}
+
 export function partReader(
-  rows: CsvRow[],
-  { header, columns }: CsvLayout,
-): (row: CsvRow) => { part: CsvPart } | RowFault {
-  const titles = rows[header]?.cells ?? [];
+  titles: string[],
+  { columns }: CsvLayout,
+): (cells: string[]) => { part?: CsvPart; fault?: RowFault } {
   const headings = titles.map(headingOf);
   const unitOfHeading = checkHeadingUnit(titles[columns.quantity[0] ?? -1] ?? '');
-  const sizeUnit = lengthUnitOf(titles[columns.size[0] ?? -1] ?? '');
+  const lengthUnits = titles.map(lengthUnitOf);
   // A few labels fill thousands of cells.
   const option = memoize(checkOption);
 
@@ -60,7 +64,7 @@ export function partReader(
     Boolean(titles[column]) &&
     headings[column]?.ranks.note === undefined;
 
-  return ({ cells }) => {
+  return (cells) => {
     const at = (column = -1): string => withoutApostrophe(cells[column] ?? '');
     const name = at(columns.name[0]);
     const codes = columns.code
@@ -73,7 +77,9 @@ export function partReader(
       name: [name, ...codes].join(' '),
       category: at(columns.category[0]),
       color: at(columns.color[0]),
-      size: at(columns.size[0]).replace(/^[\d.x×]*\d$/, `$&${sizeUnit}`),
+      size: columns.size
+        .flatMap((column) => sizeOf(at(column), lengthUnits[column]) || [])
+        .join('×'),
       quantity: at(columns.quantity[0]),
       note: notes.join('\n'),
       unit: at(columns.unit[0]),
@@ -89,7 +95,7 @@ export function partReader(
     };
     for (const field of CSV_FIELDS) {
       const { problem } = checked[field];
-      if (problem) return { field, cell: texts[field], problem };
+      if (problem) return { fault: { field, cell: texts[field], problem } };
     }
     return {
       part: Object.fromEntries(CSV_FIELDS.map((field) => [field, checked[field].value])) as CsvPart,

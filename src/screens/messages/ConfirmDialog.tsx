@@ -12,6 +12,8 @@ interface Props {
   header?: ReactNode;
   message?: string;
   children?: ReactNode;
+  /** The children scroll by themselves, and take the screen's height. */
+  isList?: boolean;
   confirmLabel: string;
   cancelLabel?: string;
   /** Confirming loses nothing. */
@@ -40,6 +42,8 @@ export function ConfirmDialog({ canConfirm = true, ...props }: Props): ReactElem
       title={props.title}
       corner={null}
       header={props.header}
+      isList={props.isList}
+      height={props.isList ? 1 : undefined}
       isBusy={isBusy}
       hasTypedText={props.children !== undefined}
       onClose={props.onClose}

@@ -1,9 +1,10 @@
+import partition from 'lodash/partition';
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { filledColumns, ROLES, takesSeveral, unusedColumns, withColumn } from '@/core/csv/columns';
 import type { CsvLayout, CsvRow, Role } from '@/core/csv/columns';
-import { excerpt } from '@/i18n/format';
+import { columnLetter, excerpt } from '@/i18n/format';
 import { ActionRow } from '@/ui/components/ActionRow';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
@@ -12,12 +13,6 @@ import { ShowMore } from '@/ui/components/ShowMore';
 
 const SAMPLE_ROWS = 20;
 const SAMPLE_VALUES = 3;
-
-/** A, B … Z, AA, as a spreadsheet names its columns. */
-function letterOf(column: number): string {
-  const letter = String.fromCharCode(65 + (column % 26));
-  return column < 26 ? letter : letterOf(Math.floor(column / 26) - 1) + letter;
-}
 
 interface Props {
   rows: CsvRow[];
@@ -32,6 +27,10 @@ export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): Rea
   const { t } = useTranslation();
   const [open, setOpen] = useState<Role>();
   const { header, columns, asksForQuantity } = layout;
+  // The rest wait behind a button, so that the rows are in view too.
+  const [[found, others]] = useState(() =>
+    partition(ROLES, (role) => role === 'name' || role === 'quantity' || columns[role].length > 0),
+  );
   const filled = useMemo(() => filledColumns(rows, header), [rows, header]);
   const unused = unusedColumns(filled, columns);
   const sample = rows.slice(header + 1, header + 1 + SAMPLE_ROWS);
@@ -42,7 +41,7 @@ export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): Rea
       .slice(0, SAMPLE_VALUES)
       .map((cell) => excerpt(cell, 12));
   const titleOf = (column: number): string =>
-    `${letterOf(column)}: ${excerpt(rows[header]?.cells[column] || (valuesOf(column)[0] ?? ''))}`;
+    `${columnLetter(column)}: ${excerpt(rows[header]?.cells[column] || (valuesOf(column)[0] ?? ''))}`;
   /** With its first values, which tell a stock from a price better than a heading does. */
   function choiceOf(column: number): string {
     const values = valuesOf(column).slice(rows[header]?.cells[column] ? 0 : 1);
@@ -96,7 +95,9 @@ export function ColumnChoices({ rows, layout, headerRow, onChange }: Props): Rea
 
   return (
     <Card title={t('csv.columns')}>
-      {ROLES.map(renderRole)}
+      <ShowMore items={[...found, ...others]} first={header < 0 ? ROLES.length : found.length}>
+        {(roles) => roles.map(renderRole)}
+      </ShowMore>
       {unused.length > 0 ? (
         <AppText testID="unused-columns" size="detail" tone="warning">
           {t('csv.unused', { columns: unused.map(titleOf).join(', ') })}

@@ -1,136 +1,127 @@
+import { FlashList } from '@shopify/flash-list';
 import type { TFunction } from 'i18next';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CsvLayout } from '@/core/csv/columns';
-import type { CsvPlan, LeftOut } from '@/core/csv/plan';
-import type { CsvPart } from '@/core/types';
+import type { PlannedRow } from '@/core/csv/plan';
 import { useInventory } from '@/hooks/useInventory';
-import { describeProblem, excerpt, inStock } from '@/i18n/format';
 import type { CsvPreview } from '@/services/transfer';
 import { AppText } from '@/ui/components/AppText';
-import { Card } from '@/ui/components/Card';
 import { Live } from '@/ui/components/Live';
-import { ShowMore } from '@/ui/components/ShowMore';
+import { TickRow } from '@/ui/components/TickRow';
+import { LIST_PROPS } from '@/ui/list/listProps';
+import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toasts';
 
 import { ConfirmDialog } from '../messages/ConfirmDialog';
 import { ColumnChoices } from './ColumnChoices';
+import { PlannedRowText } from './PlannedRowText';
+import { previewItems, startsTicked, type PreviewItem } from './previewItems';
 
-const FIRST_PARTS = 3;
-const FIRST_LEFT_OUT = 10;
+const keyOf = (item: PreviewItem): string => ('group' in item ? item.group : String(item.number));
 
-function StoredRow({ part }: { part: CsvPart }): ReactElement {
-  const { t } = useTranslation();
-  const labels = [part.color, part.size, part.category].map((label) => label ?? t('common.unset'));
-  return (
-    <View testID="preview-part" accessible>
-      <AppText bold>{part.name}</AppText>
-      <AppText size="detail" tone="secondary">
-        {[inStock(t, part), ...labels, part.note].filter(Boolean).join(' · ')}
-      </AppText>
-    </View>
-  );
-}
-
-/** These are worded for a form elsewhere, where the user can type again. */
-const isAboutCell = (code: string): code is 'wholeNumber' | 'fraction' | 'nameBlank' =>
-  ['wholeNumber', 'fraction', 'nameBlank'].includes(code);
-
-function LeftOutRow({ row, title, field, cell, problem }: LeftOut): ReactElement {
-  const { t } = useTranslation();
-  const record = t('places.titled', { place: t('csv.row', { row }), title: excerpt(title) });
-  const place = field && t(`fields.${field}`);
-  const quoted =
-    place && cell?.trim() ? t('places.titled', { place, title: excerpt(cell) }) : place;
-  const cause = isAboutCell(problem.code)
-    ? t(`csv.causes.${problem.code}`)
-    : describeProblem(t, problem);
-  return (
-    <AppText testID="left-out" size="detail">
-      {quoted ? `${record} › ${quoted}` : record}
-      <AppText size="detail" tone="secondary">{`\n${cause}`}</AppText>
-    </AppText>
-  );
-}
-
-function summaryOf(t: TFunction, { columns, asksForQuantity }: CsvLayout, plan: CsvPlan): string {
+/** What must be answered before any row can be read. */
+function openQuestion(t: TFunction, { columns, asksForQuantity }: CsvLayout): string | undefined {
   if (columns.name.length + columns.code.length === 0) return t('csv.chooseName');
-  if (asksForQuantity) return t('csv.chooseQuantity');
-  const { parts, newOptions, faulty, owned, namesakes, repeats } = plan;
-  return [
-    t('csv.adds', { parts: parts.length, options: newOptions }),
-    faulty.length + owned.length > 0 &&
-      t('csv.leavesOut', { faulty: faulty.length, owned: owned.length }),
-    columns.quantity.length === 0 && t('csv.noQuantity'),
-    namesakes > 0 && t('csv.namesakes', { count: namesakes }),
-    repeats > 0 && t('csv.repeats', { count: repeats }),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  return asksForQuantity ? t('csv.chooseQuantity') : undefined;
 }
 
-/** What a spreadsheet would add. Nothing is written until it is confirmed. */
-export function CsvConfirmation({
-  preview,
-  onClose,
-}: {
+interface Props {
   preview: CsvPreview;
+  /** Stands over the columns. */
+  children: ReactNode;
   onClose: () => void;
-}): ReactElement {
+}
+
+/** Every row of a spreadsheet. The app only sets the ticks, and what is ticked is imported. */
+export function CsvConfirmation({ preview, children, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const inventory = useInventory();
   const [layout, setLayout] = useState(preview.layout);
-  const plan = useMemo(() => preview.plan(layout), [preview, layout]);
-  const { name, code } = layout.columns;
-  const isDecided = name.length + code.length > 0 && !layout.asksForQuantity;
-  const parts = isDecided ? plan.parts : [];
-  const leftOut = isDecided ? [...plan.faulty, ...plan.owned] : [];
+  /** The user's own ticks, by row number. They outlast a change of columns. */
+  const [chosen, setChosen] = useState<boolean[]>([]);
+  const question = openQuestion(t, layout);
+  const planned = useMemo(
+    () => (question ? [] : preview.plan(layout)),
+    [preview, layout, question],
+  );
+  const items = useMemo(() => previewItems(planned), [planned]);
+  const isTicked = (row: PlannedRow): boolean =>
+    row.part !== undefined && (chosen[row.number] ?? startsTicked(row));
+  const ticked = planned.filter(isTicked);
+  const refused = planned.filter(({ part }) => !part).length;
+  const summary = [
+    t('csv.summary', {
+      ticked: ticked.length,
+      unticked: planned.length - ticked.length - refused,
+      refused,
+    }),
+    ...(layout.columns.quantity.length === 0 ? [t('csv.noQuantity')] : []),
+  ].join('\n');
+
+  function tick(rows: PlannedRow[], value: boolean): void {
+    const next = chosen.slice();
+    for (const { number } of rows) next[number] = value;
+    setChosen(next);
+  }
+
+  function renderItem({ item }: { item: PreviewItem }): ReactElement {
+    const isGroup = 'group' in item;
+    const rows = isGroup ? item.rows : [item];
+    return (
+      <TickRow
+        testID={isGroup ? 'csv-group' : 'csv-row'}
+        isHeading={isGroup}
+        isTicked={rows.every(isTicked)}
+        onTick={rows[0]?.part && ((value) => tick(rows, value))}
+      >
+        {isGroup ? (
+          <AppText size="detail" bold>
+            {t(`csv.groups.${item.group}`, { rows: rows.length })}
+          </AppText>
+        ) : (
+          <PlannedRowText row={item} titles={preview.rows[layout.header]?.cells ?? []} />
+        )}
+      </TickRow>
+    );
+  }
 
   return (
     <ConfirmDialog
       isHarmless
+      isList
       title={t('csv.title', { name: preview.fileName })}
-      header={<Live testID="csv-summary" size="detail" text={summaryOf(t, layout, plan)} />}
+      header={<Live testID="csv-summary" size="detail" text={question ?? summary} />}
       confirmLabel={t('transfer.import')}
-      canConfirm={parts.length > 0}
-      onConfirm={() => inventory.all.addCsvParts(parts)}
-      onConfirmed={() => showToast({ message: t('csv.added', { count: parts.length }) })}
+      canConfirm={ticked.length > 0}
+      onConfirm={() => inventory.all.addCsvParts(ticked.flatMap(({ part }) => part ?? []))}
+      onConfirmed={() => showToast({ message: t('csv.added', { count: ticked.length }) })}
       onClose={onClose}
     >
-      <ColumnChoices
-        rows={preview.rows}
-        layout={layout}
-        headerRow={Math.max(0, preview.layout.header)}
-        onChange={setLayout}
+      <FlashList
+        {...LIST_PROPS}
+        drawDistance={400}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <View style={styles.choices}>
+            {children}
+            <ColumnChoices
+              rows={preview.rows}
+              layout={layout}
+              headerRow={Math.max(0, preview.layout.header)}
+              onChange={setLayout}
+            />
+          </View>
+        }
       />
-      {parts.length > 0 ? (
-        <Card title={t('csv.firstRows')}>
-          {parts.slice(0, FIRST_PARTS).map((part, index) => (
-            <StoredRow key={index} part={part} />
-          ))}
-        </Card>
-      ) : null}
-      {leftOut.length > 0 ? (
-        <Card title={t('csv.leftOut')}>
-          <ShowMore items={leftOut} first={FIRST_LEFT_OUT}>
-            {(shown) => shown.map((one) => <LeftOutRow key={one.row} {...one} />)}
-          </ShowMore>
-        </Card>
-      ) : null}
-      {plan.aboveHeader.length > 0 ? (
-        <Card title={t('csv.aboveHeader')}>
-          {plan.aboveHeader.map(({ number, cells }) => (
-            <AppText key={number} testID="above-header" size="detail">
-              {t('places.titled', {
-                place: t('csv.row', { row: number }),
-                title: excerpt(cells.filter(Boolean).join(', ')),
-              })}
-            </AppText>
-          ))}
-        </Card>
-      ) : null}
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

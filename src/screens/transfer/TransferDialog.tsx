@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ENCODINGS } from '@/core/csv/columns';
-import type { Transfer } from '@/hooks/useTransfer';
+import type { ChosenEncoding, Transfer } from '@/hooks/useTransfer';
 import { describeProblem } from '@/i18n/format';
+import { ActionRow } from '@/ui/components/ActionRow';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 
@@ -19,13 +20,26 @@ export function TransferDialog({
   transfer: Transfer;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const encodingRow = (encoding?: ChosenEncoding): ReactElement | undefined =>
+    encoding && (
+      <ActionRow
+        testID="change-encoding"
+        label={t('csv.encoding')}
+        value={t(`csv.encodings.${encoding.name}`)}
+        onPress={encoding.change}
+      />
+    );
   switch (question?.kind) {
     case undefined:
       return null;
     case 'backup':
       return <BackupConfirmation preview={question.preview} onClose={dismiss} />;
     case 'csv':
-      return <CsvConfirmation preview={question.preview} onClose={dismiss} />;
+      return (
+        <CsvConfirmation preview={question.preview} onClose={dismiss}>
+          {encodingRow(question.encoding)}
+        </CsvConfirmation>
+      );
     case 'refused':
       return (
         <ImportRefusal
@@ -34,6 +48,7 @@ export function TransferDialog({
           onClose={dismiss}
         >
           <AppText tone="secondary">{t('transfer.unchanged')}</AppText>
+          {encodingRow(question.encoding)}
         </ImportRefusal>
       );
     case 'encoding':
@@ -41,7 +56,7 @@ export function TransferDialog({
         <ImportRefusal
           title={t('csv.encodingTitle')}
           cause={
-            question.failed === 'utf-8'
+            !question.failed
               ? t('problems.csvEncoding')
               : t('csv.wrongEncoding', { encoding: t(`csv.encodings.${question.failed}`) })
           }

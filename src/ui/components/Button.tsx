@@ -29,6 +29,7 @@ export function Button({ label, kind = 'primary', isBusy, style, ...rest }: Prop
     <Touchable
       {...rest}
       aria-busy={isBusy}
+      staysReadable={isBusy}
       disabled={isBusy || rest.disabled}
       style={[styles.button, grounds[kind], style]}
     >

@@ -8,11 +8,14 @@ import { TARGET } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'>, TapEffect {
   style?: StyleProp<ViewStyle>;
+  /** It isn't faded while it is disabled. */
+  staysReadable?: boolean;
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({
   style,
+  staysReadable,
   staysPut,
   group,
   onPress,
@@ -27,7 +30,7 @@ export function Touchable({
       style={({ pressed }) => [
         styles.target,
         style,
-        rest.disabled ? !rest['aria-busy'] && styles.disabled : pressed && styles.pressed,
+        rest.disabled ? !staysReadable && styles.disabled : pressed && styles.pressed,
       ]}
     />
   );
