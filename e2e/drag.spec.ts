@@ -1,6 +1,7 @@
 import { expect, test } from './support/app';
 import { backupOf, numbered, sampleBackup } from './support/data';
 import { centreOf, drag, drop, lift, pointerOf } from './support/gestures';
+import { scrollerOf } from './walk/rows';
 
 const numberOf = (name) => Number(name.replace('Part ', ''));
 
@@ -104,3 +105,35 @@ test('rows of different heights are dragged past each other', async ({ app, page
   await drag(page, 'touch', app.row(long('A')), app.row(long('C')));
   await app.expectNames(['D', 'B', long('C'), long('A'), 'E']);
 });
+
+for (const [tab, rows] of [
+  ['parts', 'part-row'],
+  ['lists', 'option-row'],
+]) {
+  test(`in ${tab}, a row held past the list's top keeps scrolling`, async ({ app, page }) => {
+    await app.load(
+      backupOf(...Array.from({ length: 80 }, (_, i) => [`Part ${i}`, 5, `Label ${i}`])),
+    );
+    await app.id(`tab-${tab}`).tap();
+    const scroller = await scrollerOf(app.id(rows));
+    const top = await scroller.evaluate(
+      (list) => ((list.scrollTop = 3000), list.getBoundingClientRect().top),
+    );
+    await page.waitForTimeout(500);
+    const finger = await pointerOf(page, 'touch');
+    const rowTop = await app
+      .id(rows)
+      .evaluateAll(
+        (all, below) =>
+          Math.min(...all.map((row) => row.getBoundingClientRect().top).filter((y) => y > below)),
+        top + 250,
+      );
+    // By its very top, so that a row which trailed the finger would stop short of the edge.
+    await finger.down({ x: 150, y: rowTop + 2 });
+    await app.id('lifted-row').waitFor();
+    await finger.moveTo(top - 22);
+    await expect.poll(() => scroller.evaluate((list) => list.scrollTop)).toBe(0);
+    await drop(page, finger);
+    await expect.poll(async () => (await app.texts(rows))[1]).toContain('Label 0');
+  });
+}

@@ -5,6 +5,7 @@ import type { Encoding } from '@/core/csv/columns';
 import { codeOf, problemOf, type Problem } from '@/core/problem';
 import type { PickedFile } from '@/core/types';
 import { csvWords, describeProblem } from '@/i18n/format';
+import { CAN_SAVE_TO_FOLDER } from '@/services/files';
 import type { OutgoingFile } from '@/services/outgoingFile';
 import * as transfer from '@/services/transfer';
 import type { BackupPreview, CsvPreview } from '@/services/transfer';
@@ -27,6 +28,7 @@ export type Question =
   | { kind: 'backup'; preview: BackupPreview }
   | { kind: 'csv'; preview: CsvPreview; encoding?: ChosenEncoding }
   | { kind: 'encoding'; failed?: ChosenEncoding['name']; choose(encoding: Encoding): void }
+  | { kind: 'folder'; proceed(): void }
   | { kind: 'shortened'; keptPerPart: number; proceed(): void }
   | { kind: 'refused'; problem: Problem; encoding?: ChosenEncoding };
 
@@ -34,6 +36,8 @@ export interface Transfer {
   question?: Question;
   dismiss(): void;
   exportBackup(destination: Destination): void;
+  /** Exports a backup by the way whose outcome this device reports. */
+  backUp(): void;
   exportCsv(): void;
   importBackup(): void;
   importCsv(): void;
@@ -46,12 +50,14 @@ export function useTransfer(): Transfer {
   const { lookups } = inventory;
   const [question, ask] = useState<Question>();
 
+  function exportFailed(error: unknown): void {
+    const cause = describeProblem(t, problemOf(error));
+    showToast({ message: t('transfer.exportFailed', { cause }), tone: 'danger' });
+  }
+
   function exporting(task: () => Promise<void>): void {
     dismissToast(shownFailure());
-    holdScreen(t('transfer.exporting'), task).catch((error: unknown) => {
-      const cause = describeProblem(t, problemOf(error));
-      showToast({ message: t('transfer.exportFailed', { cause }), tone: 'danger' });
-    });
+    holdScreen(t('transfer.exporting'), task).catch(exportFailed);
   }
 
   function checking(task: () => Promise<void>): void {
@@ -65,17 +71,26 @@ export function useTransfer(): Transfer {
     run(() => sheetGone().then(task));
   };
 
+  async function share(file: OutgoingFile, onKept?: () => void): Promise<void> {
+    const { isKept } = await transfer.share(file);
+    isKept.then((kept) => kept && onKept?.(), exportFailed);
+  }
+
   async function deliverBackup(file: OutgoingFile, destination: Destination): Promise<void> {
-    // No "saved" after sharing: the share sheet doesn't say whether the user cancelled.
-    if (destination === 'share') {
-      await transfer.share(file);
-    } else {
-      const name = await transfer.save(file);
-      if (name === null) return;
-      showToast({ message: t('transfer.savedAs', { name }) });
-    }
     // The backup is out, even if a full disk has no room for its date.
-    await inventory.all.recordExport().catch(() => undefined);
+    const record = (): Promise<void> => inventory.all.recordExport().catch(() => undefined);
+    if (destination === 'share') return share(file, record);
+    const name = await transfer.save(file);
+    if (name === null) return;
+    showToast({ message: t('transfer.savedAs', { name }) });
+    await record();
+  }
+
+  async function makeBackup(destination: Destination): Promise<void> {
+    const { keptPerPart, ...file } = await transfer.backupFile(lookups);
+    const deliver = (): Promise<void> => deliverBackup(file, destination);
+    if (keptPerPart === undefined) return deliver();
+    ask({ kind: 'shortened', keptPerPart, proceed: () => afterAnswer(exporting, deliver) });
   }
 
   async function previewCsv(file: PickedFile, name: Encoding): Promise<void> {
@@ -94,15 +109,12 @@ export function useTransfer(): Transfer {
   return {
     question,
     dismiss: () => ask(undefined),
-    exportBackup: (destination) =>
-      exporting(async () => {
-        const { keptPerPart, ...file } = await transfer.backupFile(lookups);
-        const deliver = (): Promise<void> => deliverBackup(file, destination);
-        if (keptPerPart === undefined) return deliver();
-        ask({ kind: 'shortened', keptPerPart, proceed: () => afterAnswer(exporting, deliver) });
-      }),
-    exportCsv: () =>
-      exporting(async () => transfer.share(await transfer.csvFile(lookups, csvWords(t)))),
+    exportBackup: (destination) => exporting(() => makeBackup(destination)),
+    backUp: () =>
+      CAN_SAVE_TO_FOLDER
+        ? ask({ kind: 'folder', proceed: () => afterAnswer(exporting, () => makeBackup('folder')) })
+        : exporting(() => makeBackup('share')),
+    exportCsv: () => exporting(async () => share(await transfer.csvFile(lookups, csvWords(t)))),
     importBackup: () =>
       checking(async () => {
         const file = await transfer.pick();

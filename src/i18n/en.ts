@@ -332,7 +332,7 @@ export const en = {
     languages: { ja: '日本語', en: 'English' },
     backup: 'Backup',
     backupHint: 'Your data is only on this device. Export a backup to keep it safe or to move it.',
-    lastExport: 'Backup file last made',
+    lastExport: 'Last confirmed backup',
     never: 'Never',
     spreadsheets: 'Spreadsheets',
     data: 'Your data',
@@ -349,6 +349,8 @@ export const en = {
   transfer: {
     exportBackup: 'Export backup',
     saveToFolder: 'Save to a folder',
+    chooseFolder: 'Choose a folder',
+    shareHint: 'Android doesn’t say whether a shared file was kept, so check where it went.',
     folderHint:
       'Android doesn’t let you choose the Download folder itself. Choose Documents, or a folder inside Download.',
     importBackup: 'Import backup',
@@ -378,7 +380,7 @@ export const en = {
     reconciled_other:
       'For {{count}} parts, the quantity differs from the history. The quantity is kept, and the difference is logged.',
     changesLanguage: 'The app’s language will change to {{language}}.',
-    reminder: 'No backup for over 30 days.',
+    reminder: 'No recent backup is confirmed.',
     postpone: 'Remind me in 30 days',
     imported: 'Backup imported',
     refusedTitle: 'Couldn’t import this file',

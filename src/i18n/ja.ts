@@ -333,7 +333,7 @@ export const ja: Translated<Messages> = {
     backup: 'バックアップ',
     backupHint:
       'データはこの端末にだけ保存されます。紛失や機種変更に備えて書き出しておきましょう。',
-    lastExport: '前回のバックアップ作成',
+    lastExport: '確認済みのバックアップ',
     never: 'まだありません',
     spreadsheets: '表計算（CSV）',
     data: 'データ',
@@ -349,6 +349,8 @@ export const ja: Translated<Messages> = {
   transfer: {
     exportBackup: 'バックアップを書き出す',
     saveToFolder: 'フォルダに保存',
+    chooseFolder: 'フォルダを選ぶ',
+    shareHint: '共有先に保存されたかどうかは、アプリでは分かりません。共有先で確かめてください。',
     folderHint:
       '「Download」そのものは選べません。「Documents」か、「Download」の中のフォルダを選んでください。',
     importBackup: 'バックアップを読み込む',
@@ -376,7 +378,7 @@ export const ja: Translated<Messages> = {
     reconciled_other:
       '{{count}}件のパーツで在庫数と履歴が一致しません。在庫数を優先し、差分を履歴に記録します。',
     changesLanguage: 'アプリの言語が{{language}}に変わります。',
-    reminder: '30日以上バックアップしていません。',
+    reminder: '最近のバックアップを確認できません。',
     postpone: '30日後にもう一度知らせる',
     imported: 'バックアップを読み込みました',
     refusedTitle: 'このファイルは読み込めません',

@@ -1,12 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { PickedFile } from '@/core/types';
 
 import { environment } from './device';
-import { FILE_TYPES, type OutgoingFile } from './outgoingFile';
+import { MIME_TYPES, type OutgoingFile, type Sharing } from './outgoingFile';
 
 const EXPORTS = 'exports';
 /** Where expo-document-picker puts its copy of a picked file. */
@@ -44,9 +44,16 @@ function readInPieces(file: File): Uint8Array {
   return bytes;
 }
 
-/** Resolves when the share sheet closes, whether or not the file went anywhere. */
-export async function shareFile(file: OutgoingFile): Promise<void> {
-  await shareAsync(writeToCache(file).uri, FILE_TYPES[file.type]);
+export async function shareFile(file: OutgoingFile): Promise<Sharing> {
+  const { uri } = writeToCache(file);
+  // expo-sharing reports no cancel. React Native's own sheet does, on iOS alone.
+  if (Platform.OS === 'ios') {
+    return {
+      isKept: Share.share({ url: uri }).then(({ action }) => action === Share.sharedAction),
+    };
+  }
+  await shareAsync(uri, { mimeType: MIME_TYPES[file.type] });
+  return { isKept: Promise.resolve(false) };
 }
 
 /** Gives the name that the file got, or null when the user cancels. It never replaces a file. */

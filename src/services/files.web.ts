@@ -2,17 +2,18 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { PickedFile } from '@/core/types';
 
-import { FILE_TYPES, type OutgoingFile } from './outgoingFile';
+import { MIME_TYPES, type OutgoingFile, type Sharing } from './outgoingFile';
 
 let lastDownload = '';
 
 export const CAN_SAVE_TO_FOLDER = false;
 
-export async function shareFile({ name, type, pieces }: OutgoingFile): Promise<void> {
+export async function shareFile({ name, type, pieces }: OutgoingFile): Promise<Sharing> {
   await removeCachedFiles();
-  const blob = new Blob(pieces as BlobPart[], { type: FILE_TYPES[type].mimeType });
+  const blob = new Blob(pieces as BlobPart[], { type: MIME_TYPES[type] });
   lastDownload = URL.createObjectURL(blob);
   Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();
+  return { isKept: Promise.resolve(true) };
 }
 
 export async function pickFile(): Promise<PickedFile | null> {

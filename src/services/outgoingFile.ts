@@ -1,10 +1,12 @@
 export interface OutgoingFile {
   name: string;
-  type: keyof typeof FILE_TYPES;
+  type: keyof typeof MIME_TYPES;
   pieces: Uint8Array[];
 }
 
-export const FILE_TYPES = {
-  json: { mimeType: 'application/json', UTI: 'public.json' },
-  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
-};
+export const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
+
+export interface Sharing {
+  /** True only when the file is known to have gone somewhere. It may never be answered. */
+  isKept: Promise<boolean>;
+}

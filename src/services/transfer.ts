@@ -12,7 +12,7 @@ import type { Lookups } from '@/repositories/repository';
 
 import { environment } from './device';
 import { pickFile, saveToFolder, shareFile } from './files';
-import type { OutgoingFile } from './outgoingFile';
+import type { OutgoingFile, Sharing } from './outgoingFile';
 
 const loadFormats = (): Promise<typeof import('@/core/fileFormats')> =>
   import('@/core/fileFormats');
@@ -27,7 +27,11 @@ export async function pick(): Promise<PickedFile | null> {
   return file && { ...file, read: () => file.read().catch(fileFailure) };
 }
 
-export const share = (file: OutgoingFile): Promise<void> => shareFile(file).catch(fileFailure);
+export async function share(file: OutgoingFile): Promise<Sharing> {
+  const { isKept } = await shareFile(file).catch(fileFailure);
+  return { isKept: isKept.catch(fileFailure) };
+}
+
 export const save = (file: OutgoingFile): Promise<string | null> =>
   saveToFolder(file).catch(fileFailure);
 

@@ -222,7 +222,7 @@ async function expectStored(changes) {
 }
 
 async function writeInDoubt(steps, lands) {
-  jest.spyOn(files, 'shareFile').mockResolvedValue();
+  jest.spyOn(files, 'shareFile').mockResolvedValue({ isKept: Promise.resolve(true) });
   ({ storage, repository } = await renderApp({ Ring: 5 }, async (_, stored) => {
     const { part } = await stored.savePart(partInput('Pin', 104, labelled({ color: 'Gold' })));
     await stored.adjustQuantity(part.id, -4, 'consume', null);

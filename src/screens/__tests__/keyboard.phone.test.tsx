@@ -17,6 +17,7 @@ import {
   TextInput,
   View,
 } from 'react-native';
+import { GestureDetector, NativeViewGestureHandler } from 'react-native-gesture-handler';
 import { ScreenStackItem } from 'react-native-screens';
 
 const isAndroid = Platform.OS === 'android';
@@ -160,9 +161,9 @@ test('the second half of a double tap is ignored, but not a tap elsewhere or on 
   expect(screen.getByTestId('quantity')).toHaveTextContent('13');
 });
 
-/** Raises a keyboard of 300 px under the open sheet, and gives the room that the sheet leaves it. */
-async function raiseKeyboard() {
-  const avoider = within(screen.UNSAFE_getByType(Modal)).UNSAFE_getByType(KeyboardAvoidingView);
+/** Raises a keyboard of 300 px under a sheet or the screen, and gives the room that it is left. */
+async function raiseKeyboard(place = -1) {
+  const avoider = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(place);
   const host = () => avoider.findAll(({ type }) => type === 'View')[0];
   const layout = { x: 0, y: 0, width: 390, height: 800 };
   fireEvent(host(), 'layout', { persist() {}, nativeEvent: { layout } });
@@ -215,4 +216,55 @@ test('no text counts on pointerEvents, which Android ignores there, and a toast 
     props.pointerEvents ?? StyleSheet.flatten(props.style)?.pointerEvents;
   expect(screen.UNSAFE_getAllByType(Text).filter(eventsOf)).toHaveLength(0);
   expect(eventsOf(screen.getByTestId('toast'))).toBe('auto');
+});
+
+test("the search's keyboard leaves the rows, Add and a failure in view, and Adjust's moves nothing", async () => {
+  const { storage } = await renderApp({ Pin: 12 });
+  fireEvent(screen.getByTestId('search'), 'focus');
+  const { room, above } = await raiseKeyboard();
+  storage.failAfter(0);
+  await press(above.getByTestId('minus'));
+  expect(room).toBe(300);
+  expect(above.getByTestId('add-part')).toBeOnTheScreen();
+  expect(above.getByTestId('toast')).toHaveTextContent(/Couldn’t save/);
+  fireEvent(screen.getByTestId('search'), 'blur');
+  await press('quantity');
+  expect((await raiseKeyboard(0)).room).toBe(0);
+});
+
+test("Save & next moves the focus once Note is empty, and ignores Note's late autocorrection", async () => {
+  await renderApp();
+  await press('add-part');
+  await type('field-name', 'Pin');
+  await type('field-note', 'Top drawr');
+  const note = screen.getByTestId('field-note');
+  const atFocus = [];
+  TextInput.prototype.focus.mockImplementationOnce(() => atFocus.push(note.props.value));
+  await press('form-save-next');
+  await type('field-note', 'Top drawer');
+  expect([atFocus, note.props.value]).toEqual([[''], '']);
+  fireEvent(note, 'focus');
+  await type('field-note', 'Bench');
+  expect(note).toHaveDisplayValue('Bench');
+});
+
+test('an iPhone corrects no search, name or label, and Android keeps its kana conversion', async () => {
+  await renderApp({ Pin: 1 });
+  const correction = (id) => screen.getByTestId(id).props.autoCorrect;
+  const inSearch = correction('search');
+  for (const button of ['add-part', 'field-size', 'add-new-option']) await press(button);
+  expect([inSearch, correction('field-name'), correction('option-label')]).toEqual(
+    Array(3).fill(isAndroid ? undefined : false),
+  );
+});
+
+test("a touch on a label's handle holds the scroller back", async () => {
+  await renderApp({}, (_, repository) =>
+    repository.createOption('category', { label: 'Beads', hex: null }),
+  );
+  await press('tab-lists');
+  const { config } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props.gesture;
+  const { handlerTag } = screen.UNSAFE_getByType(NativeViewGestureHandler).instance;
+  expect(handlerTag).toBeGreaterThan(0);
+  expect(config.blocksHandlers.map(({ current }) => current.handlerTag)).toEqual([handlerTag]);
 });

@@ -17,6 +17,7 @@ import { useLatest } from '@/hooks/useLatest';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
 import { Page } from '@/ui/components/Page';
+import { AS_TYPED } from '@/ui/keyboard';
 import { sheetGone } from '@/ui/sheetGone';
 
 import { AttributeSelect } from './AttributeSelect';
@@ -115,7 +116,7 @@ export function PartForm(props: Props): ReactElement {
           wraps
           keepsRoom
           autoFocus={!original && !copied}
-          autoComplete="off"
+          {...AS_TYPED}
           enterKeyHint="next"
           onSubmitEditing={() => form.focus('quantity')}
         >

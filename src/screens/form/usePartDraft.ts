@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useRef, useState, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -39,6 +39,7 @@ export interface PartFormState {
     ref: RefObject<FieldHandle | null>;
     value: string;
     onChangeText(text: string): void;
+    onFocus(): void;
     error?: string;
   };
   focus(field: TypedField): void;
@@ -84,6 +85,14 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
   const { problems } = checkPartDraft(draft, original, namesakes);
   const focus = (field: TypedField): void => refs[field].current?.focus();
 
+  // iOS sends Note's pending autocorrection as it loses the focus, which would undo the clearing.
+  const isNoteLeft = useRef(false);
+  const [bagsCleared, setBagsCleared] = useState(0);
+  const focusName = useEffectEvent(() => focus('name'));
+  useLayoutEffect(() => {
+    if (bagsCleared > 0) focusName();
+  }, [bagsCleared]);
+
   return {
     draft,
     owned,
@@ -101,7 +110,14 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
       return {
         ref: refs[field],
         value: draft[field],
-        onChangeText: (text) => setDraft((old) => ({ ...old, [field]: text })),
+        onChangeText(text) {
+          if (field === 'note' && isNoteLeft.current) return;
+          isNoteLeft.current = false;
+          setDraft((old) => ({ ...old, [field]: text }));
+        },
+        onFocus() {
+          if (field === 'note') isNoteLeft.current = false;
+        },
         error: isShown ? describeProblem(t, problem) : undefined,
       };
     },
@@ -119,7 +135,8 @@ export function usePartDraft(first: PartDraft, original?: Part): PartFormState {
       setDraft(draftForNextPart(bag));
       setTriedSave(false);
       setEditor(undefined);
-      focus('name');
+      setBagsCleared(bagsCleared + 1);
+      isNoteLeft.current = true;
     },
     goOnFrom(bag, part) {
       setBaseline(afterStoring(draftForNextPart(bag), bag, part));

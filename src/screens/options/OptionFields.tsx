@@ -6,6 +6,7 @@ import type { Problem } from '@/core/problem';
 import type { OptionKind } from '@/core/types';
 import { describeProblem } from '@/i18n/format';
 import { Field, type FieldHandle } from '@/ui/components/Field';
+import { AS_TYPED } from '@/ui/keyboard';
 
 import { SwatchField } from './SwatchField';
 
@@ -46,7 +47,7 @@ export function OptionFields({
         onChangeText={(label) => onChange(withLabel(draft, kind, label))}
         onSubmitEditing={props.onSubmit}
         autoCapitalize={kind === 'size' ? 'none' : 'sentences'}
-        autoComplete="off"
+        {...AS_TYPED}
         enterKeyHint="done"
         beside={props.beside}
         error={describeProblem(t, problems?.label ?? props.labelProblem)}

@@ -7,6 +7,8 @@ import { useInventory, useQuery } from '@/hooks/useInventory';
 import { searchTyped, typingPaused } from '@/store/querySlice';
 import { SearchField } from '@/ui/components/SearchField';
 
+import { isSearchFocused } from './AboveSearchKeyboard';
+
 /** The list changes after the pause. The database is asked half way through it. */
 const TYPING_PAUSE_MS = 200;
 
@@ -33,5 +35,13 @@ export function PartSearch(): ReactElement {
     }
   }
 
-  return <SearchField testID="search" label={t('parts.search')} value={text} onChangeText={type} />;
+  return (
+    <SearchField
+      testID="search"
+      label={t('parts.search')}
+      value={text}
+      onChangeText={type}
+      onFocusChange={isSearchFocused.set}
+    />
+  );
 }

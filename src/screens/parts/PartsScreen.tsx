@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGeneration, useInventory } from '@/hooks/useInventory';
 import { useLatest } from '@/hooks/useLatest';
 import { usePartList } from '@/hooks/usePartList';
 import { useTransfer, type Transfer } from '@/hooks/useTransfer';
-import { CAN_SAVE_TO_FOLDER } from '@/services/files';
 import { EmptyView } from '@/ui/components/EmptyView';
 import { FIRST_DOCK_ROOM, ListDock } from '@/ui/components/ListDock';
 import { Spinner } from '@/ui/components/Spinner';
@@ -19,6 +17,7 @@ import { addWarning } from '@/ui/toasts';
 import { ReadFailure } from '../messages/ReadFailure';
 import { AdjustSheet } from '../stock/AdjustSheet';
 import { TransferDialog } from '../transfer/TransferDialog';
+import { AboveSearchKeyboard } from './AboveSearchKeyboard';
 import { BackupReminder } from './BackupReminder';
 import { ClearFiltersButton } from './ClearFiltersButton';
 import { ListStatus } from './ListStatus';
@@ -30,11 +29,11 @@ import { Toolbar } from './Toolbar';
 export function PartsScreen(): ReactElement {
   const transfer = useTransfer();
   return (
-    <View style={[styles.grow, { paddingTop: useSafeAreaInsets().top }]}>
+    <AboveSearchKeyboard>
       {/* Starts afresh, scroll included, when all data is replaced. */}
       <Parts key={useGeneration()} transfer={transfer} />
       <TransferDialog transfer={transfer} />
-    </View>
+    </AboveSearchKeyboard>
   );
 }
 
@@ -104,11 +103,7 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
         room={dockRoom}
         onNeedsRoom={setDockRoom}
         add={listing?.total && !problem ? add : undefined}
-        notice={
-          <BackupReminder
-            onExport={() => transfer.exportBackup(CAN_SAVE_TO_FOLDER ? 'folder' : 'share')}
-          />
-        }
+        notice={<BackupReminder onExport={transfer.backUp} />}
       />
       {adjustedId ? (
         <AdjustSheet partId={adjustedId} onClose={() => setAdjustedId(undefined)} />

@@ -70,6 +70,7 @@ export function SettingsScreen(): ReactElement {
           <ActionRow
             testID="export-backup"
             label={t('transfer.exportBackup')}
+            hint={CAN_SAVE_TO_FOLDER ? t('transfer.shareHint') : undefined}
             onPress={() => transfer.exportBackup('share')}
           />
           {CAN_SAVE_TO_FOLDER ? (

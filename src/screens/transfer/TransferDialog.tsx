@@ -73,6 +73,17 @@ export function TransferDialog({
           ))}
         </ImportRefusal>
       );
+    case 'folder':
+      return (
+        <ConfirmDialog
+          isHarmless
+          title={t('transfer.saveToFolder')}
+          message={t('transfer.folderHint')}
+          confirmLabel={t('transfer.chooseFolder')}
+          onConfirmed={question.proceed}
+          onClose={dismiss}
+        />
+      );
     case 'shortened':
       return (
         <ConfirmDialog

@@ -33,24 +33,30 @@ async function wait(milliseconds) {
 
 const pan = () => screen.UNSAFE_getByType(GestureDetector).props.gesture;
 
-function emit(event) {
+function emit({ travel = 0, ...event }) {
   const name = 'oldState' in event ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
-  act(() => DeviceEventEmitter.emit(name, { handlerTag: pan().handlerTag, ...event }));
+  act(() =>
+    DeviceEventEmitter.emit(name, {
+      handlerTag: pan().handlerTag,
+      absoluteY: 300 + travel,
+      ...event,
+    }),
+  );
   return wait(50);
 }
 
 async function touch() {
   await emit({ state: State.BEGAN, oldState: State.UNDETERMINED });
-  let [oldState, translationY] = [State.BEGAN, 0];
+  let [oldState, travel] = [State.BEGAN, 0];
   return {
-    async moveTo(travel) {
-      translationY = travel;
-      if (oldState === State.BEGAN) await emit({ state: State.ACTIVE, oldState, translationY });
-      await emit({ state: (oldState = State.ACTIVE), translationY });
+    async moveTo(to) {
+      travel = to;
+      if (oldState === State.BEGAN) await emit({ state: State.ACTIVE, oldState, travel });
+      await emit({ state: (oldState = State.ACTIVE), travel });
     },
     release: () =>
-      emit({ state: oldState === State.ACTIVE ? State.END : State.FAILED, oldState, translationY }),
-    cancel: () => emit({ state: State.CANCELLED, oldState, translationY }),
+      emit({ state: oldState === State.ACTIVE ? State.END : State.FAILED, oldState, travel }),
+    cancel: () => emit({ state: State.CANCELLED, oldState, travel }),
   };
 }
 

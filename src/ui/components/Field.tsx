@@ -22,7 +22,7 @@ const LINES_HEIGHT = TARGET * 1.5;
 
 export type FieldHandle = Pick<TextInput, 'focus' | 'isFocused'>;
 
-interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface Props extends Omit<TextInputProps, 'style' | 'onBlur'> {
   label: string;
   remark?: ReactNode;
   error?: string;
@@ -106,7 +106,8 @@ export function Field(props: Props): ReactElement {
           accessibilityHint={error ?? props.accessibilityHint}
           placeholderTextColor={usePalette().secondary}
           selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
-          onFocus={() => {
+          onFocus={(event) => {
+            props.onFocus?.(event);
             if (selectTextOnFocus && input.current) selectAll(input.current, props.value ?? '');
             setFocused(true);
           }}

@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { AS_TYPED } from '../keyboard';
 import { cardStyle, corner, space, TARGET, themedStyles, usePalette } from '../theme';
 import { Glyph, typeStyle } from './AppText';
 import { GlyphButton } from './Button';
@@ -10,14 +11,25 @@ interface Props {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
   testID: string;
 }
 
-export function SearchField({ label, value, onChangeText, testID }: Props): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  onFocusChange,
+  testID,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
+  useEffect(() => {
+    onFocusChange?.(isFocused);
+    return () => onFocusChange?.(false);
+  }, [onFocusChange, isFocused]);
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
       <Glyph size="detail">🔍</Glyph>
@@ -32,9 +44,7 @@ export function SearchField({ label, value, onChangeText, testID }: Props): Reac
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"
-        autoComplete="off"
-        // Not autoCorrect={false}: on Android that can switch kana conversion off.
-        spellCheck={false}
+        {...AS_TYPED}
         enterKeyHint="search"
         style={styles.input}
       />

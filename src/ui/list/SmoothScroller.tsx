@@ -1,9 +1,22 @@
-import { startTransition, useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  createContext,
+  startTransition,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import type { ReactElement, Ref, RefObject } from 'react';
 import { Platform, ScrollView, type ScrollViewProps } from 'react-native';
 import { ScrollView as GestureScrollView } from 'react-native-gesture-handler';
 
 // A phone's own scroll view would not let go of the finger for a drag.
-const Scroller = Platform.OS === 'web' ? ScrollView : GestureScrollView;
+const Scroller =
+  Platform.OS === 'web' ? (ScrollView as unknown as typeof GestureScrollView) : GestureScrollView;
+
+/** For a gesture that the scroller must wait for. */
+export const ScrollerContext = createContext<RefObject<GestureScrollView | null>>({
+  current: null,
+});
 
 export const DRAW_DISTANCE = 700;
 
@@ -11,7 +24,13 @@ export const DRAW_DISTANCE = 700;
  * The rows that a scroll asks for are still out of view, so React may draw them between frames.
  * Once the scroll is about to catch up with them, they can't wait.
  */
-export function SmoothScroller({ onScroll, ...rest }: ScrollViewProps): ReactElement {
+export function SmoothScroller({
+  ref,
+  onScroll,
+  ...rest
+}: ScrollViewProps & { ref?: Ref<ScrollView | null> }): ReactElement {
+  const scroller = useRef<GestureScrollView>(null);
+  useImperativeHandle(ref, () => scroller.current as ScrollView, []);
   const offsets = useRef({ latest: 0, drawn: 0 });
   useLayoutEffect(() => {
     offsets.current.drawn = offsets.current.latest;
@@ -21,5 +40,9 @@ export function SmoothScroller({ onScroll, ...rest }: ScrollViewProps): ReactEle
     if (Math.abs(offset - offsets.current.drawn) > DRAW_DISTANCE) onScroll?.(event);
     else startTransition(() => onScroll?.(event));
   };
-  return <Scroller {...rest} scrollEventThrottle={1} onScroll={follow} />;
+  return (
+    <ScrollerContext value={scroller}>
+      <Scroller {...rest} ref={scroller} scrollEventThrottle={1} onScroll={follow} />
+    </ScrollerContext>
+  );
 }
