@@ -9,7 +9,6 @@ const FURTHEST = 3;
 /** Over a row's name, clear of the Add button. */
 const X = 130;
 const SWIPE = 150;
-const SLOP = 18;
 
 const touch = ({ session }, type, y) =>
   session.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: X, y }] : [] });
@@ -32,13 +31,10 @@ async function carry(walk, { rows, titles, rowOf }) {
   const end = await centreOf(rowOf(titles[to]));
   await touch(walk, 'touchStart', start.y);
   await expect(app.id('lifted-row'), 'a long press lifts the row').toBeVisible();
-  // A browser's gesture counts from where it takes hold, so the finger gets there first.
-  const slop = Math.sign(to - from) * SLOP;
-  await touch(walk, 'touchMove', start.y + slop);
-  await slide(walk, start.y + slop, end.y + slop);
+  await slide(walk, start.y, end.y);
   await eventually(async () => {
     const { y } = await centreOf(app.id('lifted-row'));
-    expect(Math.abs(y - end.y), 'the lifted row follows the finger').toBeLessThanOrEqual(SLOP + 1);
+    expect(Math.abs(y - end.y), 'the lifted row follows the finger').toBeLessThanOrEqual(4);
   });
   return { from, to };
 }

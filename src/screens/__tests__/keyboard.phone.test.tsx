@@ -266,5 +266,5 @@ test("a touch on a label's handle holds the scroller back", async () => {
   const { config } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props.gesture;
   const { handlerTag } = screen.UNSAFE_getByType(NativeViewGestureHandler).instance;
   expect(handlerTag).toBeGreaterThan(0);
-  expect(config.blocksHandlers.map(({ current }) => current.handlerTag)).toEqual([handlerTag]);
+  expect(config.blocksHandlers).toEqual([handlerTag]);
 });
