@@ -17,6 +17,7 @@ export const appActions = {
     async run({ page, record }) {
       await setVisibility(page, 'hidden');
       await setVisibility(page, 'visible');
+      record.adjustRun = null;
       settle(record);
     },
   },
@@ -24,7 +25,12 @@ export const appActions = {
     weight: 1,
     async run({ app, record }) {
       await app.start();
-      setQuery(record, { ...NOT_NARROWED, sort: record.defaultSort, segment: 'category' });
+      setQuery(record, {
+        ...NOT_NARROWED,
+        sort: record.defaultSort,
+        segment: 'category',
+        adjustRun: null,
+      });
       arrive(record, 'parts');
     },
   },

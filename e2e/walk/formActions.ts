@@ -38,7 +38,7 @@ async function openForm(walk, button, first, edited = null) {
   const { app, record } = walk;
   await app.id(button).tap();
   record.form = { first, draft: { ...first }, edited, from: record.screen, isRun: false };
-  record.screen = 'form';
+  Object.assign(record, { screen: 'form', adjustRun: null });
   await checkScreen(walk);
 }
 

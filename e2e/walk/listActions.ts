@@ -42,7 +42,7 @@ export const listActions = {
     async run({ app, record, dice, say }) {
       const { name, color, note } = dice.pick(record.parts);
       const word = dice.pick(name.split(' '));
-      const searches = [word, word, color ?? word, NONSENSE, `${word} ${NONSENSE}`];
+      const searches = [word, word.slice(0, 4), color ?? word, NONSENSE, `${word} ${NONSENSE}`];
       const search = dice.pickOther([...searches, ...(note ? [note] : [])], record.search);
       say(search);
       await app.id('search').tap();

@@ -33,6 +33,8 @@ export function emptyRecord() {
     /** The part on the detail screen. */
     opened: null,
     form: null,
+    /** Adjust's last choice, while its run lasts. */
+    adjustRun: null,
   };
 }
 
@@ -54,7 +56,9 @@ function matches({ search, filter, outOfStockOnly }, part) {
     return chosen.length === 0 || chosen.some(({ label }) => label === part[kind]);
   };
   const words = [...part.name.split(' '), part.color, part.size, part.category, part.note];
-  const isFound = search.split(' ').every((word) => word === '' || words.includes(word));
+  const isFound = search
+    .split(' ')
+    .every((word) => word === '' || words.some((whole) => whole?.startsWith(word)));
   return isFound && KINDS.every(passes) && !(outOfStockOnly && part.quantity);
 }
 
@@ -90,6 +94,7 @@ export const NOT_NARROWED = { ...NO_CHIPS, search: '' };
 /** It also settles when the user comes back to it. */
 export function arrive(record, screen) {
   Object.assign(record, { screen, form: null });
+  if (screen === 'lists' || screen === 'settings') record.adjustRun = null;
   if (screen === 'parts') settle(record);
 }
 

@@ -29,6 +29,7 @@ async function tapRun(walk) {
     const now = performance.now();
     performance.now = () => now;
   });
+  record.adjustRun = null;
   let net = 0;
   for (let taps = 1 + dice.below(3); taps > 0; taps--) {
     const step = part.quantity + net > 0 && dice.oneIn(2) ? -1 : 1;
@@ -56,6 +57,11 @@ async function adjust(walk) {
   const note = someNote(dice);
   say(`${mode} ${amount}`);
   await button('quantity').tap();
+  const opensOn = record.adjustRun ?? 'consume';
+  await expect(
+    app.id(`adjust-${opensOn === 'consume' && !quantity ? 'replenish' : opensOn}`),
+  ).toBeChecked();
+  record.adjustRun = mode;
   await app.id(`adjust-${mode}`).tap();
   await app.id('adjust-amount').fill(String(amount));
   if (note) await app.id('adjust-note').fill(note);
@@ -111,6 +117,7 @@ export const stockActions = {
       await walk.app.id('adjust-count').tap();
       await walk.app.id('adjust-amount').fill(String(part.quantity));
       await finishSheet(walk, 'adjust-save');
+      walk.record.adjustRun = 'count';
       touch(walk.record, part);
     },
   },

@@ -6,6 +6,7 @@ import { firstValue, type Connection, type Sql } from './connection';
 const ASK_AGAIN_MS = 500;
 
 type Job<T> = (sql: Sql) => Promise<T>;
+export type WriteJob<T> = (sql: Sql, writeId: string) => Promise<T>;
 
 interface Commit<T> {
   result: T;
@@ -35,11 +36,11 @@ export class DatabaseQueue {
   }
 
   /** Runs the job in one transaction. */
-  write<T>(job: Job<T>): Promise<T> {
+  write<T>(job: WriteJob<T>): Promise<T> {
     return this.commit(async (sql, writeId) => {
       await sql.script('BEGIN IMMEDIATE');
       try {
-        const result = await job(sql);
+        const result = await job(sql, writeId);
         await sql.change('UPDATE settings SET lastWriteId = ?', [writeId]);
         return { result, send: () => sql.script('COMMIT') };
       } catch (error) {
@@ -54,7 +55,7 @@ export class DatabaseQueue {
    * Succeeds if the write is stored and fails if it isn't, however long that takes to find out.
    * The write must store `writeId` as `lastWriteId`, which is the proof.
    */
-  commit<T>(prepare: (sql: Sql, writeId: string) => Promise<Commit<T>>): Promise<T> {
+  commit<T>(prepare: WriteJob<Commit<T>>): Promise<T> {
     return this.inTurn(async () => {
       const writeId = this.environment.makeUuid();
       const { result, send } = await this.connected((sql) => prepare(sql, writeId));

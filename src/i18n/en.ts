@@ -28,7 +28,7 @@ const problems = {
   notTheSame: 'These two parts are no longer the same.',
   partGone: 'This part no longer exists',
   optionGone: 'This option no longer exists',
-  storageFailed: 'Couldn’t reach your data. Nothing was changed. Try again.',
+  storageFailed: 'Couldn’t open your data. Nothing was changed. Try again.',
   storageFull: 'This device is out of space. Your data is unchanged. Free up space and try again.',
   storageDamaged:
     'The data file is damaged. It has been left as it is. If trying again doesn’t help, reinstall the app and import your latest backup.',
@@ -173,7 +173,6 @@ export const en = {
     empty: 'No parts yet',
     emptyHint:
       'Set up your categories, colors and sizes in Lists first, or create them as you add a part.',
-    setUpLists: 'Set up lists',
     noMatches: 'No matching parts',
     noMatchesHint: 'Try a shorter search or fewer filters.',
     clearFilters: 'Clear filters',
@@ -320,6 +319,7 @@ export const en = {
       '“{{into}}” already exists. Merge “{{from}}” into it? {{count}} part will change to it. This can’t be undone.',
     mergeOffer_other:
       '“{{into}}” already exists. Merge “{{from}}” into it? {{count}} parts will change to it. This can’t be undone.',
+    mergeHint: 'To merge this into another label, enter that label’s name.',
     merged: 'Merged “{{from}}” into “{{into}}”',
     nowSame: '{{count}} parts are now the same as another. Open one to combine them.',
     unused: 'No parts use it.',

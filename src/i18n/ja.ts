@@ -147,7 +147,7 @@ export const ja: Translated<Messages> = {
   },
   records: { parts: 'パーツ', options: 'カテゴリ・色・サイズ', movements: '履歴' },
   sorts: {
-    custom: '手動で並べた順',
+    custom: 'カスタム順',
     name: '名前順',
     quantityAsc: '在庫が少ない順',
     updatedDesc: '更新が新しい順',
@@ -177,7 +177,6 @@ export const ja: Translated<Messages> = {
     empty: 'パーツはまだありません',
     emptyHint:
       'まず「分類」でカテゴリ・色・サイズを用意しましょう。パーツの登録中にも追加できます。',
-    setUpLists: '分類を用意する',
     noMatches: '該当するパーツがありません',
     noMatchesHint: 'キーワードを短くするか、条件を減らしてみてください。',
     clearFilters: '絞り込みを解除',
@@ -227,13 +226,13 @@ export const ja: Translated<Messages> = {
     history: '履歴',
     noHistory: '在庫の増減はまだありません。',
     historyCut:
-      '新しい{{shown}}件だけを表示しています。それより前の履歴もバックアップには含まれます。',
+      '最新の{{shown}}件だけを表示しています。それより前の履歴もバックアップには含まれます。',
     left: '→ {{quantity}}',
     undo: 'この変更を元に戻す',
     undoShort: '元に戻す…',
     undoTitle: '「{{entry}}」を元に戻しますか？',
     undoMessage: '{{moment}}の履歴を削除し、在庫数を{{before}}から{{after}}に戻します。',
-    movedToTop: '「手動で並べた順」の先頭に移動しました',
+    movedToTop: '「カスタム順」の先頭に移動しました',
     copy: '複製',
     edit: '編集',
     deleteTitle: '「{{name}}」を削除しますか？',
@@ -320,6 +319,7 @@ export const ja: Translated<Messages> = {
       '「{{into}}」はすでにあります。「{{from}}」をこれに統合しますか？「{{from}}」を使用しているパーツはありません。',
     mergeOffer_other:
       '「{{into}}」はすでにあります。「{{from}}」をこれに統合しますか？{{count}}件のパーツが変更されます。元には戻せません。',
+    mergeHint: 'ほかの項目と同じ名前にすると、その項目に統合できます。',
     merged: '「{{from}}」を「{{into}}」に統合しました',
     nowSame:
       '{{count}}件のパーツが、ほかのパーツと同じになりました。パーツを開くと1つにまとめられます。',
@@ -363,7 +363,7 @@ export const ja: Translated<Messages> = {
     savedAs: '{{name}}を保存しました',
     shortenedTitle: '古い履歴をまとめて書き出しますか？',
     shortenedMessage:
-      'バックアップの上限は100 MBです。上限に収めるため、各パーツの履歴は新しい{{kept}}件を残し、それより前は1件にまとめて書き出します。在庫数と、この端末のデータは変わりません。',
+      'バックアップの上限は100 MBです。上限に収めるため、各パーツの履歴は最新の{{kept}}件を残し、それより前は1件にまとめて書き出します。在庫数と、この端末のデータは変わりません。',
     checking: 'ファイルを確認中…',
     import: '読み込む',
     restoreTitle: 'バックアップを読み込みますか？',

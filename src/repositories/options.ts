@@ -133,11 +133,16 @@ export async function deleteOption(
   await sql.change('DELETE FROM options WHERE id = ?', [id]);
 }
 
-/** The one that stays takes the other's swatch if it has none. */
-export async function mergeOption(sql: Sql, id: string, heirId: string): Promise<Option> {
+/** The one that stays takes the given swatch, or the other's if it has none. */
+export async function mergeOption(
+  sql: Sql,
+  id: string,
+  heirId: string,
+  hex: string | null,
+): Promise<Option> {
   const [merged, heir] = [await requireOption(sql, id), await requireOption(sql, heirId)];
   if (merged.kind !== heir.kind || id === heirId) throw new ProblemError({ code: 'referenceKind' });
-  const option = { ...heir, hex: heir.hex ?? merged.hex };
+  const option = { ...heir, hex: valueOrThrow(checkHex(hex, heir.kind)) ?? heir.hex ?? merged.hex };
   await OPTIONS.update(sql, option);
   await deleteOption(sql, id, heirId);
   return option;

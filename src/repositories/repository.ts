@@ -110,6 +110,7 @@ export interface Repository extends Lookups {
   mergeOption(
     optionId: string,
     heirId: string,
+    hex?: string | null,
   ): Promise<WithOptions<{ option: Option; sameParts: number }>>;
   deleteOption(optionId: string): Promise<void>;
   reorderOption(move: Move): Promise<void>;

@@ -5,7 +5,7 @@ import { searchFor, type KeyedLabel } from '@/core/search/rule';
 import type { Environment, Language, Option, Sort, StockChange } from '@/core/types';
 import type { Connection, Sql } from '@/db/connection';
 import { openConnection } from '@/db/open';
-import { DatabaseQueue } from '@/db/queue';
+import { DatabaseQueue, type WriteJob } from '@/db/queue';
 
 import * as backups from './backupDates';
 import { addCsvParts, listCsvParts } from './csvParts';
@@ -40,10 +40,10 @@ export function createRepository(
   // Read for the first search after a write, so that the next ones take one statement.
   let labels: KeyedLabel[] | undefined;
   let lookalikes: Set<string> | undefined;
-  const write = <T>(job: (sql: Sql) => Promise<T>): Promise<T> =>
-    queue.write((sql) => {
+  const write = <T>(job: WriteJob<T>): Promise<T> =>
+    queue.write((sql, writeId) => {
       labels = lookalikes = undefined;
-      return job(sql);
+      return job(sql, writeId);
     });
 
   async function match(
@@ -73,10 +73,10 @@ export function createRepository(
       options: await options.listOptions(sql),
     }));
   const andCatalog =
-    (job: (sql: Sql) => Promise<void>) =>
-    async (sql: Sql): Promise<Catalog> => {
+    (job: WriteJob<void>): WriteJob<Catalog> =>
+    async (sql, writeId) => {
       tapRuns.clear();
-      await job(sql);
+      await job(sql, writeId);
       return readCatalog(sql);
     };
 
@@ -137,9 +137,9 @@ export function createRepository(
     ensureOption: (kind, input) =>
       changeOption((sql) => options.ensureOption(sql, environment, kind, input)),
     updateOption: (id, input) => changeOption((sql) => options.updateOption(sql, id, input)),
-    mergeOption: (id, heirId) =>
+    mergeOption: (id, heirId, hex = null) =>
       write(async (sql) => {
-        const option = await options.mergeOption(sql, id, heirId);
+        const option = await options.mergeOption(sql, id, heirId, hex);
         const sameParts = await countSameParts(sql, option);
         return { option, sameParts, options: await options.listOptions(sql) };
       }),
@@ -147,7 +147,7 @@ export function createRepository(
     reorderOption: (move) => write((sql) => options.reorderOption(sql, move)),
 
     savePreferences: (changes) => write((sql) => savePreferences(sql, changes)),
-    recordExport: () => write((sql) => backups.recordExport(sql, environment.now())),
+    recordExport: () => write((sql, id) => backups.recordExport(sql, environment.now(), id)),
     isBackupDue: () => queue.run((sql) => backups.isBackupDue(sql, environment.now())),
     postponeBackup: () => write((sql) => backups.postpone(sql, environment.now())),
 
@@ -155,7 +155,7 @@ export function createRepository(
     exportAll: () => queue.run(wholeStore.exportAll),
     listCsvParts: () => queue.run(listCsvParts),
     importAll: (backup) =>
-      write(andCatalog((sql) => wholeStore.importAll(sql, backup, environment.now()))),
+      write(andCatalog((sql, id) => wholeStore.importAll(sql, backup, environment.now(), id))),
     addCsvParts: (rows) => write(andCatalog((sql) => addCsvParts(sql, environment, rows))),
     deleteAll: () => write(andCatalog(wholeStore.deleteAll)),
     wipe: () => queue.run(wholeStore.wipe),

@@ -8,7 +8,7 @@ import {
 } from '@/core/types';
 import { firstValue, type Sql } from '@/db/connection';
 
-import { forgetBackups, recordRestore } from './backupDates';
+import { forgetBackups, recordBackup } from './backupDates';
 import { ORDERS } from './partQueries';
 import { FIRST_SORT, readCatalog, savePreferences } from './settings';
 import { MOVEMENTS, OPTIONS, PARTS } from './tables';
@@ -52,13 +52,18 @@ export async function exportAll(sql: Sql): Promise<Backup> {
   };
 }
 
-export async function importAll(sql: Sql, backup: Backup, at: string): Promise<void> {
+export async function importAll(
+  sql: Sql,
+  backup: Backup,
+  at: string,
+  writeId: string,
+): Promise<void> {
   await sql.script(DELETE_RECORDS);
   await OPTIONS.insert(sql, backup.options);
   await PARTS.insert(sql, backup.parts);
   await MOVEMENTS.insert(sql, backup.movements);
   await savePreferences(sql, backup.settings);
-  await recordRestore(sql, at);
+  await recordBackup(sql, at, writeId);
 }
 
 export async function deleteAll(sql: Sql): Promise<void> {

@@ -27,10 +27,10 @@ export class OptionWrites {
   }
 
   /** Gives the number of the heir's parts that are then the same as another. */
-  async merge(option: Option, heirId: string): Promise<number> {
+  async merge(option: Option, heirId: string, hex?: string): Promise<number> {
     const { data } = this;
     const merged = await data.write(
-      data.repository.mergeOption(option.id, heirId),
+      data.repository.mergeOption(option.id, heirId, hex),
       ({ options }) => {
         this.replaceInParts(option, heirId);
         data.query.dispatch(choiceMerged({ id: option.id, kind: option.kind, heirId }));

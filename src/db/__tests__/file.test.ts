@@ -90,7 +90,7 @@ test('an export made before the upgrade still holds the reminder back', async ()
   copyFileSync('src/testing/fixtures/database-v2.db', path);
   new Database(path)
     .exec(
-      "UPDATE settings SET lastExportAt = '2999-01-01T00:00:00.000Z'; UPDATE parts SET createdAt = '2001-01-01T00:00:00.000Z'",
+      "UPDATE settings SET lastExportAt = strftime('%FT%TZ'); UPDATE parts SET createdAt = '2001-01-01T00:00:00.000Z'",
     )
     .close();
   const repository = await open();

@@ -14,6 +14,7 @@ const CHANGES = `
   ALTER TABLE movements ADD COLUMN convertedFrom TEXT
     CHECK (convertedFrom IN ('pieces', 'g', 'cm', 'm', 'pair', 'pack', 'strand'));
   UPDATE movements SET unit = parts.unit FROM parts WHERE parts.id = partId AND parts.unit NOT NULL;
+  ALTER TABLE settings ADD COLUMN backedUpWriteId TEXT NOT NULL DEFAULT '';
   UPDATE settings SET schemaVersion = 3;
 `;
 

@@ -285,6 +285,35 @@ test('a backup is due 30 days after the first part, a backup or a dismissal, if 
   expect(await dueAfter(40)).toBe(false);
 });
 
+describe('30 days after a backup', () => {
+  const [red, other] = sample.options.filter(({ kind }) => kind === 'color');
+  const MONTH = 30 * 86_400_000;
+  beforeEach(() => importFile(clean));
+
+  test.each([
+    ['a merge', () => repository.mergeOption(red.id, other.id)],
+    ['a rename', () => repository.updateOption(red.id, { label: 'Ruby', hex: null })],
+    ['a deleted label', () => repository.deleteOption(red.id)],
+    ['a deleted part', () => repository.deletePart(sample.parts[0].id)],
+    ['a new order', () => repository.reorder({ id: sample.parts[1].id, afterId: null })],
+  ])('%s makes the next one due', async (_, change) => {
+    await change();
+    storage.wait(MONTH);
+    expect(await repository.isBackupDue()).toBe(true);
+  });
+
+  test.each(['recordExport', 'postponeBackup'])(
+    'a clock that was ahead at %s silences nothing',
+    async (write) => {
+      storage.wallClock += 12 * MONTH;
+      await repository[write]();
+      storage.wallClock -= 11 * MONTH;
+      await repository.tapQuantity(sample.parts[0].id, 1);
+      expect(await repository.isBackupDue()).toBe(true);
+    },
+  );
+});
+
 test('deleting all data keeps the language', async () => {
   await repository.savePreferences({ language: 'ja', defaultSort: 'name' });
   await repository.deleteAll();

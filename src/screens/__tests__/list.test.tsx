@@ -134,3 +134,9 @@ test('rows that would read the same show their notes, and say Unset once', async
   expect(texts('row-note')).toEqual(['Drawer A', 'Travel kit']);
   expect(texts('part-row').map((text) => text.match(/Unset/g).length)).toEqual([1, 1, 1]);
 });
+
+test('the first run offers Add and the two imports, and nothing to search or filter', async () => {
+  await renderApp();
+  const controls = ['add-part', 'empty-import-csv', 'empty-restore', 'search', 'open-filter'];
+  expect(controls.filter((id) => screen.queryByTestId(id))).toEqual(controls.slice(0, 3));
+});

@@ -37,3 +37,20 @@ test('the offer to merge an unused label says that no parts change', async () =>
   await press('option-save');
   expect(screen.getByTestId('merge-offer')).toHaveTextContent(/into it\? No parts use “Gold”\.$/);
 });
+
+test.each([
+  ['#111111', '#222222'],
+  ['#333333', '#333333'],
+])('a merge with %s in the sheet leaves the swatch %s', async (typed, hex) => {
+  const { repository } = await renderApp({}, async (_, stored) => {
+    await stored.createOption('color', { label: 'Gold', hex: '#111111' });
+    await stored.createOption('color', { label: 'Brass', hex: '#222222' });
+  });
+  await editColor('Gold');
+  expect(screen.getByText(/^To merge this/)).toBeOnTheScreen();
+  await type('option-label', 'Brass');
+  await type('option-hex', typed);
+  await press('option-save');
+  await press('dialog-confirm');
+  expect((await repository.exportAll()).options).toMatchObject([{ label: 'Brass', hex }]);
+});

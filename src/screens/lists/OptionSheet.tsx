@@ -8,6 +8,7 @@ import type { Option, OptionInput, OptionKind } from '@/core/types';
 import { useInventory } from '@/hooks/useInventory';
 import { useOptionsByLabel } from '@/hooks/useOptions';
 import { useSubmit } from '@/hooks/useSubmit';
+import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Live } from '@/ui/components/Live';
 import { Sheet } from '@/ui/components/Sheet';
@@ -54,7 +55,8 @@ export function OptionSheet({
       from: option.label,
       into: rival.label,
       async run() {
-        const count = await inventory.options.merge(option, rival.id);
+        const typedHex = draft.hex === initial.hex ? undefined : draft.hex;
+        const count = await inventory.options.merge(option, rival.id, typedHex);
         showToast({
           message: t('lists.merged', { from: option.label, into: rival.label }),
           ...(count > 0 && { footnote: t('lists.nowSame', { count }), tone: 'warning' }),
@@ -120,7 +122,7 @@ export function OptionSheet({
         onSubmit={() => save()}
         hint={
           option ? (
-            merge && (
+            merge ? (
               // Never in Save's place, where a slow double tap would merge for good.
               <>
                 <Live
@@ -140,6 +142,10 @@ export function OptionSheet({
                   onPress={() => submit(() => merge.run().then(onClose))}
                 />
               </>
+            ) : (
+              <AppText size="caption" tone="secondary">
+                {t('lists.mergeHint')}
+              </AppText>
             )
           ) : (
             // Keeps its height as the labels narrow, or the field would move while it is typed in.

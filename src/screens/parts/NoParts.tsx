@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Transfer } from '@/hooks/useTransfer';
 import { Button } from '@/ui/components/Button';
 import { EmptyView } from '@/ui/components/EmptyView';
+import { space } from '@/ui/theme';
 
 export function NoParts({
   transfer,
@@ -18,18 +18,14 @@ export function NoParts({
     <EmptyView glyph="🧵" title={t('parts.empty')} message={t('parts.emptyHint')}>
       <Button label={t('parts.addFirst')} testID="add-part" onPress={onAdd} />
       <Button
-        kind="plain"
-        label={t('parts.setUpLists')}
-        onPress={() => router.navigate('/lists')}
-      />
-      <Button
-        kind="plain"
+        kind="quiet"
         label={t('transfer.importCsv')}
         testID="empty-import-csv"
         onPress={transfer.importCsv}
+        style={{ marginTop: space.xl }}
       />
       <Button
-        kind="plain"
+        kind="quiet"
         label={t('transfer.restore')}
         testID="empty-restore"
         onPress={transfer.importBackup}

@@ -97,7 +97,7 @@ function Parts({ transfer }: { transfer: Transfer }): ReactElement {
 
   return (
     <>
-      <Toolbar />
+      {listing?.total === 0 ? null : <Toolbar />}
       {renderBody()}
       <ListDock
         room={dockRoom}

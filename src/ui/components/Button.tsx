@@ -10,6 +10,7 @@ const TONES = {
   secondary: 'text',
   tinted: 'link',
   plain: 'link',
+  quiet: 'secondary',
   gain: 'onAction',
   danger: 'onAction',
   plainDanger: 'danger',
@@ -33,7 +34,11 @@ export function Button({ label, kind = 'primary', isBusy, style, ...rest }: Prop
       disabled={isBusy || rest.disabled}
       style={[styles.button, grounds[kind], style]}
     >
-      <AppText tone={TONES[kind]} style={[styles.label, isBusy && styles.behindSpinner]}>
+      <AppText
+        tone={TONES[kind]}
+        size={kind === 'quiet' ? 'detail' : 'body'}
+        style={[styles.label, kind === 'quiet' && styles.quiet, isBusy && styles.behindSpinner]}
+      >
         {label}
       </AppText>
       {isBusy ? (
@@ -72,6 +77,7 @@ const useGrounds = themedStyles((palette) => ({
   secondary: { backgroundColor: palette.inset },
   tinted: { backgroundColor: palette.actionTint },
   plain: {},
+  quiet: {},
   gain: { backgroundColor: palette.gain },
   danger: { backgroundColor: palette.danger },
   plainDanger: {},
@@ -80,6 +86,7 @@ const useGrounds = themedStyles((palette) => ({
 const styles = StyleSheet.create({
   button: { flexGrow: 1, maxWidth: '100%', padding: space.sm, borderRadius: corner.md },
   label: { fontWeight: '600', textAlign: 'center' },
+  quiet: { fontWeight: '400', textDecorationLine: 'underline' },
   // Still there, so that the button keeps its size and its name.
   behindSpinner: { opacity: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
