@@ -1,4 +1,5 @@
 // Stored keys are made from these. Changing one needs a schema step that rebuilds them.
+import { rememberRecent } from './rememberRecent';
 
 const WIDTH_VARIANTS = /[\u00a0\u3000\u3380-\u33df\uff00-\uffef]+/g;
 const KATAKANA = /[ァ-ヶヽヾ]/g;
@@ -32,9 +33,7 @@ export function foldShapes(text: string): string {
 }
 
 /** Takes out the differences between characters that search and sort ignore. */
-export function fold(text: string): string {
-  // Most words, and far quicker.
-  if (/^\w*$/.test(text)) return text.toLowerCase();
+export const fold = rememberRecent((text) => {
   // Decomposing would turn some quotes and these marks into a space and a mark, or two marks.
   const decomposed = foldShapes(text)
     .replace(/゛/g, '\u3099')
@@ -48,4 +47,4 @@ export function fold(text: string): string {
     .replace(/[\u2010-\u2015−ー]/g, '-')
     .replace(/[\s\0]+/g, ' ')
     .trim();
-}
+});

@@ -1,5 +1,6 @@
 // When two parts are the same. Unlike a search, this overlooks nothing that could tell bags apart.
 import { foldShapes, labelKey } from './folding';
+import { rememberRecent } from './rememberRecent';
 import { OPTION_KINDS, type Attributes, type OptionKind, type Part } from './types';
 
 export type Identity = Attributes & Pick<Part, 'name' | 'unit'>;
@@ -8,9 +9,9 @@ export type Identity = Attributes & Pick<Part, 'name' | 'unit'>;
 const GAP = /(\d\.?)\s+(?=\.?\d)|\s+/g;
 
 /** Stored with each part. Changing it needs a schema step that rebuilds the keys. */
-export function sameKey(name: string): string {
+export const sameKey = rememberRecent((name) => {
   return foldShapes(labelKey(name)).replace(GAP, (_, digit?: string) => (digit ? `${digit} ` : ''));
-}
+});
 
 /** Equal for the same parts. `optionOf` gives equal text for equal options. */
 export function identityKey(
@@ -22,5 +23,6 @@ export function identityKey(
 
 export function isSameBag(a: Identity, b: Identity): boolean {
   const keyOf = (bag: Identity): string => identityKey(bag, (kind) => bag[`${kind}Id`]);
-  return keyOf(a) === keyOf(b);
+  // Most namesakes differ in colour, which is quick to see.
+  return a.colorId === b.colorId && keyOf(a) === keyOf(b);
 }

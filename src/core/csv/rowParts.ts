@@ -28,10 +28,9 @@ function checkQuantity(cell: string): Checked<number> {
 /** From its own column, from after the quantity, or else from the quantity's heading. */
 function checkUnit(
   cell: string,
-  quantityCell: string,
+  unit: Unit | null | undefined,
   ofHeading: Checked<Unit | null>,
 ): Checked<Unit | null> {
-  const { unit } = splitUnit(quantityCell);
   if (isBlank(cell)) return unit === undefined ? ofHeading : { value: unit };
   const checked = checkUnitWord(cell);
   return checked.problem || unit === undefined || unit === checked.value
@@ -55,8 +54,9 @@ export function partReader(
   const headings = titles.map(headingOf);
   const unitOfHeading = checkHeadingUnit(titles[columns.quantity[0] ?? -1] ?? '');
   const lengthUnits = titles.map(lengthUnitOf);
-  // A few labels fill thousands of cells.
+  // A few labels and numbers fill thousands of cells.
   const option = memoize(checkOption);
+  const [quantity, unitAfter] = [memoize(checkQuantity), memoize(splitUnit)];
 
   /** Among several, a price would mean nothing without its heading. */
   const needsTitle = (column: number): boolean =>
@@ -89,16 +89,16 @@ export function partReader(
       category: option(texts.category),
       color: option(texts.color),
       size: option(texts.size),
-      quantity: checkQuantity(texts.quantity),
+      quantity: quantity(texts.quantity),
       note: checkNote(texts.note),
-      unit: checkUnit(texts.unit, texts.quantity, unitOfHeading),
+      unit: checkUnit(texts.unit, unitAfter(texts.quantity).unit, unitOfHeading),
     };
+    const part: Partial<Record<CsvField, unknown>> = {};
     for (const field of CSV_FIELDS) {
-      const { problem } = checked[field];
+      const { problem, value } = checked[field];
       if (problem) return { fault: { field, cell: texts[field], problem } };
+      part[field] = value;
     }
-    return {
-      part: Object.fromEntries(CSV_FIELDS.map((field) => [field, checked[field].value])) as CsvPart,
-    };
+    return { part: part as CsvPart };
   };
 }

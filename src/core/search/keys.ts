@@ -1,5 +1,7 @@
 // What is stored with a text so that SQL can search it, and what each kind of token looks for there.
 // Changing a key needs a schema step that rebuilds it.
+import uniq from 'lodash/uniq';
+
 import { fold } from '../folding';
 import { sidesOf } from './measurements';
 import { otherStemsOf } from './spelling';
@@ -63,14 +65,12 @@ export function nameKey(text: string): string {
   return spell(tokensOf(text).flatMap(({ pieces }) => pieces)) || fold(text);
 }
 
-const unique = (...needles: string[]): string[] => [...new Set(needles)];
-
 /**
  * A key holds one of these when the text has the spelling whole. That is the rule for every kind:
  * "rings" for Ring, 10mm for 1cm, and db200 for DB-0200.
  */
 export function asWhole(spelled: string): string[] {
-  return unique(EDGE + spelled + EDGE, EDGE + spelled.toUpperCase() + EDGE);
+  return uniq([spelled, spelled.toUpperCase()]).map((line) => EDGE + line + EDGE);
 }
 
 /** For a partial match, a part must hold one text of each list. */
@@ -79,12 +79,12 @@ export const AS_PART: Record<Token['kind'], (token: Piece) => string[][]> = {
   word: ({ spelled, literal }) => [
     /^[a-z]$/.test(literal)
       ? [EDGE + literal]
-      : unique(
+      : uniq([
           spelled,
           literal,
           EDGE + spelled.toUpperCase(),
           ...otherStemsOf(literal).flatMap(asWhole),
-        ),
+        ]),
   ],
   // Each of its sides is a side of a measurement: 4mm in 0.7×4mm, but never in 14mm.
   measurement: ({ literal }) => sidesOf(literal).map(({ length }) => [asSide(length)]),

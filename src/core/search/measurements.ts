@@ -2,6 +2,8 @@
 // Stored keys are made from these. Changing one needs a schema step that rebuilds them.
 import sumBy from 'lodash/sumBy';
 
+import { rememberRecent } from '../rememberRecent';
+
 const MM = 'mm|ミリ(?:メートル)?|みり';
 const CM = 'cm|センチ(?:メートル)?|せんち';
 const INCH = `(?:inch(?:es)?|(?<=\\d)in)(?![a-z])|インチ|["”“″]`;
@@ -30,7 +32,7 @@ export interface Side {
 }
 
 /** A side without a unit has that of the next one. */
-export function sidesOf(measurement: string): Side[] {
+export const sidesOf = rememberRecent((measurement): readonly Side[] => {
   let scale: number | undefined;
   const lastFirst = [...measurement.matchAll(SIDE)].reverse().map(([side, written = '']) => {
     scale = SCALES.find(({ unit }) => unit.test(side))?.scale ?? scale;
@@ -40,7 +42,7 @@ export function sidesOf(measurement: string): Side[] {
     return { number, length: `${Number(((above / (below ?? 1)) * scale).toFixed(4))}mm` };
   });
   return lastFirst.reverse();
-}
+});
 
 /** The one spelling of a measurement. No word holds a bracket, or a capital letter. */
 export function spellMeasurement(measurement: string): string {

@@ -36,10 +36,10 @@ export interface Span extends Piece {
   isWord: boolean;
 }
 
-const piecesOf = (tokens: Token[]): Piece[] => tokens.flatMap(({ pieces }) => pieces);
+const piecesOf = (tokens: readonly Token[]): Piece[] => tokens.flatMap(({ pieces }) => pieces);
 
 /** Where, inside a token, one of the labels starts or ends. */
-function labelEdges(text: string, tokens: Token[], labels: readonly string[]): number[] {
+function labelEdges(text: string, tokens: readonly Token[], labels: readonly string[]): number[] {
   const whole = spell(piecesOf(tokens));
   const edges = new Set<number>();
   for (const label of labels) {

@@ -1,6 +1,7 @@
 // Reads any text, be it a name, a label, a note or a search, as words, measurements and codes.
 // Stored keys are made from these. Changing one needs a schema step that rebuilds them.
 import { fold, foldWidth } from '../folding';
+import { rememberRecent } from '../rememberRecent';
 import { MEASUREMENT, spellMeasurement } from './measurements';
 import { singularOf, spellKana } from './spelling';
 
@@ -63,7 +64,7 @@ export function canJoin(a: Token, b: Token): boolean {
   return a.script === b.script && a.kind !== 'measurement' && b.kind !== 'measurement';
 }
 
-export function tokensOf(typed: string): Token[] {
+export const tokensOf = rememberRecent((typed): readonly Token[] => {
   const text = foldWidth(typed);
   const tokens: Token[] = [];
   for (const found of text.matchAll(PIECE)) {
@@ -85,4 +86,4 @@ export function tokensOf(typed: string): Token[] {
     }
   }
   return tokens;
-}
+});
