@@ -9,9 +9,9 @@ export type Identity = Attributes & Pick<Part, 'name' | 'unit'>;
 const GAP = /(\d\.?)\s+(?=\.?\d)|\s+/g;
 
 /** Stored with each part. Changing it needs a schema step that rebuilds the keys. */
-export const sameKey = rememberRecent((name) => {
-  return foldShapes(labelKey(name)).replace(GAP, (_, digit?: string) => (digit ? `${digit} ` : ''));
-});
+export const sameKey = rememberRecent((name) =>
+  foldShapes(labelKey(name)).replace(GAP, (_, digit?: string) => (digit ? `${digit} ` : '')),
+);
 
 /** Equal for the same parts. `optionOf` gives equal text for equal options. */
 export function identityKey(

@@ -158,14 +158,7 @@ export function PartForm(props: Props): ReactElement {
           inputMode="numeric"
           autoComplete="off"
           selectTextOnFocus
-          beside={
-            <UnitButton
-              unit={unit}
-              lastUnit={draft.lastUnit}
-
-              onChange={chooseUnit}
-            />
-          }
+          beside={<UnitButton unit={unit} lastUnit={draft.lastUnit} onChange={chooseUnit} />}
         >
           {original ? (
             <EditedStock before={original} quantity={quantity} unit={unit ?? null} />
