@@ -255,3 +255,19 @@ test('rows of several heights hold their places when the list scrolls back after
   });
   expect(shifts).toEqual(Array(20).fill(100));
 });
+
+test('a list at rest has rows ready below the screen, so a fling starts on no blank', async ({
+  app,
+}) => {
+  const drawnBelow = async () =>
+    (await app.scroller()).evaluate((list) => {
+      const bottomOf = (element) => element.getBoundingClientRect().bottom;
+      const rows = [...list.querySelectorAll('[data-testid=part-row]')];
+      return Math.max(...rows.map(bottomOf)) - bottomOf(list);
+    });
+  await app.load(numbered(300));
+  await expect.poll(drawnBelow).toBeGreaterThan(500);
+  await app.id('search').fill('part 1');
+  await expect(app.row('Part 0')).toBeHidden();
+  await expect.poll(drawnBelow).toBeGreaterThan(500);
+});

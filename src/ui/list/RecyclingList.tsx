@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext } from 'react';
 import type { ReactElement, RefObject } from 'react';
 import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 
@@ -8,8 +8,6 @@ import { LIST_PROPS } from './listProps';
 import { DRAW_DISTANCE, SmoothScroller } from './SmoothScroller';
 
 const SLIDE = Platform.OS === 'web' ? ({ transition: 'top 120ms' } as ViewStyle) : null;
-/** Few rows beyond the screen, since each search draws them all again. */
-const DRAWN_AT_TOP = 130;
 const VACATED = { opacity: 0 };
 
 /** While a row is lifted, those between `from` and `to` make room for it. */
@@ -53,7 +51,6 @@ const keyOf = (id: string): string => id;
 /** What draggable-flatlist draws in place of its FlatList, which mounts every row anew. */
 export function RecyclingList({ data, renderItem, scrollEnabled }: Props): ReactElement {
   const { ref, onScroll, onLoad, typeOf, footerHeight } = useContext(ScrollingContext) as Scrolling;
-  const [isScrolled, setScrolled] = useState(false);
   return (
     <FlashList
       {...LIST_PROPS}
@@ -64,13 +61,10 @@ export function RecyclingList({ data, renderItem, scrollEnabled }: Props): React
       renderItem={renderItem}
       CellRendererComponent={Cell}
       renderScrollComponent={SmoothScroller}
-      drawDistance={isScrolled ? DRAW_DISTANCE : DRAWN_AT_TOP}
+      drawDistance={DRAW_DISTANCE}
       scrollEnabled={scrollEnabled}
       contentContainerStyle={{ paddingBottom: footerHeight }}
-      onScroll={({ nativeEvent }) => {
-        if (nativeEvent.contentOffset.y > 0 !== isScrolled) setScrolled(!isScrolled);
-        onScroll?.(ref.current?.getFirstVisibleIndex() ?? 0);
-      }}
+      onScroll={() => onScroll?.(ref.current?.getFirstVisibleIndex() ?? 0)}
       onLoad={onLoad}
     />
   );

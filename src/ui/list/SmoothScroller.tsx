@@ -18,7 +18,8 @@ export const ScrollerContext = createContext<RefObject<GestureScrollView | null>
   current: null,
 });
 
-export const DRAW_DISTANCE = 700;
+/** Drawn beyond the screen even at rest, or a fling would start on blank rows. */
+export const DRAW_DISTANCE = 500;
 
 /**
  * The rows that a scroll asks for are still out of view, so React may draw them between frames.
