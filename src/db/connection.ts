@@ -27,7 +27,7 @@ export async function firstValue<T extends Bindable>(
   return Object.values(row ?? {})[0] ?? null;
 }
 
-const RECORDS_PER_CALL = 2000;
+const RECORDS_PER_CALL = 500;
 
 /** Each batch travels as the statement's one JSON parameter, as every call costs a crossing. */
 export async function changeInBatches<T>(
@@ -36,9 +36,17 @@ export async function changeInBatches<T>(
   records: readonly T[],
   rowOf: (record: T) => Bindable[],
 ): Promise<void> {
+  const batchFrom = (start: number): string =>
+    JSON.stringify(records.slice(start, start + RECORDS_PER_CALL).map(rowOf));
+  let batch = batchFrom(0);
   for (let start = 0; start < records.length; start += RECORDS_PER_CALL) {
-    await sql.change(source, [
-      JSON.stringify(records.slice(start, start + RECORDS_PER_CALL).map(rowOf)),
-    ]);
+    // SQLite has a thread of its own, so the next batch's keys are worked out while it writes.
+    const writing = sql.change(source, [batch]);
+    try {
+      batch = batchFrom(start + RECORDS_PER_CALL);
+    } finally {
+      // A rollback must not overtake it.
+      await writing;
+    }
   }
 }

@@ -20,9 +20,7 @@ export async function connect(): Promise<Connection> {
   // Every call crosses to native code, and keeping statements saves two crossings of three.
   // Closing the database finalizes them.
   const statements = new Map<string, SQLiteStatement>();
-  async function prepared(source: string): Promise<SQLiteStatement> {
-    const kept = statements.get(source);
-    if (kept) return kept;
+  async function keep(source: string): Promise<SQLiteStatement> {
     const statement = await database.prepareAsync(source);
     statements.set(source, statement);
     // Each shape of search is a statement. The first ones stay for good, a tap's among them.
@@ -33,14 +31,16 @@ export async function connect(): Promise<Connection> {
     }
     return statement;
   }
+  // A kept statement is sent before any await, so its caller can work while it runs.
   const execute = async <Row>(
     source: string,
     params: Bindable[] = [],
-  ): Promise<SQLiteExecuteAsyncResult<Row>> => (await prepared(source)).executeAsync<Row>(params);
+  ): Promise<SQLiteExecuteAsyncResult<Row>> =>
+    (statements.get(source) ?? (await keep(source))).executeAsync<Row>(params);
 
   return {
     script: (source) => database.execAsync(source),
-    prepare: async (source) => void (await prepared(source)),
+    prepare: async (source) => void (statements.get(source) ?? (await keep(source))),
     change: async (source, params) => void (await execute(source, params)),
     rows: async <Row>(source: string, params?: Bindable[]) =>
       (await execute<Row>(source, params)).getAllAsync(),
