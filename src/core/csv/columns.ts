@@ -63,7 +63,7 @@ export function withColumn(layout: CsvLayout, role: Role, column: number | undef
 }
 
 /** The columns that hold anything, from the header down. */
-export function filledColumns(rows: CsvRow[], header: number): number[] {
+export function filledColumns(rows: CsvRow[], header = -1): number[] {
   const filled = new Set<number>();
   for (const { cells } of rows.slice(Math.max(0, header))) {
     cells.forEach((cell, column) => cell !== '' && filled.add(column));

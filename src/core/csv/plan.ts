@@ -76,8 +76,9 @@ export function planCsv(rows: CsvRow[], layout: CsvLayout, owned: CsvPart[]): Pl
     else (alike[identity] ??= []).push(row);
   }
 
-  const unused = unusedColumns(filledColumns(rows, layout.header), layout.columns);
-  for (const repeats of Object.values(alike).filter(({ length }) => length > 1)) {
+  const repeated = Object.values(alike).filter(({ length }) => length > 1);
+  const unused = unusedColumns(filledColumns(repeated.flat()), layout.columns);
+  for (const repeats of repeated) {
     const differsIn = unused.filter(
       (column) => new Set(repeats.map(({ cells }) => cells[column] ?? '')).size > 1,
     );
