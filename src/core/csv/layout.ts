@@ -3,12 +3,14 @@ import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 
 import { plainCode } from '../fields';
-import { filledColumns, ROLES, takesSeveral, unusedColumns } from './columns';
-import type { Columns, CsvLayout, CsvRow } from './columns';
+import { filledColumns, ROLES, unusedColumns } from './columns';
+import type { Columns, CsvLayout, CsvRow, Role } from './columns';
 import { findHeader } from './headerRow';
 import { explainsNumbers, headingOf, mayNumberRows } from './headings';
 
 const SAMPLE_ROWS = 50;
+/** These start with every column that fits. The other fields start with the best one. */
+const GATHERING: Role[] = ['note', 'code'];
 
 export function findLayout(rows: CsvRow[]): CsvLayout {
   const header = findHeader(rows);
@@ -42,10 +44,9 @@ export function findLayout(rows: CsvRow[]): CsvLayout {
   for (const role of ROLES) {
     const rankOf = (column: number): number | undefined => headings[column]?.ranks[role];
     const fitting = free.filter((column) => role !== 'quantity' && rankOf(column) !== undefined);
-    columns[role] =
-      takesSeveral(role) && role !== 'size'
-        ? fitting
-        : fitting.filter((one) => one === minBy(fitting, rankOf));
+    columns[role] = GATHERING.includes(role)
+      ? fitting
+      : fitting.filter((one) => one === minBy(fitting, rankOf));
     free = free.filter((column) => !columns[role].includes(column));
   }
   if (isSure) columns.quantity = counting;
